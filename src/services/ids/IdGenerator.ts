@@ -1,0 +1,4 @@
+export type IdGenerator = {
+  /** Returns a new version 4 UUID. */
+  generateId(): string;
+};
