@@ -1,0 +1,86 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { AppText } from '../primitives/AppText';
+import { Icon } from '../primitives/Icon';
+import { useLabelVisibility } from '../theme/LabelVisibilityContext';
+import { useThemeColors, useThemeName } from '../theme/ThemeScope';
+import { PHONE_SIZES, RADII, SPACING } from '../tokens/dimensions';
+import { TEXT_VARIANTS } from '../tokens/typography';
+
+const ERROR_ICON_SIZE = 20;
+
+type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+  /** The accessibility label, also displayed while labels are visible. */
+  label: string;
+  errorMessage?: string;
+  /** A control on the right of the input. */
+  trailing?: ReactNode;
+};
+
+export function TextField({ label, errorMessage, trailing, ...inputProps }: Props) {
+  const colors = useThemeColors();
+  const hasLabels = useLabelVisibility();
+  const { maxScale, ...font } = TEXT_VARIANTS[useThemeName() === 'parent' ? 'body' : 'heading'];
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = errorMessage !== undefined;
+  const validBorderColor = isFocused ? colors.text : colors.border;
+  const inputColors = {
+    color: colors.text,
+    backgroundColor: colors.surface,
+    borderColor: hasError ? colors.danger : validBorderColor,
+  };
+
+  useEffect(() => {
+    if (errorMessage !== undefined) {
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+    }
+  }, [errorMessage]);
+
+  return (
+    <View style={styles.field}>
+      {hasLabels && (
+        <AppText variant="caption" color="textSubtle" style={styles.label}>
+          {label}
+        </AppText>
+      )}
+      <View style={styles.inputRow}>
+        <TextInput
+          accessibilityLabel={label}
+          maxFontSizeMultiplier={maxScale}
+          placeholderTextColor={colors.textSubtle}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, font, inputColors]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {hasError && (
+        <View style={styles.errorRow}>
+          <Icon icon={CircleAlert} size={ERROR_ICON_SIZE} color={colors.danger} />
+          <AppText variant="caption" color="danger" role="alert" style={styles.errorText}>
+            {errorMessage}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xxs },
+  label: { paddingHorizontal: SPACING.xs, textTransform: 'uppercase' },
+  inputRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: PHONE_SIZES.control,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 2,
+    borderRadius: RADII.group,
+  },
+  errorRow: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  errorText: { flex: 1 },
+});

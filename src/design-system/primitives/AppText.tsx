@@ -1,0 +1,28 @@
+import { Text, type TextProps } from 'react-native';
+
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { useThemeColors, useThemeName } from '../theme/ThemeScope';
+import type { ColorRole } from '../tokens/colors';
+import { TABLET_TEXT_SCALE, TEXT_VARIANTS, type TextVariant } from '../tokens/typography';
+
+type Props = TextProps & { variant?: TextVariant; color?: ColorRole; isCentered?: boolean };
+
+export function AppText({ variant = 'body', color = 'text', isCentered, style, ...props }: Props) {
+  const colors = useThemeColors();
+  const theme = useThemeName();
+  const { isTablet } = useWindowLayout();
+  const { fontFamily, fontSize, maxScale } = TEXT_VARIANTS[variant];
+  const scale = isTablet && theme !== 'parent' ? TABLET_TEXT_SCALE : 1;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        { fontFamily, fontSize: fontSize * scale, color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+
+import { useThemeName } from './ThemeScope';
+
+/** False while the active profile's `readingMode` is `icons`. */
+export const LabelVisibilityContext = createContext(true);
+
+/** Whether labels are displayed. The parent theme always displays them. */
+export function useLabelVisibility(): boolean {
+  const hasLabels = use(LabelVisibilityContext);
+  return useThemeName() === 'parent' || hasLabels;
+}
