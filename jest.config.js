@@ -1,15 +1,39 @@
-const moduleNameMapper = {
-  '^@/(.*)$': '<rootDir>/src/$1',
-  '^@assets/(.*)$': '<rootDir>/assets/$1',
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+  },
 };
 
-module.exports = {
-  projects: [
-    {
-      displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/**/*.test.ts'],
-      moduleNameMapper,
-    },
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
+};
+
+const createPhoneProject = (platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/support/skiaEnvironment.js',
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: [
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/test/support/setUpPhone.ts',
   ],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/react-native-skia))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The first test of a file transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
 };

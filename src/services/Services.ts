@@ -1,0 +1,18 @@
+import type { AudioPlayback } from './audio/AudioPlayback';
+import type { FileStore } from './files/FileStore';
+import type { Haptics } from './haptics/Haptics';
+import type { IdGenerator } from './ids/IdGenerator';
+import type { Speech } from './speech/Speech';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** Everything that needs a device. Each entry point supplies its own implementations. */
+export type Services = {
+  audioPlayback: AudioPlayback;
+  fileStore: FileStore;
+  haptics: Haptics;
+  idGenerator: IdGenerator;
+  /** The user's BCP 47 language tags, most preferred first. */
+  languageTags: readonly string[];
+  speech: Speech;
+  storage: KeyValueStorage;
+};

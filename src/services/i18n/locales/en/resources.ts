@@ -1,0 +1,20 @@
+import manualContent from '@assets/manual/en.json';
+
+import arena from './arena.json';
+import builder from './builder.json';
+import common from './common.json';
+import parent from './parent.json';
+import profiles from './profiles.json';
+import robotDetail from './robotDetail.json';
+import showroom from './showroom.json';
+
+export const EN_RESOURCES = {
+  arena,
+  builder,
+  common,
+  manualContent,
+  parent,
+  profiles,
+  robotDetail,
+  showroom,
+};
