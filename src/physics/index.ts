@@ -1,0 +1,38 @@
+export type { AngularMotor } from './angularMotor';
+export { applyForceAtPoint, getLocalPoint, getWorldPoint, type Body, type BodyDef } from './body';
+export type { ColliderDef, Material } from './collider';
+export {
+  measureBodyPenetration,
+  measureMaxJointGap,
+  measureMaxPenetration,
+} from './constraintError';
+export { getContactForce, isTouchingTerrain, type ContactForce } from './contact';
+export type { JointLimits, JointSpring } from './jointAxis';
+export { clamp, type Vector } from './math';
+export { createBoxVertices } from './polygon';
+export {
+  getJointLinearSpeed,
+  getJointTranslation,
+  getPrismaticJointGap,
+  type PrismaticJoint,
+} from './prismaticJoint';
+export { createRandomGenerator, generateRandomInteger, type RandomGenerator } from './random';
+export {
+  getJointAngle,
+  getJointAngularSpeed,
+  getRevoluteJointGap,
+  type RevoluteJoint,
+} from './revoluteJoint';
+export { stepWorld } from './solver';
+export type { TerrainPolygonDef } from './terrain';
+export { STEPS_PER_SECOND, TIME_STEP_S } from './timeStep';
+export { acos, atan2, cos, sin } from './trigonometry';
+export {
+  addAngularMotor,
+  addBody,
+  addPrismaticJoint,
+  addRevoluteJoint,
+  createWorld,
+  getMotorTorque,
+  type World,
+} from './world';

@@ -1,0 +1,69 @@
+import { createAngularMotor, type AngularMotor, type AngularMotorDef } from './angularMotor';
+import { createBody, type Body, type BodyDef } from './body';
+import type { Joint } from './joint';
+import {
+  createPrismaticJoint,
+  type PrismaticJoint,
+  type PrismaticJointDef,
+} from './prismaticJoint';
+import { createRevoluteJoint, type RevoluteJoint, type RevoluteJointDef } from './revoluteJoint';
+import { createTerrain, type Terrain, type TerrainPolygonDef } from './terrain';
+import { MIN_SUB_STEP_COUNT, STEPS_PER_SECOND } from './timeStep';
+
+export type WorldDef = {
+  readonly gravity: number;
+  readonly terrain: readonly TerrainPolygonDef[];
+};
+
+export type World = {
+  /** Acceleration along y, m/s²: −9.8 on Earth. */
+  gravity: number;
+  readonly terrain: Terrain;
+  readonly bodies: Body[];
+  readonly revoluteJoints: RevoluteJoint[];
+  readonly prismaticJoints: PrismaticJoint[];
+  readonly angularMotors: AngularMotor[];
+  /** How many sub-steps the last step took. */
+  subStepCount: number;
+};
+
+export function createWorld({ gravity, terrain }: WorldDef): World {
+  return {
+    gravity,
+    terrain: createTerrain(terrain),
+    bodies: [],
+    revoluteJoints: [],
+    prismaticJoints: [],
+    angularMotors: [],
+    subStepCount: MIN_SUB_STEP_COUNT,
+  };
+}
+
+export function addBody(world: World, def: BodyDef): Body {
+  const body = createBody(def);
+  world.bodies.push(body);
+  return body;
+}
+
+export function addRevoluteJoint(world: World, def: RevoluteJointDef): RevoluteJoint {
+  const joint = createRevoluteJoint(def);
+  world.revoluteJoints.push(joint);
+  return joint;
+}
+
+export function addPrismaticJoint(world: World, def: PrismaticJointDef): PrismaticJoint {
+  const joint = createPrismaticJoint(def);
+  world.prismaticJoints.push(joint);
+  return joint;
+}
+
+export function addAngularMotor(world: World, def: AngularMotorDef): AngularMotor {
+  const motor = createAngularMotor(def);
+  world.angularMotors.push(motor);
+  return motor;
+}
+
+/** The motor's torque on bodyB at the end of the last step: N·m, or N for a prismatic joint. */
+export function getMotorTorque(world: World, joint: Joint): number {
+  return joint.axis.motorImpulse * world.subStepCount * STEPS_PER_SECOND;
+}
