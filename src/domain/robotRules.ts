@@ -95,3 +95,19 @@ export function findFreeShowroomSlot(robots: readonly Robot[]): number {
 export function getUndoRemainingMs(purgeAt: Timestamp, now: Timestamp): number {
   return getRemainingMs(purgeAt, UNDO_DURATION_MS, now);
 }
+
+/** Returns an untested robot in the lowest slot that `profileRobots` leave free. */
+export function createRobot(
+  fields: RobotDesign & Pick<Robot, 'id' | 'profileId' | 'name'>,
+  profileRobots: readonly Robot[],
+  now: Timestamp,
+): Robot {
+  return {
+    ...fields,
+    lastTest: null,
+    showroomSlot: findFreeShowroomSlot(profileRobots),
+    createdAt: now,
+    updatedAt: now,
+    deleted: false,
+  };
+}

@@ -1,0 +1,39 @@
+import { createActionContext } from './actions/actionContext';
+import { createDeletionActions } from './actions/deletionActions';
+import { createGateActions, createSettingsActions } from './actions/deviceActions';
+import { createDraftActions } from './actions/draftActions';
+import { createProfileActions } from './actions/profileActions';
+import { createRobotActions } from './actions/robotActions';
+import { createSessionActions } from './actions/sessionActions';
+import { createSoundActions } from './actions/soundActions';
+import { createStickerActions } from './actions/stickerActions';
+import { createPersistence } from './persistence/createPersistence';
+import { createRecordStore } from './recordStore';
+import { createSessionStore } from './sessionStore';
+import type { StoreServices } from './StoreServices';
+
+export type Stores = ReturnType<typeof createStores>;
+
+/**
+ * Builds the state of one device. An action changes memory at once and the write follows; a failed
+ * write sets `SessionState.saveError`. Actions on records throw until `hydrate` has succeeded.
+ */
+export function createStores(services: StoreServices) {
+  const recordStore = createRecordStore();
+  const sessionStore = createSessionStore();
+  const context = createActionContext(services, recordStore, sessionStore);
+
+  return {
+    recordStore,
+    sessionStore,
+    ...createPersistence(services, recordStore, sessionStore),
+    profiles: createProfileActions(context),
+    robots: { ...createRobotActions(context), ...createDeletionActions(context) },
+    drafts: createDraftActions(context),
+    sounds: createSoundActions(context),
+    stickers: createStickerActions(context),
+    gate: createGateActions(context),
+    settings: createSettingsActions(context),
+    session: createSessionActions(sessionStore),
+  };
+}

@@ -1,0 +1,50 @@
+import type { RecordStore } from '../recordStore';
+import type { Hydration, SessionStore } from '../sessionStore';
+import type { StoreServices } from '../StoreServices';
+import { readStoredData } from './readStoredData';
+import { createRowWriter } from './rowWriter';
+import { createWriteQueue } from './writeQueue';
+
+/** Loads `recordStore` from storage and, only after that succeeds, writes each change back. */
+export function createPersistence(
+  services: StoreServices,
+  recordStore: RecordStore,
+  sessionStore: SessionStore,
+) {
+  const queue = createWriteQueue((saveError) => sessionStore.setState({ saveError }));
+  let hydrationAttempt: Promise<void> | undefined;
+
+  async function loadRecords(): Promise<Hydration> {
+    const storedData = await readStoredData(services);
+    if (storedData === 'newerVersion') {
+      return { status: 'newerVersion' };
+    }
+    const writer = createRowWriter(services, queue, storedData);
+    recordStore.setState(storedData.state);
+    recordStore.subscribe(writer.enqueueChanges);
+    writer.enqueueRepairs();
+    return { status: 'ready' };
+  }
+
+  async function attemptHydration(): Promise<void> {
+    sessionStore.setState({ hydration: { status: 'loading' } });
+    const hydration = await loadRecords().catch((error: unknown): Hydration => ({
+      status: 'failed',
+      error,
+    }));
+    sessionStore.setState({ hydration });
+  }
+
+  return {
+    /** Reports through `SessionState.hydration`. Reads again only after a failed attempt. */
+    hydrate(): Promise<void> {
+      if (!hydrationAttempt || sessionStore.getState().hydration.status === 'failed') {
+        hydrationAttempt = attemptHydration();
+      }
+      return hydrationAttempt;
+    },
+
+    /** Waits for queued writes and retries failed ones. Resolves to true when all are stored. */
+    flushWrites: queue.flush,
+  };
+}

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+
+import { robotSchema, stickerSchema, type Profile, type Robot, type Sound } from '@/domain/records';
+import { hasSameAppearance, type RobotDesign } from '@/domain/robotRules';
+import { timestampSchema } from '@/domain/timestamps';
+
+export const draftSchema = z.object({
+  robotId: z.uuid(),
+  isNewRobot: z.boolean(),
+  /** Only the fields that differ from the saved robot, or from `EMPTY_DESIGN` for a new one. */
+  changes: robotSchema.pick({ parts: true, colorScheme: true, soundId: true }).partial(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export const deletionSchema = z.object({ robotId: z.uuid(), purgeAt: timestampSchema });
+/** The undo period of a soft-deleted robot. */
+export type Deletion = z.infer<typeof deletionSchema>;
+
+export const robotStickerSchema = stickerSchema.extend({
+  /** True when the robot's appearance changed after the image was drawn. */
+  isStale: z.boolean(),
+});
+export type RobotSticker = z.infer<typeof robotStickerSchema>;
+
+/** Everything that one profile owns. It is stored as one row, so each change is atomic. */
+export type ProfileData = {
+  profile: Profile;
+  robots: readonly Robot[];
+  deletions: readonly Deletion[];
+  drafts: readonly Draft[];
+  sounds: readonly Sound[];
+  stickers: readonly RobotSticker[];
+  /** Reserved for the next new robot, so that its draft and recording can refer to it. */
+  newRobotId: string;
+};
+
+export const EMPTY_DESIGN: RobotDesign = { parts: [], colorScheme: 0, soundId: null };
+
+export function createProfileData(profile: Profile, newRobotId: string): ProfileData {
+  return { profile, robots: [], deletions: [], drafts: [], sounds: [], stickers: [], newRobotId };
+}
+
+/** Returns the profile data that holds or has reserved `robotId`. */
+export function findOwner(
+  profiles: readonly ProfileData[],
+  robotId: string,
+): ProfileData | undefined {
+  return profiles.find((data) => data.newRobotId === robotId || findRobot(data, robotId));
+}
+
+export function findProfileData(
+  profiles: readonly ProfileData[],
+  profileId: string | null,
+): ProfileData | undefined {
+  return profiles.find((data) => data.profile.id === profileId);
+}
+
+export function findRobot(data: ProfileData, robotId: string): Robot | undefined {
+  return data.robots.find((robot) => robot.id === robotId);
+}
+
+export function findDraft(data: ProfileData, robotId: string): Draft | undefined {
+  return data.drafts.find((draft) => draft.robotId === robotId);
+}
+
+export function findSound(data: ProfileData, soundId: string | null): Sound | undefined {
+  return data.sounds.find((sound) => sound.id === soundId);
+}
+
+export function getSavedDesign(data: ProfileData, robotId: string): RobotDesign {
+  const { parts, colorScheme, soundId } = findRobot(data, robotId) ?? EMPTY_DESIGN;
+  return { parts, colorScheme, soundId };
+}
+
+export function getDraftDesign(data: ProfileData, robotId: string): RobotDesign {
+  return { ...getSavedDesign(data, robotId), ...findDraft(data, robotId)?.changes };
+}
+
+export function omitByRobotId<Item extends { robotId: string | null }>(
+  items: readonly Item[],
+  robotId: string,
+): Item[] {
+  return items.filter((item) => item.robotId !== robotId);
+}
+
+/** Throws for an invalid `robot`, which would be unreadable after a restart. */
+export function insertRobot(data: ProfileData, robot: Robot): ProfileData {
+  return { ...data, robots: [...data.robots, robotSchema.parse(robot)] };
+}
+
+/** Marks the robot's stickers stale when its appearance changes. Throws for an invalid `robot`. */
+export function replaceRobot(data: ProfileData, previous: Robot, robot: Robot): ProfileData {
+  // The parsed copy is not stored, so that unchanged `parts` keep their identity for memoization.
+  robotSchema.parse(robot);
+  const robots = data.robots.map((other) => (other.id === robot.id ? robot : other));
+  if (hasSameAppearance(previous, robot)) {
+    return { ...data, robots };
+  }
+  const stickers = data.stickers.map((sticker) =>
+    sticker.robotId === robot.id ? { ...sticker, isStale: true } : sticker,
+  );
+  return { ...data, robots, stickers };
+}
+
+/** Removes the robot and every record that belongs to it. */
+export function removeRobot(data: ProfileData, robotId: string): ProfileData {
+  return {
+    ...data,
+    robots: data.robots.filter((robot) => robot.id !== robotId),
+    deletions: omitByRobotId(data.deletions, robotId),
+    drafts: omitByRobotId(data.drafts, robotId),
+    sounds: omitByRobotId(data.sounds, robotId),
+    stickers: omitByRobotId(data.stickers, robotId),
+  };
+}
+
+export function removeSound(data: ProfileData, soundId: string | null): ProfileData {
+  return { ...data, sounds: data.sounds.filter((sound) => sound.id !== soundId) };
+}
