@@ -1,0 +1,53 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+
+import type { ArtState } from '../drawing/artState';
+import { renderDrawing } from '../drawing/renderDrawing';
+import { computePose } from '../poses/computePose';
+import { computeIdleArtState, computeIdlePosture } from '../poses/idleAnimation';
+import { getBodyTransform, type Pose } from '../poses/pose';
+import type { BodyArt, RobotArt } from './robotArt';
+
+// These functions draw in scene coordinates: centimeters, y down. The pose position (x, y) in
+// meters appears at (100 x, -100 y).
+
+const DEGREES_PER_RADIAN = 180 / Math.PI;
+
+function computeCompressionCm({ bodyIndex, slider }: BodyArt, pose: Pose): number {
+  'worklet';
+  if (slider === null) {
+    return 0;
+  }
+  const parent = getBodyTransform(pose, bodyIndex);
+  const child = getBodyTransform(pose, slider.bodyIndex);
+  const distanceM = Math.hypot(child.x - parent.x, child.y - parent.y);
+  return slider.restDistanceCm - distanceM * CENTIMETERS_PER_METER;
+}
+
+export function drawBody(canvas: SkCanvas, body: BodyArt, pose: Pose, state: ArtState): void {
+  'worklet';
+  const { x, y, angle } = getBodyTransform(pose, body.bodyIndex);
+  canvas.save();
+  canvas.translate(x * CENTIMETERS_PER_METER, -y * CENTIMETERS_PER_METER);
+  canvas.rotate(-angle * DEGREES_PER_RADIAN, 0, 0);
+  canvas.scale(body.isMirrored ? -1 : 1, 1);
+  // Negating the travel keeps mirrored treads rolling in the direction of motion.
+  const bodyState = body.isMirrored ? { ...state, travel: -state.travel } : state;
+  renderDrawing(canvas, body.drawing, bodyState, computeCompressionCm(body, pose));
+  canvas.restore();
+}
+
+export function drawRobot(canvas: SkCanvas, art: RobotArt, pose: Pose, state: ArtState): void {
+  'worklet';
+  for (const body of art.bodies) {
+    drawBody(canvas, body, pose, state);
+  }
+}
+
+/** Draws a robot that stands at the origin, breathes and blinks. */
+export function drawIdleRobot(canvas: SkCanvas, art: RobotArt, timeS: number): void {
+  'worklet';
+  const pose = computePose(art.rig, computeIdlePosture(timeS));
+  drawRobot(canvas, art, pose, computeIdleArtState(timeS));
+}

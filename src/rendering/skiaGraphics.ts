@@ -1,0 +1,25 @@
+import {
+  BlendMode,
+  BlurStyle,
+  ClipOp,
+  PaintStyle,
+  PathOp,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  TileMode,
+} from '@shopify/react-native-skia';
+
+import type { Graphics } from './graphics';
+
+export const SKIA_GRAPHICS: Graphics = {
+  Skia,
+  BlendMode,
+  BlurStyle,
+  ClipOp,
+  PaintStyle,
+  PathOp,
+  StrokeCap,
+  StrokeJoin,
+  TileMode,
+};
