@@ -1,0 +1,25 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { AppStack } from '@/navigation/AppStack';
+
+import { AppErrorBoundary } from './AppErrorBoundary';
+import { SaveFailureToast } from './SaveFailureToast';
+import { ToastHost } from './ToastHost';
+
+type Props = { initialNavigationState?: InitialState };
+
+/** The screens and the overlays above them. After a crash it restarts at the initial route. */
+export function AppContent({ initialNavigationState }: Props) {
+  const [initialState, setInitialState] = useState(initialNavigationState);
+
+  return (
+    <AppErrorBoundary onReset={() => setInitialState(undefined)}>
+      <NavigationContainer initialState={initialState}>
+        <AppStack />
+        <ToastHost />
+        <SaveFailureToast />
+      </NavigationContainer>
+    </AppErrorBoundary>
+  );
+}

@@ -1,0 +1,47 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenLayout } from '@/design-system';
+import { useHydrationStatus } from '@/state/hooks';
+import { useStores } from '@/state/StoresProvider';
+
+import { FailureScreen } from './FailureScreen';
+import { useBundledFonts } from './useBundledFonts';
+
+const TEXT_KEYS = { failed: 'loadFailure', newerVersion: 'updateRequired' } as const;
+
+type Props = { children: ReactNode };
+
+/** Mounts `children` only after hydration succeeds, so that no screen can overwrite stored data. */
+export function StartupGate({ children }: Props) {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const hydrationStatus = useHydrationStatus();
+  const isLoading = !useBundledFonts() || hydrationStatus === 'loading';
+
+  useEffect(() => {
+    void stores.hydrate();
+  }, [stores]);
+
+  useEffect(() => {
+    if (!isLoading) {
+      hideSplashScreen();
+    }
+  }, [isLoading]);
+
+  if (isLoading) {
+    return <ScreenLayout testID="startup-placeholder" />;
+  }
+  if (hydrationStatus === 'ready') {
+    return children;
+  }
+  return (
+    <FailureScreen
+      title={t(`${TEXT_KEYS[hydrationStatus]}.title`)}
+      message={t(`${TEXT_KEYS[hydrationStatus]}.message`)}
+      action={{ icon: RefreshCw, label: t('retry'), onPress: () => void stores.hydrate() }}
+    />
+  );
+}

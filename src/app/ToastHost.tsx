@@ -1,0 +1,20 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { ACTION_TOAST_TYPE, type ActionToast } from '@/components/toast/actionToast';
+import { ActionToastCard } from '@/components/toast/ActionToastCard';
+import { useWindowLayout } from '@/design-system';
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library only moves a hidden toast off screen, where a screen reader could still reach it.
+  [ACTION_TOAST_TYPE]: ({ isVisible, props }: ToastConfigParams<ActionToast>) =>
+    isVisible && <ActionToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const { sizes } = useWindowLayout();
+  const headerHeight = sizes.largeControl + sizes.gutter;
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + headerHeight} />;
+}

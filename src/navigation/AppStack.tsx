@@ -1,0 +1,44 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { CHILD_COLORS, useWindowLayout } from '@/design-system';
+import { ArenaScreen } from '@/features/arena/screens/ArenaScreen';
+import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
+import { ParentAreaScreen } from '@/features/parent/screens/ParentAreaScreen';
+import { ProfileEditorScreen } from '@/features/profiles/screens/ProfileEditorScreen';
+import { ProfilePickerScreen } from '@/features/profiles/screens/ProfilePickerScreen';
+import { RobotDetailScreen } from '@/features/robot-detail/screens/RobotDetailScreen';
+import { ShowroomScreen } from '@/features/showroom/screens/ShowroomScreen';
+
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+/** From iOS 26 the back swipe starts anywhere on the screen and competes with rightward drags. */
+const NO_BACK_SWIPE = { gestureEnabled: false };
+
+export function AppStack() {
+  const { isTablet } = useWindowLayout();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Stack.Navigator
+      initialRouteName="ProfilePicker"
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        contentStyle: { backgroundColor: CHILD_COLORS.background },
+        // Android's manifest has one orientation for all devices, so tablets unlock it at run time.
+        orientation: isTablet ? 'default' : 'portrait_up',
+      }}
+    >
+      <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="ParentArea" component={ParentAreaScreen} />
+      <Stack.Screen name="Showroom" component={ShowroomScreen} options={NO_BACK_SWIPE} />
+      <Stack.Screen name="RobotDetail" component={RobotDetailScreen} />
+      <Stack.Screen name="Builder" component={BuilderScreen} options={NO_BACK_SWIPE} />
+      <Stack.Screen name="Arena" component={ArenaScreen} />
+    </Stack.Navigator>
+  );
+}

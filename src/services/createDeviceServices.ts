@@ -1,0 +1,23 @@
+import { getLocales } from 'expo-localization';
+
+import { createDeviceAudioPlayback } from './audio/createDeviceAudioPlayback';
+import { createDeviceFileStore } from './files/createDeviceFileStore';
+import { deviceHaptics } from './haptics/deviceHaptics';
+import { deviceIdGenerator } from './ids/deviceIdGenerator';
+import type { Services } from './Services';
+import { createDeviceSpeech } from './speech/createDeviceSpeech';
+import { deviceStorage } from './storage/deviceStorage';
+
+export function createDeviceServices(): Services {
+  const fileStore = createDeviceFileStore('document');
+  const audioPlayback = createDeviceAudioPlayback(fileStore);
+  return {
+    audioPlayback,
+    fileStore,
+    haptics: deviceHaptics,
+    idGenerator: deviceIdGenerator,
+    languageTags: getLocales().map((locale) => locale.languageTag),
+    speech: createDeviceSpeech(),
+    storage: deviceStorage,
+  };
+}
