@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { ARENA_IDS } from '@/domain/records';
+
+const flagSchema = z.string().transform(() => true as const);
+
+const previewQuerySchema = z
+  .object({
+    /** Adds the sample family to storage. */
+    sample: flagSchema,
+    insets: z.enum(['phone', 'compact']),
+    /** Replaces the browser's language. */
+    locale: z.string(),
+    /** Makes every storage read, or every write, fail. */
+    storage: z.enum(['unreadable', 'full']),
+    /** Nickname of the sample profile to select. */
+    profile: z.string(),
+    /** Name of the route to open. */
+    screen: z.string(),
+    /** Name of the sample robot to pass as `robotId`. */
+    robot: z.string(),
+    arena: z.enum(ARENA_IDS),
+    /** Passed to the Arena as `shouldStart`. */
+    start: flagSchema,
+  })
+  .partial();
+
+export type PreviewQuery = z.infer<typeof previewQuerySchema>;
+
+export function parsePreviewQuery(search: string): PreviewQuery {
+  return previewQuerySchema.parse(Object.fromEntries(new URLSearchParams(search)));
+}

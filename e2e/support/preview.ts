@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+
+import { PREVIEW_URL } from '../../dev/ports';
+import type { PreviewQuery } from '../../dev/previewQuery';
+
+/** The first request waits for Metro to build the bundle. */
+const LOAD_TIMEOUT_MS = 300_000;
+
+/** Opens the preview and waits for its first button. Saving a source file does not reload it. */
+export async function openPreview(page: Page, query: PreviewQuery = {}): Promise<void> {
+  // A handler that never connects to the server disables Metro's hot-reload sockets.
+  await page.routeWebSocket(/.*/, () => {});
+  const searchParams = new URLSearchParams(
+    Object.entries(query).map(([name, value]) => [name, String(value)]),
+  );
+  await page.goto(`${PREVIEW_URL}/?${searchParams}`, { timeout: LOAD_TIMEOUT_MS });
+  await page.getByRole('button').first().waitFor();
+}
+
+/** Returns an array that accumulates the page's console errors and uncaught exceptions. */
+export function collectPageErrors(page: Page): string[] {
+  const errorMessages: string[] = [];
+  page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error') {
+      errorMessages.push(message.text());
+    }
+  });
+  return errorMessages;
+}

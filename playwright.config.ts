@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+
+import { PREVIEW_URL } from './dev/ports';
+import { getLaunchOptions, TOUCH_DEVICE_OPTIONS, VIEWPORTS } from './e2e/support/browser';
+
+// The timeouts allow for software rendering and a cold Metro cache on two slow cores.
+export default defineConfig({
+  testDir: 'e2e',
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 420_000,
+  expect: { timeout: 45_000 },
+  use: {
+    ...TOUCH_DEVICE_OPTIONS,
+    viewport: VIEWPORTS.phone,
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 60_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: 'npm run dev:preview',
+    url: PREVIEW_URL,
+    reuseExistingServer: true,
+    timeout: 180_000,
+  },
+});

@@ -1,0 +1,13 @@
+import type { Page } from '@playwright/test';
+
+import type { PreviewQuery } from '../../dev/previewQuery';
+
+/** Each file in `scenarios/` exports `SCENARIOS: Scenario[]`. */
+export type Scenario = {
+  name: string;
+  query: PreviewQuery;
+  /** Runs before the preview opens, for example to set the clock or add an init script. */
+  preparePage?: (page: Page) => Promise<unknown>;
+  /** Brings the page into the state to capture. `captureFrame` saves an intermediate image. */
+  runSteps?: (page: Page, captureFrame: (suffix: string) => Promise<void>) => Promise<unknown>;
+};

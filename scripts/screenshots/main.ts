@@ -1,0 +1,65 @@
+// Usage: npm run screenshots -- [filter...] [--size small,phone,landscape,portrait] [--locale es]
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+
+import { chromium } from '@playwright/test';
+
+import { getLaunchOptions, VIEWPORTS, type ViewportName } from '../../e2e/support/browser';
+import { captureScenario } from './captureScenario';
+import { ensurePreviewServer } from './ensurePreviewServer';
+import type { Scenario } from './Scenario';
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+
+/** Returns every scenario, with its name prefixed by the name of its file. */
+async function loadScenarios(): Promise<Scenario[]> {
+  const scenarios: Scenario[] = [];
+  for (const fileName of readdirSync(SCENARIO_DIRECTORY)) {
+    const fileUrl = pathToFileURL(path.join(SCENARIO_DIRECTORY, fileName));
+    const { SCENARIOS }: { SCENARIOS: Scenario[] } = await import(fileUrl.href);
+    const prefix = path.parse(fileName).name;
+    scenarios.push(...SCENARIOS.map((entry) => ({ ...entry, name: `${prefix}-${entry.name}` })));
+  }
+  return scenarios;
+}
+
+function isViewportName(name: string): name is ViewportName {
+  return Object.hasOwn(VIEWPORTS, name);
+}
+
+function localizeScenario(scenario: Scenario, locale: string): Scenario {
+  return { ...scenario, name: `${scenario.name}-${locale}`, query: { ...scenario.query, locale } };
+}
+
+async function main() {
+  const { values, positionals: filters } = parseArgs({
+    allowPositionals: true,
+    options: { size: { type: 'string', default: 'phone' }, locale: { type: 'string' } },
+  });
+  const viewportNames = values.size.split(',');
+  if (!viewportNames.every(isViewportName)) {
+    throw new RangeError(`--size "${values.size}" is not among ${Object.keys(VIEWPORTS).join()}`);
+  }
+  const scenarios = (await loadScenarios())
+    .filter(({ name }) => filters.length === 0 || filters.some((filter) => name.includes(filter)))
+    .map((scenario) => (values.locale ? localizeScenario(scenario, values.locale) : scenario));
+  if (scenarios.length === 0) {
+    throw new RangeError(`No scenario name contains "${filters.join('" or "')}"`);
+  }
+
+  await ensurePreviewServer();
+  const browser = await chromium.launch(getLaunchOptions());
+  for (const viewportName of viewportNames) {
+    for (const scenario of scenarios) {
+      for (const errorMessage of await captureScenario(browser, scenario, viewportName)) {
+        console.error(`${scenario.name}: ${errorMessage}`);
+        process.exitCode = 1;
+      }
+    }
+  }
+  await browser.close();
+}
+
+void main();
