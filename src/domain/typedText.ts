@@ -13,15 +13,15 @@ export type TextValidation = { status: 'valid'; value: string } | TextValidation
 const INVISIBLE_PATTERN =
   /[\u00AD\u061C\u115F\u1160\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\u3164\uFFA0]/g;
 
-/**
- * A letter or digit with its marks and joiners (U+200C and U+200D, which Persian and Indic
- * spelling need). The lookahead excludes the two marks that turn a character into an emoji.
- */
-const ALPHANUMERIC_PATTERN = /[\p{L}\p{Nd}](?!\uFE0F|\u20E3)(?:\p{M}|\u200C|\u200D)*/gu;
+/** A code point with its marks and the joiners that Persian and Indic spelling need. */
+const CHARACTER_PATTERN = /.[\p{M}\p{Join_Control}]*/gu;
+const ALPHANUMERIC_PATTERN = /^[\p{L}\p{Nd}]/u;
+/** The two marks that turn a letter or digit into an emoji. */
+const EMOJI_MARK_PATTERN = /\uFE0F|\u20E3/;
 
-const NICKNAME_SEPARATORS = ' ';
-/** Includes the curly quotes, dashes and ellipsis that phone keyboards substitute. */
-const ROBOT_NAME_SEPARATORS = ` -–—_.…,:;!¡?¿'‘’´"“”&#+*/()·・`;
+const NICKNAME_SYMBOLS = new Set(' ');
+/** Includes the curly quotes, dashes, ellipsis and full-width forms that phone keyboards type. */
+const ROBOT_NAME_SYMBOLS = new Set(` -–—_.…,:;!¡?¿'‘’´"“”&#+*/()·・、。！？`);
 
 function normalizeText(input: string): string {
   return input.replace(INVISIBLE_PATTERN, '').replace(/\s+/g, ' ').trim().normalize('NFC');
@@ -31,13 +31,17 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-function validateText(input: string, maxLength: number, separators: string): TextValidation {
+function isAlphanumeric(character: string): boolean {
+  return ALPHANUMERIC_PATTERN.test(character) && !EMOJI_MARK_PATTERN.test(character);
+}
+
+function validateText(input: string, maxLength: number, symbols: Set<string>): TextValidation {
   const value = normalizeText(input);
-  if (value === '') {
+  const characters = value.match(CHARACTER_PATTERN);
+  if (!characters) {
     return { status: 'empty' };
   }
-  const otherCharacters = Array.from(value.replace(ALPHANUMERIC_PATTERN, ''));
-  const character = otherCharacters.find((candidate) => !separators.includes(candidate));
+  const character = characters.find((other) => !isAlphanumeric(other) && !symbols.has(other));
   if (character !== undefined) {
     return { status: 'invalidCharacter', character };
   }
@@ -49,10 +53,10 @@ function validateText(input: string, maxLength: number, separators: string): Tex
 
 /** Accepts letters of any script, digits and spaces. `value` is the normalized input. */
 export function validateNickname(input: string): TextValidation {
-  return validateText(input, MAX_NICKNAME_LENGTH, NICKNAME_SEPARATORS);
+  return validateText(input, MAX_NICKNAME_LENGTH, NICKNAME_SYMBOLS);
 }
 
 /** Accepts the characters of a nickname and common punctuation. */
 export function validateRobotName(input: string): TextValidation {
-  return validateText(input, MAX_ROBOT_NAME_LENGTH, ROBOT_NAME_SEPARATORS);
+  return validateText(input, MAX_ROBOT_NAME_LENGTH, ROBOT_NAME_SYMBOLS);
 }

@@ -32,6 +32,16 @@ export function getReleasedFiles(previous: ProfileData, current: ProfileData): M
   return getMediaFiles(previous).filter((file) => !currentPaths.has(file.path));
 }
 
+/** Returns no paths after a failure, because cleanup must not prevent the records from loading. */
+export function listMediaPaths(fileStore: FileStore): string[] {
+  try {
+    return fileStore.listFiles(MEDIA_DIRECTORY);
+  } catch (error) {
+    console.warn(`Listing directory "${MEDIA_DIRECTORY}" failed`, error);
+    return [];
+  }
+}
+
 /** A failure is only logged: it loses no data, and the next launch deletes the file. */
 export async function deleteFiles(fileStore: FileStore, paths: readonly string[]): Promise<void> {
   for (const path of paths) {

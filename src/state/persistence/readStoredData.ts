@@ -3,7 +3,7 @@ import { getDifferenceMs } from '@/domain/timestamps';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { INITIAL_DEVICE_DATA, type DeviceData } from '../deviceData';
-import { MEDIA_DIRECTORY } from '../mediaFiles';
+import { listMediaPaths } from '../mediaFiles';
 import type { ProfileData } from '../profileData';
 import type { RecordState } from '../recordStore';
 import type { StoreServices } from '../StoreServices';
@@ -104,6 +104,6 @@ export async function readStoredData({
 
   const backupKeys = keys.filter((key) => key.startsWith(BACKUP_KEY_PREFIX));
   const storedBackups = await readRows(storage, backupKeys);
-  const filePaths = fileStore.listFiles(MEDIA_DIRECTORY);
+  const filePaths = listMediaPaths(fileStore);
   return { state: { profiles, device }, storedBackups, pendingBackups, filePaths };
 }
