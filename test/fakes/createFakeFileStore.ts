@@ -43,6 +43,10 @@ export function createFakeFileStore(): FakeFileStore {
       assertRelativePath(path);
       return bytesByPath.has(path);
     },
+    listFiles(directoryPath) {
+      assertRelativePath(directoryPath);
+      return [...bytesByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+    },
     resolveUri(path) {
       assertRelativePath(path);
       return `file:///app-storage/${path}`;

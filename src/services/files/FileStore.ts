@@ -13,6 +13,8 @@ export type FileStore = {
   /** Resolves also when no file exists at `path`. */
   deleteFile(path: string): Promise<void>;
   hasFile(path: string): boolean;
+  /** The paths of all files below `directoryPath`, at any depth. Empty for a missing directory. */
+  listFiles(directoryPath: string): string[];
   /** A URI for a player, an image or the share sheet. It is valid until the app restarts. */
   resolveUri(path: string): string;
 };
