@@ -1,8 +1,40 @@
 import headAnvil from './head-anvil.json';
+import headBucket from './head-bucket.json';
+import headBulb from './head-bulb.json';
+import headCat from './head-cat.json';
+import headClock from './head-clock.json';
+import headCloud from './head-cloud.json';
+import headDino from './head-dino.json';
+import headDiver from './head-diver.json';
 import headDome from './head-dome.json';
+import headElephant from './head-elephant.json';
+import headFishbowl from './head-fishbowl.json';
 import headGoggle from './head-goggle.json';
+import headOwl from './head-owl.json';
 import headScreen from './head-screen.json';
 import headStalks from './head-stalks.json';
+import headSunflower from './head-sunflower.json';
+import headTeapot from './head-teapot.json';
+import headToaster from './head-toaster.json';
 
 /** In tray order. */
-export const HEAD_PARTS: unknown[] = [headScreen, headGoggle, headDome, headStalks, headAnvil];
+export const HEAD_PARTS: unknown[] = [
+  headScreen,
+  headGoggle,
+  headDome,
+  headStalks,
+  headAnvil,
+  headTeapot,
+  headBucket,
+  headFishbowl,
+  headBulb,
+  headOwl,
+  headCat,
+  headToaster,
+  headDiver,
+  headCloud,
+  headElephant,
+  headClock,
+  headDino,
+  headSunflower,
+];
