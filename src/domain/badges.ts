@@ -1,0 +1,3 @@
+/** The boolean fields of a `TestResult`, in display order. */
+export const BADGE_IDS = ['walked', 'ran', 'hopped', 'flew', 'tipped'] as const;
+export type BadgeId = (typeof BADGE_IDS)[number];

@@ -1,0 +1,126 @@
+import { sumBy } from '@/domain/arrays';
+import { listSupportPoints } from '@/domain/colliders';
+import type { MechanismOf } from '@/domain/mechanisms';
+import type { SkeletonPart } from '@/domain/skeleton';
+import { acos, atan2, clamp, type Vector } from '@/physics';
+
+import { getLink } from '../assembly/assembleRobot';
+import { getLinkOrigin, type Link } from '../assembly/link';
+import { getTorsoTilt } from '../assembly/measureRobot';
+import type { SimulationState } from '../simulationState';
+import { createServo, setServoTarget, type Servo } from './servo';
+
+export type TwoLinkLeg = {
+  thigh: Link;
+  shin: Link;
+  foot: Link;
+  hipServo: Servo;
+  kneeServo: Servo;
+  ankleServo: Servo;
+  thighLengthM: number;
+  shinLengthM: number;
+  lengthM: number;
+  /** Distance from the ankle to the farther end of the foot. */
+  footReachM: number;
+  /** 1 when the knee points to the right. */
+  kneeDirection: number;
+  phase: number;
+  /** The ankle's mean x, relative to the hip. */
+  neutralX: number;
+  /** The last commanded position of the ankle, relative to the hip. */
+  ankleTarget: Vector;
+  sensedLift: number;
+  terrainOffsetM: number;
+};
+
+/** Fractions of the leg length. The upper bound avoids the singularity of a straight knee. */
+const MIN_EXTENSION = 0.35;
+export const MAX_EXTENSION = 0.985;
+
+type LegDef = MechanismOf<'stepping' | 'leaping'>['legs'][number];
+
+function createLeg(state: SimulationState, part: SkeletonPart, legDef: LegDef): TwoLinkLeg {
+  const thigh = getLink(state.robot, part, legDef.thigh);
+  const shin = getLink(state.robot, part, legDef.shin);
+  const foot = getLink(state.robot, part, legDef.foot);
+  const thighLengthM = -shin.skeletonBody.offset.y;
+  const shinLengthM = -foot.skeletonBody.offset.y;
+  const hip = getLinkOrigin(thigh);
+  const ankle = getLinkOrigin(foot);
+  const footPoints = foot.skeletonBody.colliders.flatMap(listSupportPoints);
+  return {
+    thigh,
+    shin,
+    foot,
+    hipServo: createServo(thigh),
+    kneeServo: createServo(shin),
+    ankleServo: createServo(foot),
+    thighLengthM,
+    shinLengthM,
+    lengthM: thighLengthM + shinLengthM,
+    footReachM: Math.max(...footPoints.map(({ x, radiusM }) => Math.abs(x) + radiusM)),
+    kneeDirection: shin.skeletonBody.restAngleRad < 0 ? 1 : -1,
+    phase: legDef.phase,
+    sensedLift: 0,
+    terrainOffsetM: 0,
+    neutralX: ankle.x - hip.x,
+    ankleTarget: { x: ankle.x - hip.x, y: ankle.y - hip.y },
+  };
+}
+
+/** Call this in the rest pose. */
+export function createTwoLinkLegs(
+  state: SimulationState,
+  part: SkeletonPart,
+  legDefs: readonly LegDef[],
+): TwoLinkLeg[] {
+  const legs = legDefs.map((legDef) => createLeg(state, part, legDef));
+  return legs.map((leg) => {
+    // The legs of one phase carry the robot together, so their feet are centered under the torso.
+    const supportLegs = legs.filter(({ phase }) => phase === leg.phase);
+    const meanAnkleX = sumBy(supportLegs, ({ foot }) => getLinkOrigin(foot).x) / supportLegs.length;
+    return { ...leg, neutralX: leg.neutralX - SUPPORT_CENTERING * meanAnkleX };
+  });
+}
+
+const SUPPORT_CENTERING = 0.6;
+
+/** Returns the angle between sides `a` and `b` of a triangle, by the law of cosines. */
+function computeInteriorAngle(a: number, b: number, opposite: number): number {
+  return acos(clamp((a * a + b * b - opposite * opposite) / (2 * a * b), -1, 1));
+}
+
+/**
+ * Drives the ankle to `target`, relative to the hip, and the sole to `soleAngle`. Both are in the
+ * world frame while the robot is balanced. A fallen robot uses the torso's frame, so it kicks.
+ */
+export function setAnkleTarget(
+  state: SimulationState,
+  leg: TwoLinkLeg,
+  target: Vector,
+  soleAngle = 0,
+): void {
+  const { thighLengthM, shinLengthM, lengthM, kneeDirection } = leg;
+  const distance = clamp(
+    Math.sqrt(target.x * target.x + target.y * target.y),
+    MIN_EXTENSION * lengthM,
+    MAX_EXTENSION * lengthM,
+  );
+  const legAngle = atan2(target.x, -target.y);
+  const thighAngle =
+    legAngle + kneeDirection * computeInteriorAngle(thighLengthM, distance, shinLengthM);
+  const shinAngle =
+    legAngle - kneeDirection * computeInteriorAngle(shinLengthM, distance, thighLengthM);
+
+  const thighRotation = thighAngle - leg.thigh.restAngle;
+  const shinRotation = shinAngle - leg.shin.restAngle;
+  const parentAngle = state.hasLostBalance ? 0 : getTorsoTilt(state.robot);
+  const torqueFactor = state.legTorqueFactor * (state.hasLostBalance ? FALLEN_TORQUE_FACTOR : 1);
+  setServoTarget(leg.hipServo, thighRotation, torqueFactor, parentAngle);
+  setServoTarget(leg.kneeServo, shinRotation - thighRotation, torqueFactor);
+  setServoTarget(leg.ankleServo, soleAngle - shinRotation, torqueFactor);
+  leg.ankleTarget = target;
+}
+
+/** Enough to kick, but not to throw a fallen robot along the ground. */
+const FALLEN_TORQUE_FACTOR = 0.12;

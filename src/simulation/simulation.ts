@@ -1,0 +1,92 @@
+import { buildSkeleton } from '@/domain/skeleton';
+import type { PartPlacement } from '@/domain/slots';
+import { clamp, createWorld, isTouchingTerrain, stepWorld, TIME_STEP_S } from '@/physics';
+
+import { assembleRobot } from './assembly/assembleRobot';
+import { getTorsoTilt, measureCenterOfMass } from './assembly/measureRobot';
+import { computeCapabilities } from './capabilities';
+import { createControllers } from './controllers/createControllers';
+import type { Environment } from './environment/environment';
+import { createTerrainPolygons, getGroundHeight } from './environment/terrainProfile';
+import { getWindSpeed } from './environment/wind';
+import type { AppliedForces, ControlInput, Controller, SimulationState } from './simulationState';
+
+export type Simulation = { state: SimulationState; controllers: readonly Controller[] };
+
+const THROTTLE_RAMP_DURATION_S = 0.7;
+const MAX_BALANCED_ANGLE_RAD = 0.9;
+/** Bounds stacked gearboxes and turbines. */
+const MIN_LEG_SPEED_FACTOR = 0.5;
+const MAX_LEG_SPEED_FACTOR = 2;
+
+function createZeroForces(): AppliedForces {
+  return { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0, uprightTorque: 0 };
+}
+
+export function createSimulation(
+  parts: readonly PartPlacement[],
+  environment: Environment,
+): Simulation {
+  const { terrain, gravityMps2 } = environment;
+  const world = createWorld({ gravity: -gravityMps2, terrain: createTerrainPolygons(terrain) });
+  const robot = assembleRobot(world, buildSkeleton(parts), getGroundHeight(terrain, 0));
+  const state: SimulationState = {
+    world,
+    robot,
+    environment: { ...environment },
+    capabilities: computeCapabilities(robot.skeleton),
+    stepIndex: 0,
+    // A lift command that is constant from the first step requests no jump.
+    input: { direction: 0, isLifting: true },
+    throttle: 0,
+    legSpeedFactor: 1,
+    legTorqueFactor: 1,
+    windSpeedMps: 0,
+    centerOfMass: measureCenterOfMass(robot),
+    airborneStepCount: 0,
+    hasLostBalance: false,
+    isJumpRequested: false,
+    isJumping: false,
+    forces: createZeroForces(),
+  };
+  return { state, controllers: createControllers(state) };
+}
+
+function applyControlInput(state: SimulationState, input: ControlInput): void {
+  const maxThrottleChange = TIME_STEP_S / THROTTLE_RAMP_DURATION_S;
+  state.throttle += clamp(input.direction - state.throttle, -maxThrottleChange, maxThrottleChange);
+  state.isJumpRequested = input.isLifting && !state.input.isLifting;
+  state.input = input;
+}
+
+function applyEnvironment(state: SimulationState): void {
+  const { gearRatio, torqueBoost, turbineGain } = state.capabilities;
+  state.world.gravity = -state.environment.gravityMps2;
+  state.windSpeedMps = getWindSpeed(state.environment.windSpeedMps, state.stepIndex);
+  state.legTorqueFactor = torqueBoost / gearRatio;
+  state.legSpeedFactor = clamp(
+    gearRatio * (1 + turbineGain * Math.abs(state.windSpeedMps)),
+    MIN_LEG_SPEED_FACTOR,
+    MAX_LEG_SPEED_FACTOR,
+  );
+}
+
+function updateMeasurements(state: SimulationState): void {
+  const { robot } = state;
+  state.centerOfMass = measureCenterOfMass(robot);
+  state.airborneStepCount = robot.bodies.some(isTouchingTerrain) ? 0 : state.airborneStepCount + 1;
+  state.hasLostBalance = Math.abs(getTorsoTilt(robot)) > MAX_BALANCED_ANGLE_RAD;
+}
+
+/** Advances the simulation by 1/60 s. */
+export function stepSimulation({ state, controllers }: Simulation, input: ControlInput): void {
+  applyControlInput(state, input);
+  applyEnvironment(state);
+  state.forces = createZeroForces();
+  for (const runController of controllers) {
+    runController();
+  }
+  stepWorld(state.world);
+  state.stepIndex += 1;
+  updateMeasurements(state);
+}
