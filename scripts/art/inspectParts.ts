@@ -88,7 +88,7 @@ function drawColliders(graphics: Graphics, canvas: SkCanvas, skeleton: Skeleton,
     canvas.rotate((angle * 180) / Math.PI, 0, 0);
     for (const collider of colliders) {
       if (collider.type === 'circle') {
-        canvas.drawCircle(collider.center.x, collider.center.y, collider.radiusM, paint);
+        canvas.drawCircle(collider.center.x, collider.center.y, collider.radius, paint);
       } else {
         canvas.drawPath(graphics.Skia.Path.Polygon(collider.vertices, true), paint);
       }

@@ -8,7 +8,7 @@ export const CENTIMETERS_PER_METER = 100;
 export type Position = { x: number; y: number };
 
 export type SkeletonCollider =
-  | { type: 'circle'; center: Position; radiusM: number }
+  | { type: 'circle'; center: Position; radius: number }
   /** `vertices` are counterclockwise. */
   | { type: 'polygon'; vertices: Position[] };
 
@@ -32,7 +32,7 @@ export function convertCollider(collider: PartCollider, isMirrored: boolean): Sk
       return {
         type: 'circle',
         center: convertPoint(collider.center, isMirrored),
-        radiusM: collider.radius / CENTIMETERS_PER_METER,
+        radius: collider.radius / CENTIMETERS_PER_METER,
       };
     case 'polygon':
       return convertPolygon(collider.points, isMirrored);
@@ -54,6 +54,6 @@ export type SupportPoint = Position & { radiusM: number };
 /** Returns the discs whose convex hull is `collider`. A polygon's vertices have radius 0. */
 export function listSupportPoints(collider: SkeletonCollider): SupportPoint[] {
   return collider.type === 'circle'
-    ? [{ ...collider.center, radiusM: collider.radiusM }]
+    ? [{ ...collider.center, radiusM: collider.radius }]
     : collider.vertices.map((vertex) => ({ ...vertex, radiusM: 0 }));
 }

@@ -36,7 +36,7 @@ function measureTriangle(a: Position, b: Position, c: Position): MassProperties 
 /** Splits `collider` into pieces with a density of 1 kg/m². */
 function listUnitDensityPieces(collider: SkeletonCollider): MassProperties[] {
   if (collider.type === 'circle') {
-    const squaredRadius = collider.radiusM * collider.radiusM;
+    const squaredRadius = collider.radius * collider.radius;
     const mass = Math.PI * squaredRadius;
     return [{ ...collider.center, mass, inertia: (mass * squaredRadius) / 2 }];
   }
