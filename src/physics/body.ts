@@ -1,4 +1,4 @@
-import { createCollider, type Collider, type ColliderDef } from './collider';
+import { createCollider, type Collider, type ColliderDef, type ColliderVertex } from './collider';
 import type { Contact } from './contact';
 import { clamp, type Vector } from './math';
 import { cos, sin } from './trigonometry';
@@ -41,14 +41,15 @@ export type Body = {
   readonly colliders: readonly Collider[];
   /** Distance from the centre of mass to the farthest collider point, m. */
   readonly boundingRadius: number;
-  contacts: Contact[];
+  /** The same without circles' radii, since spinning a circle about its centre moves no surface. */
+  readonly vertexRadius: number;
+  contacts: readonly Contact[];
+  /** How much farther the body can move before it may touch a feature not in `contacts`, m. */
+  clearance: number;
 };
 
-function computeBoundingRadius(colliders: readonly Collider[]): number {
-  const distances = colliders
-    .flatMap((collider) => collider.vertices)
-    .map(({ localX, localY, radius }) => Math.sqrt(localX * localX + localY * localY) + radius);
-  return Math.max(0, ...distances);
+function getVertexDistance({ localX, localY }: ColliderVertex): number {
+  return Math.sqrt(localX * localX + localY * localY);
 }
 
 export function createBody(def: BodyDef): Body {
@@ -56,6 +57,7 @@ export function createBody(def: BodyDef): Body {
     throw new RangeError(`mass ${def.mass} and inertia ${def.inertia} must be positive`);
   }
   const colliders = def.colliders.map(createCollider);
+  const vertices = colliders.flatMap((collider) => collider.vertices);
   return {
     velocityX: 0,
     velocityY: 0,
@@ -73,8 +75,13 @@ export function createBody(def: BodyDef): Body {
     mass: def.mass,
     inertia: def.inertia,
     colliders,
-    boundingRadius: computeBoundingRadius(colliders),
+    boundingRadius: Math.max(
+      0,
+      ...vertices.map((vertex) => getVertexDistance(vertex) + vertex.radius),
+    ),
+    vertexRadius: Math.max(0, ...vertices.map(getVertexDistance)),
     contacts: [],
+    clearance: 0,
   };
 }
 

@@ -15,6 +15,9 @@ export type ColliderVertex = {
   readonly localX: number;
   readonly localY: number;
   readonly radius: number;
+  /** The direction in which a polygon's vertex points, of any length; zero for a circle. */
+  readonly outwardX: number;
+  readonly outwardY: number;
 };
 
 /** A circle has one vertex and no faces. */
@@ -23,14 +26,27 @@ export type Collider = Material & {
   readonly faces: readonly Face[];
 };
 
+function createPolygonVertex(point: Vector, faces: readonly Face[]): ColliderVertex {
+  const adjacentFaces = faces.filter(({ start, end }) => start === point || end === point);
+  return {
+    localX: point.x,
+    localY: point.y,
+    radius: 0,
+    outwardX: adjacentFaces.reduce((sum, face) => sum + face.normalX, 0),
+    outwardY: adjacentFaces.reduce((sum, face) => sum + face.normalY, 0),
+  };
+}
+
 export function createCollider(def: ColliderDef): Collider {
   const { friction, restitution } = def;
   if (def.type === 'circle') {
-    const vertex = { localX: def.center.x, localY: def.center.y, radius: def.radius };
+    const { center, radius } = def;
+    const vertex = { localX: center.x, localY: center.y, radius, outwardX: 0, outwardY: 0 };
     return { vertices: [vertex], faces: [], friction, restitution };
   }
-  const vertices = def.vertices.map(({ x, y }) => ({ localX: x, localY: y, radius: 0 }));
-  return { vertices, faces: createFaces(def.vertices), friction, restitution };
+  const faces = createFaces(def.vertices);
+  const vertices = def.vertices.map((point) => createPolygonVertex(point, faces));
+  return { vertices, faces, friction, restitution };
 }
 
 /** Returns undefined when `collider` is a polygon. */

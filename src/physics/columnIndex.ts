@@ -1,9 +1,12 @@
-/** About the size of the largest body, so a column holds a handful of edges. */
+/** About the size of a stair, so a column holds a handful of edges. */
 const COLUMN_WIDTH_M = 0.5;
 
+/** Columns per entry: enough that one entry usually covers a body and its margin. */
+const ENTRY_COLUMN_COUNT = 3;
+
 /**
- * The broad phase: static items bucketed along x. Entry i lists the items that overlap columns i
- * and i + 1, so a query no wider than a column is answered by one stored list.
+ * The broad phase: static items bucketed along x. Entry i lists the items that overlap any of the
+ * ENTRY_COLUMN_COUNT columns from column i, so most queries return a stored list.
  */
 export type ColumnIndex<Item> = {
   readonly firstColumn: number;
@@ -17,11 +20,13 @@ function getColumn(x: number): number {
 }
 
 export function createColumnIndex<Item extends Extent>(items: readonly Item[]): ColumnIndex<Item> {
-  const firstColumn = getColumn(Math.min(0, ...items.map((item) => item.minX))) - 1;
+  const firstColumn =
+    getColumn(Math.min(0, ...items.map((item) => item.minX))) - ENTRY_COLUMN_COUNT;
   const lastColumn = getColumn(Math.max(0, ...items.map((item) => item.maxX)));
   const entries = Array.from({ length: lastColumn - firstColumn + 1 }, (): Item[] => []);
   for (const item of items) {
-    for (let column = getColumn(item.minX) - 1; column <= getColumn(item.maxX); column++) {
+    const startColumn = getColumn(item.minX) - ENTRY_COLUMN_COUNT + 1;
+    for (let column = startColumn; column <= getColumn(item.maxX); column++) {
       entries[column - firstColumn]?.push(item);
     }
   }
@@ -29,21 +34,19 @@ export function createColumnIndex<Item extends Extent>(items: readonly Item[]): 
 }
 
 /** Returns every item that overlaps [minX, maxX] once, and possibly some that are only nearby. */
-export function queryColumnIndex<Item>(
+export function queryColumnIndex<Item extends Extent>(
   index: ColumnIndex<Item>,
   minX: number,
   maxX: number,
 ): readonly Item[] {
-  const { entries, firstColumn } = index;
   const column = getColumn(minX);
-  if (maxX < (column + 2) * COLUMN_WIDTH_M) return entries[column - firstColumn] ?? [];
+  const entryIndex = column - index.firstColumn;
+  const items = index.entries[entryIndex] ?? [];
+  const entryMaxX = (column + ENTRY_COLUMN_COUNT) * COLUMN_WIDTH_M;
+  const hasRemainder = maxX >= entryMaxX && entryIndex < index.entries.length;
+  if (!hasRemainder) return items;
 
-  const items: Item[] = [];
-  const lastEntry = Math.min(getColumn(maxX) - firstColumn, entries.length - 1);
-  for (let entry = Math.max(column - firstColumn, 0); entry <= lastEntry; entry += 2) {
-    for (const item of entries[entry] ?? []) {
-      if (!items.includes(item)) items.push(item);
-    }
-  }
-  return items;
+  const nextMinX = Math.max(entryMaxX, index.firstColumn * COLUMN_WIDTH_M);
+  const remainingItems = queryColumnIndex(index, nextMinX, maxX);
+  return items.concat(remainingItems.filter((item) => item.minX >= entryMaxX));
 }

@@ -1,12 +1,13 @@
 import type { Body } from './body';
 import type { Collider, ColliderVertex } from './collider';
+import type { Vector } from './math';
 import type { TerrainEdge } from './terrainEdge';
 import { TIME_STEP_S } from './timeStep';
 
 /** A body this close to terrain counts as touching it. */
-const TOUCH_DISTANCE_M = 0.005;
+export const TOUCH_DISTANCE_M = 0.005;
 
-/** A body feature and a terrain feature that may touch during this step. */
+/** A body feature and a terrain feature that touch or may soon touch. */
 export type Contact = {
   readonly body: Body;
   readonly collider: Collider;
@@ -29,11 +30,8 @@ export type Contact = {
   /** Impulses summed over the step, N·s. */
   totalNormalImpulse: number;
   totalTangentImpulse: number;
-  /** Closing speed before the contact took load, m/s. */
+  /** Closing speed while the contact carries no load, m/s; 0 once it does. */
   approachSpeed: number;
-  /** The separating speed that restitution enforces, m/s, and for how much longer. */
-  reboundSpeed: number;
-  reboundTimeS: number;
 };
 
 /** Mean force of the terrain on a body over the last step (N), and its centre of pressure (m). */
@@ -55,8 +53,8 @@ export function createContact(
     normalImpulse: 0,
     tangentImpulse: 0,
     separation: Infinity,
-    directionX: 0,
-    directionY: 0,
+    directionX: edge.normalX,
+    directionY: edge.normalY,
     normalArm: 0,
     tangentArm: 0,
     collider,
@@ -68,12 +66,19 @@ export function createContact(
     totalNormalImpulse: 0,
     totalTangentImpulse: 0,
     approachSpeed: 0,
-    reboundSpeed: 0,
-    reboundTimeS: 0,
   };
 }
 
-/** Whether the last step left `body` within 5 mm of terrain. False before the first step. */
+export function getContactPoint(contact: Contact): Vector {
+  const { body, directionX, directionY, normalArm, tangentArm } = contact;
+  // r = tangentArm × normal − normalArm × tangent
+  return {
+    x: body.x + tangentArm * directionX + normalArm * directionY,
+    y: body.y + tangentArm * directionY - normalArm * directionX,
+  };
+}
+
+/** Whether `body` is within TOUCH_DISTANCE_M of terrain. */
 export function isTouchingTerrain(body: Body): boolean {
   for (const contact of body.contacts) {
     if (contact.separation <= TOUCH_DISTANCE_M) return true;
@@ -85,23 +90,24 @@ export function isTouchingTerrain(body: Body): boolean {
 export function getContactForce(body: Body): ContactForce | undefined {
   let impulseX = 0;
   let impulseY = 0;
-  let weightedArmX = 0;
-  let weightedArmY = 0;
+  let weightedX = 0;
+  let weightedY = 0;
   let weight = 0;
   for (const contact of body.contacts) {
-    const { directionX, directionY, normalArm, tangentArm, totalNormalImpulse } = contact;
-    impulseX += totalNormalImpulse * directionX - contact.totalTangentImpulse * directionY;
-    impulseY += totalNormalImpulse * directionY + contact.totalTangentImpulse * directionX;
-    // r = tangentArm × normal − normalArm × tangent
-    weightedArmX += totalNormalImpulse * (tangentArm * directionX + normalArm * directionY);
-    weightedArmY += totalNormalImpulse * (tangentArm * directionY - normalArm * directionX);
+    const { directionX, directionY, totalNormalImpulse, totalTangentImpulse } = contact;
+    if (totalNormalImpulse <= 0) continue;
+    const point = getContactPoint(contact);
+    impulseX += totalNormalImpulse * directionX - totalTangentImpulse * directionY;
+    impulseY += totalNormalImpulse * directionY + totalTangentImpulse * directionX;
+    weightedX += totalNormalImpulse * point.x;
+    weightedY += totalNormalImpulse * point.y;
     weight += totalNormalImpulse;
   }
   if (weight === 0) return undefined;
   return {
     forceX: impulseX / TIME_STEP_S,
     forceY: impulseY / TIME_STEP_S,
-    pointX: body.x + weightedArmX / weight,
-    pointY: body.y + weightedArmY / weight,
+    pointX: weightedX / weight,
+    pointY: weightedY / weight,
   };
 }

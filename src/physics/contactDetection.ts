@@ -1,86 +1,102 @@
-// Once a step, lists the feature pairs that can touch before the step ends.
+// Lists the feature pairs that are within a margin of touching. A body's list stays valid until the
+// body has travelled that margin, so slow bodies and bodies far from terrain are seldom tested.
 import type { Body } from './body';
 import type { Collider, ColliderVertex } from './collider';
 import { queryColumnIndex } from './columnIndex';
-import { createContact, type Contact } from './contact';
+import { createContact, TOUCH_DISTANCE_M, type Contact } from './contact';
 import type { Terrain } from './terrain';
 import type { TerrainEdge } from './terrainEdge';
 import { TIME_STEP_S } from './timeStep';
 
-/** Added to a body's predicted travel, to cover speed that it gains during the step. */
-const SPECULATIVE_MARGIN_M = 0.03;
+/** The margin is this plus one step's travel. More lists idle pairs; less repeats detection. */
+const BASE_MARGIN_M = 0.03;
 
-/** Reuses the pair's contact from the previous step, whose impulses warm-start the solver. */
-function addContact(
+/** How far beyond the margin the broad phase looks, in order to grant a longer clearance. */
+const EXTRA_SEARCH_DISTANCE_M = 0.1;
+
+/** Reuses the pair's existing contact, whose impulses warm-start the solver. */
+function findOrCreateContact(
   body: Body,
-  previousContacts: readonly Contact[],
   collider: Collider,
   edge: TerrainEdge,
   vertex?: ColliderVertex,
-): void {
-  for (const contact of previousContacts) {
+): Contact {
+  for (const contact of body.contacts) {
     if (contact.vertex === vertex && contact.edge === edge && contact.collider === collider) {
-      body.contacts.push(contact);
-      return;
+      return contact;
     }
   }
-  body.contacts.push(createContact(body, collider, edge, vertex));
+  return createContact(body, collider, edge, vertex);
 }
 
-function detectEdgeContacts(
+/** The narrow phase: appends to `contacts` the pairs of `body` and `edge` within `margin`. */
+function appendEdgeContacts(
+  contacts: Contact[],
   body: Body,
-  previousContacts: readonly Contact[],
   edge: TerrainEdge,
   margin: number,
 ): void {
-  const { x, y, cosine, sine, boundingRadius } = body;
-  const { normalX, normalY, startCorner } = edge;
-  const range = boundingRadius + margin;
+  const { x, y, cosine, sine } = body;
+  const { normalX, normalY, minTangent, maxTangent } = edge;
+  const range = body.boundingRadius + margin;
   const centerHeight = normalX * x + normalY * y - edge.offset;
   if (centerHeight > range) return;
 
   const centerTangent = normalX * y - normalY * x;
   const localNormalX = cosine * normalX + sine * normalY;
   const localNormalY = cosine * normalY - sine * normalX;
-  const vertexMargin = margin + Math.abs(body.angularVelocity) * boundingRadius * TIME_STEP_S;
-  const cornerTangent = centerTangent - edge.minTangent;
+  const cornerTangent = centerTangent - minTangent;
   const isNearCorner =
-    startCorner !== undefined &&
+    edge.startCorner !== undefined &&
     centerHeight * centerHeight + cornerTangent * cornerTangent < range * range;
 
   for (const collider of body.colliders) {
-    if (isNearCorner) addContact(body, previousContacts, collider, edge);
+    if (isNearCorner) contacts.push(findOrCreateContact(body, collider, edge));
     for (const vertex of collider.vertices) {
       const { localX, localY } = vertex;
       const height = centerHeight + localNormalX * localX + localNormalY * localY;
-      if (height - vertex.radius > vertexMargin || height < -edge.maxDepth) continue;
+      if (height - vertex.radius > margin || height < -edge.maxDepth) continue;
       const tangent = centerTangent + localNormalX * localY - localNormalY * localX;
-      if (tangent > edge.minTangent - vertexMargin && tangent < edge.maxTangent + vertexMargin) {
-        addContact(body, previousContacts, collider, edge, vertex);
+      if (tangent > minTangent - margin && tangent < maxTangent + margin) {
+        contacts.push(findOrCreateContact(body, collider, edge, vertex));
       }
     }
   }
 }
 
-/** Replaces each body's `contacts` and returns them all. */
-export function detectContacts(bodies: readonly Body[], terrain: Terrain): Contact[] {
+export function detectContacts(body: Body, terrain: Terrain, speed: number): void {
+  const { x, y, boundingRadius } = body;
+  const margin = BASE_MARGIN_M + speed * TIME_STEP_S;
+  let clearance = margin + EXTRA_SEARCH_DISTANCE_M;
+  const range = boundingRadius + clearance;
   const contacts: Contact[] = [];
-  for (const body of bodies) {
-    const { x, velocityX, velocityY, contacts: previousContacts } = body;
-    const speed = Math.sqrt(velocityX * velocityX + velocityY * velocityY);
-    const margin = SPECULATIVE_MARGIN_M + speed * TIME_STEP_S;
-    const range = body.boundingRadius + margin;
-    const minX = x - range;
-    const maxX = x + range;
-    const minY = body.y - range;
-
-    body.contacts = [];
-    for (const edge of queryColumnIndex(terrain.edgeIndex, minX, maxX)) {
-      if (edge.maxY > minY && edge.maxX > minX && edge.minX < maxX) {
-        detectEdgeContacts(body, previousContacts, edge, margin);
-      }
-    }
-    for (const contact of body.contacts) contacts.push(contact);
+  for (const edge of queryColumnIndex(terrain.edgeIndex, x - range, x + range)) {
+    const boundsDistance = Math.max(y - edge.maxY, edge.minX - x, x - edge.maxX) - boundingRadius;
+    if (boundsDistance < clearance) clearance = boundsDistance;
+    if (boundsDistance < margin) appendEdgeContacts(contacts, body, edge, margin);
   }
-  return contacts;
+  body.contacts = contacts;
+  body.clearance = Math.max(clearance, margin) - TOUCH_DISTANCE_M;
+}
+
+/**
+ * Accounts for `elapsedS` of motion, and repeats detection for each body that could reach an
+ * unlisted feature within `lookaheadS`.
+ */
+export function updateContacts(
+  bodies: readonly Body[],
+  terrain: Terrain,
+  elapsedS: number,
+  lookaheadS: number,
+): void {
+  for (const body of bodies) {
+    const { velocityX, velocityY } = body;
+    const vertexSpeed = body.angularVelocity * body.vertexRadius;
+    const speed =
+      Math.sqrt(velocityX * velocityX + velocityY * velocityY) +
+      (vertexSpeed < 0 ? -vertexSpeed : vertexSpeed);
+    const clearance = body.clearance - speed * elapsedS;
+    if (clearance < speed * lookaheadS) detectContacts(body, terrain, speed);
+    else body.clearance = clearance;
+  }
 }

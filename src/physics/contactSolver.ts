@@ -1,5 +1,6 @@
 // Normal:    C = separation ≥ 0,   Ċ = n · v + ω (r × n),   λn ≥ 0
 // Friction:  t · v + ω (r × t) = 0,   |λt| ≤ friction × λn
+import type { Body } from './body';
 import type { Contact } from './contact';
 import { collideVertexWithEdge, collideWithCorner } from './contactGeometry';
 import type { Softness } from './softness';
@@ -10,67 +11,55 @@ const ACTIVATION_DISTANCE_M = 0.008;
 /** Caps position correction, so a body created inside terrain is not thrown out. */
 const MAX_DEPENETRATION_SPEED_M_PER_S = 3;
 
-/** Slower impacts are inelastic, so a bouncing body comes to rest. */
-const MIN_RESTITUTION_SPEED_M_PER_S = 1;
-
-/**
- * How long a contact enforces its rebound speed. A single impulse would reverse only a light foot;
- * this is long enough for the joints to pass the rebound on to the bodies behind it.
- */
-const REBOUND_DURATION_S = 0.015;
-
-export function prepareContacts(contacts: readonly Contact[], subStepRatio: number): void {
-  for (const contact of contacts) {
-    contact.normalImpulse *= subStepRatio;
-    contact.tangentImpulse *= subStepRatio;
-    contact.totalNormalImpulse = 0;
-    contact.totalTangentImpulse = 0;
+export function prepareContacts(bodies: readonly Body[], subStepRatio: number): void {
+  for (const { contacts } of bodies) {
+    if (contacts.length === 0) continue;
+    for (const contact of contacts) {
+      contact.normalImpulse *= subStepRatio;
+      contact.tangentImpulse *= subStepRatio;
+      contact.totalNormalImpulse = 0;
+      contact.totalTangentImpulse = 0;
+    }
   }
 }
 
-/** Measures `contacts` at the current pose and returns those that the solver must visit. */
-export function linearizeContacts(contacts: readonly Contact[], subStepS: number): Contact[] {
-  const activeContacts: Contact[] = [];
-  for (const contact of contacts) {
-    const { body, vertex } = contact;
-    const separation = vertex ? collideVertexWithEdge(contact, vertex) : collideWithCorner(contact);
-    contact.separation = separation;
-    if (contact.normalImpulse > 0 && separation < Infinity) {
-      activeContacts.push(contact);
-      continue;
-    }
-
-    const approachSpeed = -(
-      contact.directionX * body.velocityX +
-      contact.directionY * body.velocityY +
-      contact.normalArm * body.angularVelocity
-    );
-    contact.approachSpeed = approachSpeed;
+/** Measures `contact` at the current pose and returns whether the solver must visit it. */
+function linearizeContact(contact: Contact, subStepS: number): boolean {
+  const { body, vertex } = contact;
+  const separation = vertex ? collideVertexWithEdge(contact, vertex) : collideWithCorner(contact);
+  contact.separation = separation;
+  if (separation === Infinity) {
     contact.normalImpulse = 0;
     contact.tangentImpulse = 0;
-    contact.reboundTimeS = 0;
-    if (separation - approachSpeed * subStepS < ACTIVATION_DISTANCE_M) activeContacts.push(contact);
+    return false;
   }
-  return activeContacts;
+  if (contact.normalImpulse > 0) {
+    contact.approachSpeed = 0;
+    return true;
+  }
+  const approachSpeed = -(
+    contact.directionX * body.velocityX +
+    contact.directionY * body.velocityY +
+    contact.normalArm * body.angularVelocity
+  );
+  contact.approachSpeed = approachSpeed;
+  return separation - approachSpeed * subStepS < ACTIVATION_DISTANCE_M;
 }
 
-/** Newton's law of restitution: rebound speed = restitution × approach speed. */
-export function updateRebounds(
-  contacts: readonly Contact[],
-  gravity: number,
+/** Overwrites `activeContacts` in place, which on Hermes costs far less than filling a new array. */
+export function linearizeContacts(
+  bodies: readonly Body[],
+  activeContacts: Contact[],
   subStepS: number,
 ): void {
-  for (const contact of contacts) {
-    if (contact.reboundTimeS > 0) {
-      // The target follows free flight, so it does no work on a body that has already rebounded.
-      contact.reboundSpeed += gravity * contact.directionY * subStepS;
-      contact.reboundTimeS = contact.reboundSpeed > 0 ? contact.reboundTimeS - subStepS : 0;
-    } else if (contact.approachSpeed > MIN_RESTITUTION_SPEED_M_PER_S && contact.normalImpulse > 0) {
-      contact.reboundSpeed = contact.restitution * contact.approachSpeed;
-      contact.reboundTimeS = REBOUND_DURATION_S;
-      contact.approachSpeed = 0;
+  let activeCount = 0;
+  for (const { contacts } of bodies) {
+    if (contacts.length === 0) continue;
+    for (const contact of contacts) {
+      if (linearizeContact(contact, subStepS)) activeContacts[activeCount++] = contact;
     }
   }
+  if (activeContacts.length > activeCount) activeContacts.length = activeCount;
 }
 
 export function warmStartContacts(contacts: readonly Contact[]): void {
@@ -100,8 +89,6 @@ export function solveContacts(
     let minSpeed = -contact.separation / subStepS;
     if (minSpeed > 0) minSpeed *= biasFactor;
     if (minSpeed > MAX_DEPENETRATION_SPEED_M_PER_S) minSpeed = MAX_DEPENETRATION_SPEED_M_PER_S;
-    if (contact.reboundTimeS > 0 && contact.reboundSpeed > minSpeed)
-      minSpeed = contact.reboundSpeed;
 
     // λn ← max(0, impulseScale (λn + m (minSpeed − Ċ)))
     const normalSpeed =

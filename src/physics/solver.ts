@@ -1,13 +1,11 @@
 import { prepareAngularMotors, solveAngularMotors, warmStartAngularMotors } from './angularMotor';
 import { clearForces, integratePositions, integrateVelocities } from './body';
-import type { Contact } from './contact';
-import { detectContacts } from './contactDetection';
+import { updateContacts } from './contactDetection';
 import {
   accumulateContactImpulses,
   linearizeContacts,
   prepareContacts,
   solveContacts,
-  updateRebounds,
   warmStartContacts,
 } from './contactSolver';
 import {
@@ -16,6 +14,7 @@ import {
   solvePrismaticJoints,
   warmStartPrismaticJoints,
 } from './prismaticJoint';
+import { applyRestitution } from './restitution';
 import {
   linearizeRevoluteJoints,
   prepareRevoluteJoints,
@@ -23,30 +22,27 @@ import {
   warmStartRevoluteJoints,
 } from './revoluteJoint';
 import { CONTACT_SOFTNESS, JOINT_SOFTNESS, RELAX_SOFTNESS, type Softness } from './softness';
-import { selectSubStepCount, TIME_STEP_S } from './timeStep';
+import { selectSubStepCount } from './subStepCount';
+import { TIME_STEP_S } from './timeStep';
 import type { World } from './world';
 
 /** Reads the motor commands, and rescales stored impulses so that they mean the same forces. */
-function prepareConstraints(
-  world: World,
-  contacts: readonly Contact[],
-  subStepCount: number,
-): void {
+function prepareConstraints(world: World, subStepCount: number): void {
   const subStepS = TIME_STEP_S / subStepCount;
   const subStepRatio = world.subStepCount / subStepCount;
   world.subStepCount = subStepCount;
   prepareAngularMotors(world.angularMotors, subStepRatio);
   prepareRevoluteJoints(world.revoluteJoints, subStepS, subStepRatio);
   preparePrismaticJoints(world.prismaticJoints, subStepS, subStepRatio);
-  prepareContacts(contacts, subStepRatio);
+  prepareContacts(world.bodies, subStepRatio);
 }
 
 /** Applies the previous sub-step's impulses as the initial estimate. */
-function warmStartConstraints(world: World, contacts: readonly Contact[]): void {
+function warmStartConstraints(world: World): void {
   warmStartAngularMotors(world.angularMotors);
   warmStartRevoluteJoints(world.revoluteJoints);
   warmStartPrismaticJoints(world.prismaticJoints);
-  warmStartContacts(contacts);
+  warmStartContacts(world.activeContacts);
 }
 
 function solveJoints(world: World, subStepS: number, softness: Softness): void {
@@ -55,26 +51,32 @@ function solveJoints(world: World, subStepS: number, softness: Softness): void {
   solvePrismaticJoints(world.prismaticJoints, subStepS, softness);
 }
 
+/** Caches every constraint's Jacobian and position error at the current pose. */
+function linearizeConstraints(world: World, subStepS: number): void {
+  linearizeRevoluteJoints(world.revoluteJoints);
+  linearizePrismaticJoints(world.prismaticJoints);
+  linearizeContacts(world.bodies, world.activeContacts, subStepS);
+}
+
 /** Advances `world` by TIME_STEP_S. */
 export function stepWorld(world: World): void {
-  const { bodies, gravity } = world;
-  const contacts = detectContacts(bodies, world.terrain);
-  let activeContacts = linearizeContacts(contacts, TIME_STEP_S / world.subStepCount);
-  const subStepCount = selectSubStepCount(bodies, contacts, world.subStepCount);
+  const { bodies, islands, activeContacts } = world;
+  const subStepCount = selectSubStepCount(islands, world.subStepCount);
   const subStepS = TIME_STEP_S / subStepCount;
-  prepareConstraints(world, contacts, subStepCount);
+  prepareConstraints(world, subStepCount);
 
   for (let subStepIndex = 0; subStepIndex < subStepCount; subStepIndex++) {
-    integrateVelocities(bodies, gravity, subStepS);
-    warmStartConstraints(world, activeContacts);
+    integrateVelocities(bodies, world.gravity, subStepS);
+    warmStartConstraints(world);
     solveJoints(world, subStepS, JOINT_SOFTNESS);
     solveContacts(activeContacts, subStepS, CONTACT_SOFTNESS);
 
     integratePositions(bodies, subStepS);
-    linearizeRevoluteJoints(world.revoluteJoints);
-    linearizePrismaticJoints(world.prismaticJoints);
-    activeContacts = linearizeContacts(contacts, subStepS);
-    updateRebounds(activeContacts, gravity, subStepS);
+    // The last sub-step looks a whole step ahead, for the next call of selectSubStepCount.
+    const lookaheadS = subStepIndex === subStepCount - 1 ? TIME_STEP_S : subStepS;
+    updateContacts(bodies, world.terrain, subStepS, lookaheadS);
+    linearizeConstraints(world, subStepS);
+    applyRestitution(islands, activeContacts, subStepS);
 
     solveJoints(world, subStepS, RELAX_SOFTNESS);
     solveContacts(activeContacts, subStepS, RELAX_SOFTNESS);

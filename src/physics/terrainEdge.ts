@@ -18,6 +18,8 @@ export type TerrainCorner = {
   readonly cornerY: number;
   readonly incomingFace: Face;
   readonly outgoingFace: Face;
+  /** At depth d below either face, the corner's bisector is d × this from the corner along it. */
+  readonly bisectorSlope: number;
 };
 
 /**
@@ -33,36 +35,24 @@ export type TerrainEdge = Material & {
   readonly offset: number;
   readonly minTangent: number;
   readonly maxTangent: number;
-  /**
-   * Below a convex corner, the bisector divides the interior between the two edges: the tangent
-   * range narrows by this slope for each metre of depth.
-   */
-  readonly startBisectorSlope: number;
-  readonly endBisectorSlope: number;
   readonly maxDepth: number;
   readonly startCorner: TerrainCorner | undefined;
+  readonly endCorner: TerrainCorner | undefined;
 };
 
 function getTangentCoordinate(face: Face, point: Vector): number {
   return face.normalX * point.y - face.normalY * point.x;
 }
 
-function getTurnSine(incomingFace: Face, outgoingFace: Face): number {
-  return incomingFace.normalX * outgoingFace.normalY - incomingFace.normalY * outgoingFace.normalX;
-}
-
 function createCorner(incomingFace?: Face, outgoingFace?: Face): TerrainCorner | undefined {
   if (!incomingFace || !outgoingFace) return undefined;
-  if (getTurnSine(incomingFace, outgoingFace) < MIN_CORNER_SINE) return undefined;
-  const { x, y } = outgoingFace.start;
-  return { cornerX: x, cornerY: y, incomingFace, outgoingFace };
-}
-
-/** tan(turn / 2) = sin(turn) / (1 + cos(turn)) */
-function computeBisectorSlope({ incomingFace, outgoingFace }: TerrainCorner): number {
-  const turnCosine =
-    incomingFace.normalX * outgoingFace.normalX + incomingFace.normalY * outgoingFace.normalY;
-  return getTurnSine(incomingFace, outgoingFace) / (1 + turnCosine);
+  const { normalX, normalY, start } = outgoingFace;
+  const turnSine = incomingFace.normalX * normalY - incomingFace.normalY * normalX;
+  const turnCosine = incomingFace.normalX * normalX + incomingFace.normalY * normalY;
+  if (turnSine < MIN_CORNER_SINE) return undefined;
+  // tan(turn / 2) = sin(turn) / (1 + cos(turn))
+  const bisectorSlope = turnSine / (1 + turnCosine);
+  return { cornerX: start.x, cornerY: start.y, incomingFace, outgoingFace, bisectorSlope };
 }
 
 /** Stops halfway to an opposite face, so a thin platform's underside ignores a body on top. */
@@ -102,10 +92,9 @@ export function createTerrainEdge(
     offset: segment.offset,
     minTangent: getTangentCoordinate(segment, start) - (startCorner ? 0 : JUNCTION_OVERLAP_M),
     maxTangent: getTangentCoordinate(segment, end) + (endCorner ? 0 : JUNCTION_OVERLAP_M),
-    startBisectorSlope: startCorner ? computeBisectorSlope(startCorner) : 0,
-    endBisectorSlope: endCorner ? computeBisectorSlope(endCorner) : 0,
     maxDepth: computeMaxDepth(segment, neighbors),
     startCorner,
+    endCorner,
     friction: segment.friction,
     restitution: segment.restitution,
   };

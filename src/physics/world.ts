@@ -1,5 +1,9 @@
 import { createAngularMotor, type AngularMotor, type AngularMotorDef } from './angularMotor';
 import { createBody, type Body, type BodyDef } from './body';
+import type { Contact } from './contact';
+import { detectContacts } from './contactDetection';
+import { linearizeContacts } from './contactSolver';
+import { createIsland, mergeIslands, type Island } from './island';
 import type { Joint } from './joint';
 import {
   createPrismaticJoint,
@@ -7,8 +11,9 @@ import {
   type PrismaticJointDef,
 } from './prismaticJoint';
 import { createRevoluteJoint, type RevoluteJoint, type RevoluteJointDef } from './revoluteJoint';
+import { MIN_SUB_STEP_COUNT } from './subStepCount';
 import { createTerrain, type Terrain, type TerrainPolygonDef } from './terrain';
-import { MIN_SUB_STEP_COUNT, STEPS_PER_SECOND } from './timeStep';
+import { TIME_STEP_S } from './timeStep';
 
 export type WorldDef = {
   readonly gravity: number;
@@ -23,6 +28,9 @@ export type World = {
   readonly revoluteJoints: RevoluteJoint[];
   readonly prismaticJoints: PrismaticJoint[];
   readonly angularMotors: AngularMotor[];
+  islands: Island[];
+  /** The contacts that carry load or are about to. */
+  readonly activeContacts: Contact[];
   /** How many sub-steps the last step took. */
   subStepCount: number;
 };
@@ -35,25 +43,36 @@ export function createWorld({ gravity, terrain }: WorldDef): World {
     revoluteJoints: [],
     prismaticJoints: [],
     angularMotors: [],
+    islands: [],
+    activeContacts: [],
     subStepCount: MIN_SUB_STEP_COUNT,
   };
+}
+
+function getSubStepDurationS(world: World): number {
+  return TIME_STEP_S / world.subStepCount;
 }
 
 export function addBody(world: World, def: BodyDef): Body {
   const body = createBody(def);
   world.bodies.push(body);
+  world.islands.push(createIsland([body]));
+  detectContacts(body, world.terrain, 0);
+  linearizeContacts(world.bodies, world.activeContacts, getSubStepDurationS(world));
   return body;
 }
 
 export function addRevoluteJoint(world: World, def: RevoluteJointDef): RevoluteJoint {
   const joint = createRevoluteJoint(def);
   world.revoluteJoints.push(joint);
+  world.islands = mergeIslands(world.islands, def.bodyA, def.bodyB);
   return joint;
 }
 
 export function addPrismaticJoint(world: World, def: PrismaticJointDef): PrismaticJoint {
   const joint = createPrismaticJoint(def);
   world.prismaticJoints.push(joint);
+  world.islands = mergeIslands(world.islands, def.bodyA, def.bodyB);
   return joint;
 }
 
@@ -65,5 +84,5 @@ export function addAngularMotor(world: World, def: AngularMotorDef): AngularMoto
 
 /** The motor's torque on bodyB at the end of the last step: N·m, or N for a prismatic joint. */
 export function getMotorTorque(world: World, joint: Joint): number {
-  return joint.axis.motorImpulse * world.subStepCount * STEPS_PER_SECOND;
+  return joint.axis.motorImpulse / getSubStepDurationS(world);
 }
