@@ -47,13 +47,13 @@ export function addLinkJoint(
       return {};
     }
     case 'slider': {
-      const slider = addPrismaticJoint(world, {
+      const joint = addPrismaticJoint(world, {
         ...connection,
         axis: { x: -sin(parent.restAngle), y: cos(parent.restAngle) },
         limits: { lower: 0, upper: jointDef.travel / CENTIMETERS_PER_METER },
         spring: { stiffness: jointDef.stiffness, damping: jointDef.damping },
       });
-      return { slider };
+      return { slider: { joint, stiffness: jointDef.stiffness } };
     }
   }
 }

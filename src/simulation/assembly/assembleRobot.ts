@@ -89,10 +89,3 @@ export function assembleRobot(world: World, skeleton: Skeleton, groundY: number)
 export function getLink(robot: RobotAssembly, part: SkeletonPart, bodyName: string): Link {
   return getItem(robot.links, getBodyIndex(part, bodyName));
 }
-
-export function listPartLinks(robot: RobotAssembly, part: SkeletonPart): Link[] {
-  return robot.links.slice(
-    part.firstBodyIndex,
-    part.firstBodyIndex + part.definition.bodies.length,
-  );
-}

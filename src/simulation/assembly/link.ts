@@ -10,6 +10,9 @@ import {
 /** A revolute joint with the torque limit that its part gives it, N·m. */
 export type Motor = { joint: RevoluteJoint; ratedTorque: number };
 
+/** A prismatic joint with the stiffness of its spring, N/m. */
+export type Slider = { joint: PrismaticJoint; stiffness: number };
+
 /** A skeleton body in the physics world. Links joined by fixed joints share one `body`. */
 export type Link = {
   skeletonBody: SkeletonBody;
@@ -20,7 +23,7 @@ export type Link = {
   restAngle: number;
   /** Present for motor and wheel joints. */
   motor?: Motor;
-  slider?: PrismaticJoint;
+  slider?: Slider;
 };
 
 export function getLinkOrigin(link: Link): Vector {
@@ -34,7 +37,7 @@ export function getMotor({ motor, skeletonBody }: Link): Motor {
   return motor;
 }
 
-export function getSlider({ slider, skeletonBody }: Link): PrismaticJoint {
+export function getSlider({ slider, skeletonBody }: Link): Slider {
   if (slider === undefined) {
     throw new Error(`body "${skeletonBody.definition.name}" has no slider joint`);
   }

@@ -10,7 +10,7 @@ import {
   createPressureWaveController,
   createRestPoseController,
 } from './periodicMotion';
-import { createSpringHopController } from './springHop';
+import { performSpringHopping } from './springHop';
 import { performStepping } from './stepping';
 import { createForwardThrustController, createLiftController } from './thrust';
 import { createUprightSpringController } from './uprightSpring';
@@ -34,7 +34,7 @@ function createMechanismController(
     case 'leaping':
       return createMotionController(performLeaping(state, part, mechanism));
     case 'springHop':
-      return createSpringHopController(state, part, mechanism);
+      return createMotionController(performSpringHopping(state, part, mechanism));
     case 'pressureWave':
       return createPressureWaveController(state, part, mechanism);
     case 'oscillation':

@@ -1,4 +1,4 @@
-import { getItem } from '@/domain/arrays';
+import { getItem, sumBy } from '@/domain/arrays';
 import { clamp, TIME_STEP_S, type Vector } from '@/physics';
 
 import { getLinkOrigin } from '../assembly/link';
@@ -11,14 +11,17 @@ export type LegMotion = Generator<void, void>;
 
 // Ankle positions are fractions of the leg length, relative to the hip and the leg's neutral x.
 const CROUCH_Y = -0.45;
-const TAKEOFF_Y = -0.92;
+const TAKEOFF_Y = -0.97;
 const LANDING_Y = -0.8;
 const ABSORBED_Y = -0.6;
-/** How far the feet land ahead of neutral, per m/s of forward speed. */
-const LANDING_REACH = 0.25;
-const MAX_LANDING_X = 0.45;
+/** How far the feet start behind and land ahead of neutral, per m/s of forward speed. */
+const CROUCH_REACH = 0.13;
+const LANDING_REACH = 0.08;
+const MAX_REACH = 0.45;
+/** Compensates for the part of a horizontal push that the feet lose by slipping and rolling. */
+const FORWARD_SPEED_SCALE = 1.7;
 
-const CROUCH_STEP_COUNT = 16;
+const CROUCH_STEP_COUNT = 14;
 const MAX_PUSH_STEP_COUNT = 20;
 const SWING_STEP_COUNT = 16;
 const MAX_FLIGHT_STEP_COUNT = 120;
@@ -28,7 +31,7 @@ function applyEaseOut(fraction: number): number {
   return fraction * (2 - fraction);
 }
 
-export function* moveAnkles(
+function* moveAnkles(
   state: SimulationState,
   legs: readonly TwoLinkLeg[],
   position: Vector,
@@ -87,15 +90,16 @@ export function* performJump(
   velocity: Vector,
 ): LegMotion {
   // The feet and shins stay behind during the push, so the hips must exceed the take-off velocity.
-  const groundedMassKg = legs.reduce(
-    (sum, leg) => sum + leg.foot.body.mass + leg.shin.body.mass,
-    0,
-  );
+  const groundedMassKg = sumBy(legs, (leg) => leg.foot.body.mass + leg.shin.body.mass);
   const speedScale = state.robot.massKg / (state.robot.massKg - groundedMassKg);
-  const landingX = clamp(LANDING_REACH * velocity.x, -MAX_LANDING_X, MAX_LANDING_X);
+  const crouchX = clamp(-CROUCH_REACH * velocity.x, -MAX_REACH, MAX_REACH);
+  const landingX = clamp(LANDING_REACH * velocity.x, -MAX_REACH, MAX_REACH);
 
-  yield* moveAnkles(state, legs, { x: 0, y: CROUCH_Y }, CROUCH_STEP_COUNT);
-  yield* extendLegs(state, legs, { x: speedScale * velocity.x, y: speedScale * velocity.y });
+  yield* moveAnkles(state, legs, { x: crouchX, y: CROUCH_Y }, CROUCH_STEP_COUNT);
+  yield* extendLegs(state, legs, {
+    x: FORWARD_SPEED_SCALE * speedScale * velocity.x,
+    y: speedScale * velocity.y,
+  });
   yield* moveAnkles(state, legs, { x: landingX, y: LANDING_Y }, SWING_STEP_COUNT);
   while (state.airborneStepCount > 0 && state.airborneStepCount < MAX_FLIGHT_STEP_COUNT) {
     yield* moveAnkles(state, legs, { x: landingX, y: LANDING_Y }, 1);

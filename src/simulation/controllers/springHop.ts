@@ -1,80 +1,148 @@
 import type { MechanismOf } from '@/domain/mechanisms';
 import type { SkeletonPart } from '@/domain/skeleton';
-import { clamp, getJointLinearSpeed, getJointTranslation, isTouchingTerrain } from '@/physics';
+import {
+  clamp,
+  getJointLinearSpeed,
+  getJointTranslation,
+  isTouchingTerrain,
+  TIME_STEP_S,
+  type Body,
+  type PrismaticJoint,
+} from '@/physics';
 
 import { getLink } from '../assembly/assembleRobot';
 import { getLinkOrigin, getSlider } from '../assembly/link';
 import { getTorsoTilt } from '../assembly/measureRobot';
 import { getFacing } from '../capabilities';
-import { findGapAhead, getGroundHeight } from '../environment/terrainProfile';
-import type { Controller, SimulationState } from '../simulationState';
-import { computeFlightDuration, GAP_LANDING_MARGIN_M } from './jumpPlanning';
-import { createServo, setServoTarget } from './servo';
+import { getGroundHeight } from '../environment/terrainProfile';
+import type { SimulationState } from '../simulationState';
+import { planHop } from './jumpPlanning';
+import type { LegMotion } from './legJump';
+import { createServo, setServoTarget, type Servo } from './servo';
 
-export function createSpringHopController(
+type SpringLeg = {
+  hipServo: Servo;
+  slider: PrismaticJoint;
+  foot: Body;
+  lengthM: number;
+  /** Half a period of the robot on the spring: π √(m / k). */
+  stanceDurationS: number;
+  /** The commanded world angle. Positive puts the foot to the right of the hip. */
+  angle: number;
+};
+
+const MAX_LEG_ANGLE_RAD = 0.6;
+/** In the air, the leg moves this fraction of the way to its landing angle in each step. */
+const SWING_SMOOTHING = 0.25;
+/** The foot lands this much further ahead for each m/s of excess speed, s. */
+const SPEED_CORRECTION_GAIN = 0.06;
+/** Faster than the spring moves, so the slider's motor acts as a constant force. */
+const PUSH_MOTOR_SPEED_MPS = 5;
+const PRELOAD_STEP_COUNT = 9;
+const PRELOAD_FORCE_FACTOR = 1.5;
+const MAX_STANCE_STEP_COUNT = 30;
+/** The push ends at this vertical speed, which bounds the height of a light robot's hop. */
+const HOP_SPEED_MPS = 2.8;
+
+function setLegAngle(state: SimulationState, leg: SpringLeg, angle: number): void {
+  leg.angle = clamp(angle, -MAX_LEG_ANGLE_RAD, MAX_LEG_ANGLE_RAD);
+  const parentAngle = state.hasLostBalance ? 0 : getTorsoTilt(state.robot);
+  setServoTarget(leg.hipServo, leg.angle, state.legTorqueFactor, parentAngle);
+}
+
+/** A positive `forceN` extends the spring. */
+function setSliderForce({ slider }: SpringLeg, forceN: number): void {
+  slider.motorSpeed = -Math.sign(forceN) * PUSH_MOTOR_SPEED_MPS;
+  slider.maxMotorForce = Math.abs(forceN);
+}
+
+/** Aims the foot v T / 2 + gain × (v − targetSpeed) ahead of the hip. */
+function aimLeg(state: SimulationState, leg: SpringLeg, targetSpeedMps: number): void {
+  const { velocityX } = state.centerOfMass;
+  const meanSpeedMps = (velocityX + targetSpeedMps) / 2;
+  const reachM =
+    (meanSpeedMps * leg.stanceDurationS) / 2 + SPEED_CORRECTION_GAIN * (velocityX - targetSpeedMps);
+  setSliderForce(leg, 0);
+  setLegAngle(state, leg, leg.angle + SWING_SMOOTHING * (reachM / leg.lengthM - leg.angle));
+}
+
+/** Compresses the spring for a hop that has no landing to load it. */
+function* preloadSpring(state: SimulationState, leg: SpringLeg, forceN: number): LegMotion {
+  for (let stepIndex = 0; stepIndex < PRELOAD_STEP_COUNT; stepIndex++) {
+    setSliderForce(leg, -PRELOAD_FORCE_FACTOR * forceN);
+    setLegAngle(state, leg, (1 - SWING_SMOOTHING) * leg.angle);
+    yield;
+  }
+}
+
+/** Sweeps the leg backwards, and pushes while the spring extends. */
+function* performStance(
+  state: SimulationState,
+  leg: SpringLeg,
+  forceN: number,
+  targetSpeedMps: number,
+): LegMotion {
+  let stepCount = 0;
+  do {
+    const isPushing =
+      getJointLinearSpeed(leg.slider) < 0 && state.centerOfMass.velocityY < HOP_SPEED_MPS;
+    const lengthM = leg.lengthM - getJointTranslation(leg.slider);
+    setSliderForce(leg, isPushing ? forceN : 0);
+    setLegAngle(state, leg, leg.angle - (targetSpeedMps * TIME_STEP_S) / lengthM);
+    stepCount += 1;
+    yield;
+  } while (isTouchingTerrain(leg.foot) && stepCount < MAX_STANCE_STEP_COUNT);
+}
+
+function createSpringLeg(
+  { robot, environment }: SimulationState,
+  part: SkeletonPart,
+  mechanism: MechanismOf<'springHop'>,
+): SpringLeg {
+  const leg = getLink(robot, part, mechanism.leg);
+  const foot = getLink(robot, part, mechanism.foot);
+  const { joint, stiffness } = getSlider(foot);
+  return {
+    hipServo: createServo(leg),
+    slider: joint,
+    foot: foot.body,
+    lengthM: getLinkOrigin(leg).y - getGroundHeight(environment.terrain, 0),
+    stanceDurationS: Math.PI * Math.sqrt(robot.massKg / stiffness),
+    angle: 0,
+  };
+}
+
+export function* performSpringHopping(
   state: SimulationState,
   part: SkeletonPart,
   mechanism: MechanismOf<'springHop'>,
-): Controller {
-  const { robot, environment } = state;
-  const leg = getLink(robot, part, mechanism.leg);
-  const foot = getLink(robot, part, mechanism.foot);
-  const hipServo = createServo(leg);
-  const slider = getSlider(foot);
-  const legLengthM = getLinkOrigin(leg).y - getGroundHeight(environment.terrain, 0);
-  const stanceDurationS = Math.PI * Math.sqrt(robot.massKg / (slider.axis.spring?.stiffness ?? 1));
-  let stanceStepCount = 0;
-  let targetSpeed = 0;
-  let takeoffSpeed = 2;
-  let legAngle = 0;
-
-  return () => {
+): LegMotion {
+  const leg = createSpringLeg(state, part, mechanism);
+  const planNextHop = () => {
     const direction = getFacing(part) * state.input.direction;
-    const { x, velocityX, velocityY } = state.centerOfMass;
-    const isStance = isTouchingTerrain(foot.body);
-    if (!isStance && stanceStepCount > 0) takeoffSpeed = Math.max(1.5, velocityY);
-    stanceStepCount = isStance ? stanceStepCount + 1 : 0;
-    if (stanceStepCount <= 1) {
-      targetSpeed = getFacing(part) * state.throttle * mechanism.speed * state.legSpeedFactor;
-      const gap =
-        state.capabilities.hasGapSensor && direction !== 0
-          ? findGapAhead(environment.terrain, x, direction)
-          : undefined;
-      const flightS = computeFlightDuration(state, takeoffSpeed) + stanceDurationS / 2;
-      if (gap && gap.nearEdgeM > 0) {
-        targetSpeed =
-          direction *
-          (gap.nearEdgeM < 0.3
-            ? (gap.farEdgeM + GAP_LANDING_MARGIN_M) / flightS
-            : Math.min(Math.abs(targetSpeed), (gap.nearEdgeM - 0.15) / flightS));
-      }
-      state.isJumping =
-        state.capabilities.hasGapSensor &&
-        Math.max(Math.abs(targetSpeed), Math.abs(velocityX)) >
-          1.3 * mechanism.speed * state.legSpeedFactor;
-    }
-    const isHopping = direction !== 0 && !state.hasLostBalance;
-    const isExtending = getJointLinearSpeed(slider) < 0;
-    slider.motorSpeed = isExtending ? -4 : 4;
-    slider.maxMotorForce =
-      isHopping &&
-      isStance &&
-      (isExtending ? velocityY < 2.8 : stanceStepCount > 15 || getJointTranslation(slider) < 0)
-        ? mechanism.pushForce * state.legTorqueFactor
-        : 0;
-    if (isStance && isHopping) {
-      legAngle -= targetSpeed / 60 / (legLengthM - getJointTranslation(slider));
-    } else {
-      const reach =
-        (((velocityX + targetSpeed) / 2) * stanceDurationS) / 2 + 0.06 * (velocityX - targetSpeed);
-      legAngle += 0.25 * ((isHopping ? reach / legLengthM : 0) - legAngle);
-    }
-    legAngle = clamp(legAngle, -0.6, 0.6);
-    setServoTarget(
-      hipServo,
-      legAngle,
-      state.legTorqueFactor,
-      state.hasLostBalance ? 0 : getTorsoTilt(robot),
-    );
+    return planHop(state, [0], direction, { x: mechanism.speed, y: HOP_SPEED_MPS });
   };
+
+  for (;;) {
+    const wasAirborne = state.airborneStepCount > 0;
+    while (state.airborneStepCount > 0) {
+      aimLeg(state, leg, planNextHop().velocity.x);
+      yield;
+    }
+    const { velocity, isGapJump } = planNextHop();
+    // Bracing lasts through the landing of a gap jump.
+    state.isJumping ||= isGapJump;
+    const forceN = mechanism.pushForce * state.legTorqueFactor;
+    if (state.input.direction === 0 && !state.isJumpRequested) {
+      setSliderForce(leg, 0);
+      setLegAngle(state, leg, (1 - SWING_SMOOTHING) * leg.angle);
+      yield;
+    } else {
+      if (!wasAirborne) {
+        yield* preloadSpring(state, leg, forceN);
+      }
+      yield* performStance(state, leg, forceN, velocity.x);
+    }
+    state.isJumping = isGapJump;
+  }
 }

@@ -4,12 +4,12 @@ import { clamp, type Vector } from '@/physics';
 
 import { getTorsoTilt } from '../assembly/measureRobot';
 import { getFacing } from '../capabilities';
-import { getFractionalPart, interpolate } from '../interpolation';
+import { interpolate } from '../interpolation';
 import type { SimulationState } from '../simulationState';
-import { computeFootTarget } from './footPath';
+import { advanceFootPaths, computeFootTarget, createFootPaths } from './footPath';
 import { computeGapJumpVelocity, JUMP_SPEED_MPS, senseGap } from './jumpPlanning';
 import { performJump, type LegMotion } from './legJump';
-import { createTwoLinkLegs, setAnkleTarget, type TwoLinkLeg } from './twoLinkLeg';
+import { createTwoLinkLegs, listFootOffsetXs, setAnkleTarget, type TwoLinkLeg } from './twoLinkLeg';
 
 /** Change in cadence per radian of lean into the direction of travel, so a push speeds a walker. */
 const LEAN_CADENCE_GAIN = 1.5;
@@ -17,7 +17,7 @@ const MAX_LEAN_CADENCE_CHANGE = 0.3;
 /** The gait fades in over this many steps, from the rest pose or from a landing. */
 const BLEND_STEP_COUNT = 20;
 /** The crouch begins this far from a gap, plus the distance covered in `GAP_BRAKING_TIME_S`. */
-const GAP_TAKEOFF_DISTANCE_M = 0.12;
+const GAP_TAKEOFF_DISTANCE_M = 0.1;
 const GAP_BRAKING_TIME_S = 0.12;
 /** A runner leaves the ground for fewer steps than this. */
 const MAX_STRIDE_AIRBORNE_STEP_COUNT = 12;
@@ -34,7 +34,7 @@ function planJump(
   if (state.isJumpRequested) {
     return { x: direction, y: JUMP_SPEED_MPS };
   }
-  const gap = senseGap(state, legs, direction);
+  const gap = senseGap(state, listFootOffsetXs(state, legs), direction);
   const takeoffDistanceM = GAP_TAKEOFF_DISTANCE_M + GAP_BRAKING_TIME_S * Math.abs(velocityX);
   return gap && gap.nearEdgeM > 0 && gap.nearEdgeM < takeoffDistanceM
     ? computeGapJumpVelocity(state, gap, direction)
@@ -48,7 +48,7 @@ function* performGait(
   gait: MechanismOf<'stepping'>,
   facing: number,
 ): Generator<void, Vector> {
-  const paths = legs.map((leg) => ({ leg, start: leg.ankleTarget }));
+  const paths = createFootPaths(legs);
   let cycleCount = 0;
   for (let stepCount = 1; ; stepCount++) {
     const drive = facing * state.throttle;
@@ -57,15 +57,16 @@ function* performGait(
       return jumpVelocity;
     }
     const leanChange = -LEAN_CADENCE_GAIN * drive * getTorsoTilt(state.robot);
-    const cadence = 1 + clamp(leanChange, -MAX_LEAN_CADENCE_CHANGE, MAX_LEAN_CADENCE_CHANGE);
+    const cadence = 1 + clamp(leanChange, 0, MAX_LEAN_CADENCE_CHANGE);
     cycleCount += (cadence * state.legSpeedFactor) / gait.periodSteps;
 
+    advanceFootPaths(state, paths, gait, cycleCount, drive);
     const blend = Math.min(1, stepCount / BLEND_STEP_COUNT);
-    for (const { leg, start } of paths) {
-      const phase = getFractionalPart(cycleCount + leg.phase);
-      const { x, y, soleAngle } = computeFootTarget(state, leg, gait, phase, drive);
+    for (const path of paths) {
+      const { x, y } = computeFootTarget(state, path, gait, drive);
+      const start = path.initialTarget;
       const target = { x: interpolate(start.x, x, blend), y: interpolate(start.y, y, blend) };
-      setAnkleTarget(state, leg, target, soleAngle);
+      setAnkleTarget(state, path.leg, target, path.soleAngle);
     }
     yield;
   }

@@ -29,13 +29,15 @@ export type TwoLinkLeg = {
   neutralX: number;
   /** The last commanded position of the ankle, relative to the hip. */
   ankleTarget: Vector;
-  sensedLift: number;
-  terrainOffsetM: number;
 };
 
 /** Fractions of the leg length. The upper bound avoids the singularity of a straight knee. */
 const MIN_EXTENSION = 0.35;
-export const MAX_EXTENSION = 0.985;
+const MAX_EXTENSION = 0.985;
+/** Full centering would hide one leg of a biped behind the other. */
+const SUPPORT_CENTERING = 0.55;
+/** Enough to kick, but not to throw a fallen robot along the ground. */
+const FALLEN_TORQUE_FACTOR = 0.12;
 
 type LegDef = MechanismOf<'stepping' | 'leaping'>['legs'][number];
 
@@ -61,8 +63,6 @@ function createLeg(state: SimulationState, part: SkeletonPart, legDef: LegDef): 
     footReachM: Math.max(...footPoints.map(({ x, radiusM }) => Math.abs(x) + radiusM)),
     kneeDirection: shin.skeletonBody.restAngleRad < 0 ? 1 : -1,
     phase: legDef.phase,
-    sensedLift: 0,
-    terrainOffsetM: 0,
     neutralX: ankle.x - hip.x,
     ankleTarget: { x: ankle.x - hip.x, y: ankle.y - hip.y },
   };
@@ -82,8 +82,6 @@ export function createTwoLinkLegs(
     return { ...leg, neutralX: leg.neutralX - SUPPORT_CENTERING * meanAnkleX };
   });
 }
-
-const SUPPORT_CENTERING = 0.6;
 
 /** Returns the angle between sides `a` and `b` of a triangle, by the law of cosines. */
 function computeInteriorAngle(a: number, b: number, opposite: number): number {
@@ -122,5 +120,7 @@ export function setAnkleTarget(
   leg.ankleTarget = target;
 }
 
-/** Enough to kick, but not to throw a fallen robot along the ground. */
-const FALLEN_TORQUE_FACTOR = 0.12;
+/** Returns each foot's neutral x, relative to the center of mass. */
+export function listFootOffsetXs(state: SimulationState, legs: readonly TwoLinkLeg[]): number[] {
+  return legs.map((leg) => getLinkOrigin(leg.thigh).x + leg.neutralX - state.centerOfMass.x);
+}

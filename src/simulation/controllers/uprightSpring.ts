@@ -27,10 +27,11 @@ export function createUprightSpringController(state: SimulationState): Controlle
       return;
     }
     const tilt = getTorsoTilt(robot);
-    const strength = capabilities.torqueBoost * (state.isJumping ? JUMP_BRACING_FACTOR : 1);
     const torque = -stiffness * tilt - damping * robot.torso.angularVelocity;
     motor.motorSpeed = (-stiffness * tilt) / damping;
-    motor.maxMotorTorque = strength * Math.min(Math.abs(torque), maxTorque);
+    motor.maxMotorTorque =
+      capabilities.torqueBoost *
+      (state.isJumping ? JUMP_BRACING_FACTOR * maxTorque : Math.min(Math.abs(torque), maxTorque));
     state.forces.uprightTorque = Math.sign(torque) * motor.maxMotorTorque;
   };
 }

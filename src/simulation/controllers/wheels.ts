@@ -1,24 +1,24 @@
+import { getItem } from '@/domain/arrays';
 import { listSupportPoints } from '@/domain/colliders';
 import { getJointAngularSpeed } from '@/physics';
 
-import { getItem } from '@/domain/arrays';
-import { getMotor } from '../assembly/link';
+import { getMotor, type Motor } from '../assembly/link';
 import { getFacing } from '../capabilities';
 import type { Controller, SimulationState } from '../simulationState';
 
+/** `ratedSpeedMps` is 0 for a wheel of a part without a `rolling` mechanism. */
+type Wheel = Motor & { radiusM: number; ratedSpeedMps: number };
+
 /** Total resistance of wheels that turn faster than they are driven, N per m/s of excess speed. */
 const COASTING_DAMPING = 7;
+/** Drive torque fades to 0 over this last part of the target speed, as an electric motor's does. */
+const TORQUE_FADE_SPEED_MPS = 0.15;
 
-/**
- * Drives the wheels of a part with a `rolling` mechanism, and lets other wheels coast. A driven
- * wheel coasts above its set speed, so a sail or a propeller adds to that speed.
- */
-export function createWheelController(state: SimulationState): Controller {
-  const { links, skeleton } = state.robot;
-  const wheels = links
+function listWheels({ robot }: SimulationState): Wheel[] {
+  return robot.links
     .filter((link) => link.skeletonBody.definition.joint.type === 'wheel')
     .map((link) => {
-      const part = getItem(skeleton.parts, link.skeletonBody.partIndex);
+      const part = getItem(robot.skeleton.parts, link.skeletonBody.partIndex);
       const rolling = part.definition.mechanisms.find((mechanism) => mechanism.type === 'rolling');
       const supportPoints = link.skeletonBody.colliders.flatMap(listSupportPoints);
       return {
@@ -27,25 +27,30 @@ export function createWheelController(state: SimulationState): Controller {
         ratedSpeedMps: getFacing(part) * (rolling?.speed ?? 0),
       };
     });
+}
+
+/** A wheel coasts above its target speed, so a sail or a propeller adds to that speed. */
+export function createWheelController(state: SimulationState): Controller {
+  const wheels = listWheels(state);
 
   return () => {
     for (const { joint, ratedTorque, radiusM, ratedSpeedMps } of wheels) {
       const targetSpeedMps = ratedSpeedMps * state.throttle * state.legSpeedFactor;
-      const excessSpeedMps = -getJointAngularSpeed(joint) * radiusM - targetSpeedMps;
+      const speedErrorMps = targetSpeedMps + getJointAngularSpeed(joint) * radiusM;
+      const fullTorque = ratedTorque * state.legTorqueFactor;
       const isBraking = state.input.direction === 0;
-      const isCoasting = !isBraking && excessSpeedMps * targetSpeedMps >= 0;
-      const coastingForceN = (COASTING_DAMPING * Math.abs(excessSpeedMps)) / wheels.length;
+      const isDriving = speedErrorMps * targetSpeedMps > 0;
+
       joint.motorSpeed = -targetSpeedMps / radiusM;
-      joint.maxMotorTorque = isCoasting
-        ? coastingForceN * radiusM
-        : ratedTorque * state.legTorqueFactor * (isBraking ? 1 : getTorqueFraction(excessSpeedMps));
+      if (isBraking) {
+        joint.maxMotorTorque = fullTorque;
+      } else if (isDriving) {
+        const torqueFraction = Math.min(1, Math.abs(speedErrorMps) / TORQUE_FADE_SPEED_MPS);
+        joint.maxMotorTorque = torqueFraction * fullTorque;
+      } else {
+        const coastingForceN = (COASTING_DAMPING * Math.abs(speedErrorMps)) / wheels.length;
+        joint.maxMotorTorque = coastingForceN * radiusM;
+      }
     }
   };
-}
-
-/** The drive torque fades to 0 over this last part of the set speed, as an electric motor's does. */
-const TORQUE_FADE_SPEED_MPS = 0.15;
-
-function getTorqueFraction(excessSpeedMps: number): number {
-  return Math.min(1, Math.abs(excessSpeedMps) / TORQUE_FADE_SPEED_MPS);
 }

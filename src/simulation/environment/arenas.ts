@@ -28,7 +28,7 @@ function createEnvironment(
   };
 }
 
-const STAIR: TerrainSection = { lengthM: 0.5, stepM: 0.09 };
+const STAIR: TerrainSection = { lengthM: 0.4375, stepM: 0.08 };
 const GAP_DEPTH_M = 0.6;
 
 export const ARENAS: Record<ArenaId, Arena> = {
@@ -38,13 +38,13 @@ export const ARENAS: Record<ArenaId, Arena> = {
     isFlightRequired: false,
   },
   stairs: {
-    environment: createEnvironment(1, [
+    environment: createEnvironment(0.875, [
       STAIR,
       STAIR,
       STAIR,
       { ...STAIR, lengthM: RUN_OUT_LENGTH_M },
     ]),
-    finishX: 3,
+    finishX: 2.75,
     isFlightRequired: false,
   },
   gap: {
@@ -52,15 +52,15 @@ export const ARENAS: Record<ArenaId, Arena> = {
       { lengthM: 0.625, stepM: -GAP_DEPTH_M, isGap: true },
       { lengthM: RUN_OUT_LENGTH_M, stepM: GAP_DEPTH_M },
     ]),
-    finishX: 3,
+    finishX: 2.75,
     isFlightRequired: false,
   },
   ramp: {
     environment: createEnvironment(0.75, [
-      { lengthM: 2, riseM: 0.55 },
+      { lengthM: 1.75, riseM: 0.5 },
       { lengthM: RUN_OUT_LENGTH_M },
     ]),
-    finishX: 3,
+    finishX: 2.75,
     isFlightRequired: false,
   },
   sky: {

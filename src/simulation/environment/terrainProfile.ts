@@ -71,22 +71,6 @@ export function getGroundHeight(terrain: TerrainProfile, x: number): number {
   return startY + (clamp(x, startX, endX) - startX) * getSegmentSlope(segment);
 }
 
-/** Returns the mean height within `radiusM` of `x`, which is continuous across steps. */
-export function getMeanGroundHeight(terrain: TerrainProfile, x: number, radiusM: number): number {
-  let area = 0;
-  let lengthM = 0;
-  for (const segment of terrain) {
-    const startX = Math.max(segment.startX, x - radiusM);
-    const endX = Math.min(segment.endX, x + radiusM);
-    if (endX > startX && !segment.isGap) {
-      const midpointOffset = (startX + endX) / 2 - segment.startX;
-      area += (endX - startX) * (segment.startY + midpointOffset * getSegmentSlope(segment));
-      lengthM += endX - startX;
-    }
-  }
-  return lengthM > 0 ? area / lengthM : getGroundHeight(terrain, x);
-}
-
 /** Distances from a position to the two edges of a gap, along the direction of travel. */
 export type GapDistances = { nearEdgeM: number; farEdgeM: number };
 
