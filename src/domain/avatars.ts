@@ -1,5 +1,7 @@
 import { getItem } from './arrays';
 import { COLOR_SCHEME_IDS, type ColorSchemeId } from './colorSchemes';
+import { getPart } from './partCatalog';
+import type { PartDef } from './partDef';
 import { createPlacements, SAMPLE_BUILDS } from './sampleBuilds';
 import type { PartPlacement } from './slots';
 
@@ -42,7 +44,6 @@ const AVATAR_BUILDS: Record<ColorSchemeId, readonly PartPlacement[]> = {
     armL: 'arm-duster',
     armR: 'arm-duster',
     legs: 'legs-ostrich',
-    back: 'back-cape',
   }),
   bubblegum: SAMPLE_BUILDS.tentacled,
   moonRock: createPlacements({
@@ -63,6 +64,11 @@ export function getAvatarId(avatarColor: number): ColorSchemeId {
 
 export function getAvatarParts(avatarColor: number): readonly PartPlacement[] {
   return AVATAR_BUILDS[getAvatarId(avatarColor)];
+}
+
+export function getAvatarHead(avatarColor: number): PartDef {
+  const headPlacements = getAvatarParts(avatarColor).filter(({ slot }) => slot === 'head');
+  return getPart(getItem(headPlacements, 0).partId);
 }
 
 /** Returns the first unused `avatarColor`, or the least used one when all are taken. */
