@@ -23,7 +23,7 @@ export const TOUCH_DEVICE_OPTIONS = {
 function findChromiumPath(): string {
   const candidatePaths = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_FILE_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => CHROMIUM_FILE_NAMES.map((name) => path.join(directory, name)));
   const chromiumPath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (chromiumPath === undefined) {
     throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');

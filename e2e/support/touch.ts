@@ -5,7 +5,11 @@ type Point = { x: number; y: number };
 /** A position in the viewport, or an element whose center is meant. */
 type TouchTarget = Point | Locator;
 
-type ActiveTouch = { moveTo(target: TouchTarget): Promise<void>; release(): Promise<void> };
+type ActiveTouch = {
+  moveTo(target: TouchTarget): Promise<void>;
+  tapWithSecondFinger(target: TouchTarget): Promise<void>;
+  release(): Promise<void>;
+};
 
 const MOVE_STEP_COUNT = 12;
 
@@ -41,6 +45,17 @@ export async function startTouch(page: Page, start: TouchTarget): Promise<Active
           touchPoints: [position],
         });
       }
+    },
+    async tapWithSecondFinger(target) {
+      const secondPoint = { ...(await resolvePoint(target)), id: 1 };
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [{ ...position, id: 0 }, secondPoint],
+      });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [secondPoint],
+      });
     },
     async release() {
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

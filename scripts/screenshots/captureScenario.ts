@@ -1,13 +1,19 @@
 import path from 'node:path';
 
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 import { TOUCH_DEVICE_OPTIONS, VIEWPORTS, type ViewportName } from '../../e2e/support/browser';
 import { collectPageErrors, openPreview } from '../../e2e/support/preview';
 import type { Scenario } from './Scenario';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const ENTRANCE_ANIMATION_DURATION_MS = 900;
+const ENTRANCE_ANIMATION_DURATION_MS = 600;
+/** A spring advances at most 64 ms per frame, so slow rendering needs frames as well as time. */
+const ENTRANCE_ANIMATION_FRAME_COUNT = 10;
+/** Bounds the wait for a frame, which never arrives while a scenario has paused the clock. */
+const FRAME_TIMEOUT_MS = 800;
+/** A higher ratio slows software rendering too much for animated scenes. */
+const PHONE_PIXEL_RATIO = 1.5;
 
 const INSETS_BY_VIEWPORT = {
   small: 'compact',
@@ -16,6 +22,16 @@ const INSETS_BY_VIEWPORT = {
   portrait: 'compact',
 } as const;
 
+async function waitForEntranceAnimations(page: Page) {
+  await page.waitForTimeout(ENTRANCE_ANIMATION_DURATION_MS);
+  for (let frameIndex = 0; frameIndex < ENTRANCE_ANIMATION_FRAME_COUNT; frameIndex += 1) {
+    await Promise.race([
+      page.evaluate(() => new Promise(requestAnimationFrame)),
+      page.waitForTimeout(FRAME_TIMEOUT_MS),
+    ]);
+  }
+}
+
 /** Writes the scenario's images, also when a step fails, and returns the errors that occurred. */
 export async function captureScenario(
   browser: Browser,
@@ -23,7 +39,7 @@ export async function captureScenario(
   viewportName: ViewportName,
 ): Promise<string[]> {
   const viewport = VIEWPORTS[viewportName];
-  const deviceScaleFactor = viewport.width > VIEWPORTS.phone.width ? 1 : 2;
+  const deviceScaleFactor = viewport.width > VIEWPORTS.phone.width ? 1 : PHONE_PIXEL_RATIO;
   const page = await browser.newPage({ ...TOUCH_DEVICE_OPTIONS, viewport, deviceScaleFactor });
   const errorMessages = collectPageErrors(page);
 
@@ -37,7 +53,7 @@ export async function captureScenario(
     await scenario.preparePage?.(page);
     await openPreview(page, { insets: INSETS_BY_VIEWPORT[viewportName], ...scenario.query });
     await scenario.runSteps?.(page, (suffix) => saveImage(`${scenario.name}-${suffix}`));
-    await page.waitForTimeout(ENTRANCE_ANIMATION_DURATION_MS);
+    await waitForEntranceAnimations(page);
   } catch (error) {
     errorMessages.push(String(error));
   }

@@ -1,3 +1,4 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -11,10 +12,19 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ActionToastCard {...props} />,
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
+  const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const { sizes } = useWindowLayout();
   const headerHeight = sizes.largeControl + sizes.gutter;
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + headerHeight} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + headerHeight}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }

@@ -29,7 +29,11 @@ export function BottomPanel({ children, onLayout, contentStyle }: Props) {
   const paddingBottom = Math.max(SPACING.md - insets.bottom, SPACING.xxs);
 
   return (
-    <View onLayout={onLayout} style={[isLandscape ? styles.side : styles.bottom, surfaceStyle]}>
+    <View
+      testID="panel"
+      onLayout={onLayout}
+      style={[isLandscape ? styles.side : styles.bottom, surfaceStyle]}
+    >
       <View style={[styles.content, { paddingBottom }, isLandscape && styles.fill, contentStyle]}>
         {children}
       </View>

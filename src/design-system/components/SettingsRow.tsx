@@ -1,18 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../primitives/AppText';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { TapTarget } from '../primitives/TapTarget';
 import { PARENT_COLORS } from '../tokens/colors';
 import { SPACING } from '../tokens/dimensions';
+import { SwitchIndicator } from './SwitchIndicator';
 
 const ROW_MIN_HEIGHT = 54;
 const ICON_BOX_SIZE = 32;
 const ICON_SIZE = 20;
 const ICON_STROKE_WIDTH = 2;
 const PRESSED_SCALE = 0.975;
-const SWITCH_TRACK_COLORS = { false: PARENT_COLORS.textSubtle, true: PARENT_COLORS.primary };
 
 /** Distance from the left edge of a row to its label. */
 export const ROW_LABEL_OFFSET = ICON_BOX_SIZE + 2 * SPACING.sm;
@@ -43,13 +43,7 @@ export function SettingsRow({ onPress, toggle, ...contentProps }: Props) {
         {...rowProps}
       >
         <RowContent {...contentProps} />
-        <View aria-hidden style={styles.switchIndicator}>
-          <Switch
-            value={toggle.isOn}
-            trackColor={SWITCH_TRACK_COLORS}
-            thumbColor={PARENT_COLORS.surface}
-          />
-        </View>
+        <SwitchIndicator isOn={toggle.isOn} />
       </TapTarget>
     );
   }
@@ -116,5 +110,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
-  switchIndicator: { pointerEvents: 'none' },
 });

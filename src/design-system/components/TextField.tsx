@@ -25,7 +25,7 @@ export function TextField({ label, errorMessage, trailing, ...inputProps }: Prop
   const { maxScale, ...font } = TEXT_VARIANTS[useThemeName() === 'parent' ? 'body' : 'heading'];
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
-  const validBorderColor = isFocused ? colors.text : colors.border;
+  const validBorderColor = isFocused ? colors.text : colors.outline;
   const inputColors = {
     color: colors.text,
     backgroundColor: colors.surface,

@@ -70,8 +70,10 @@ export function TapTarget({
       scale.set(withSpring(pressedScale, SPRINGS.stiff));
       scheduleOnRN(playFeedback);
     })
-    .onStart(() => {
-      scheduleOnRN(handlePress);
+    .onEnd((_event, isSuccessful) => {
+      if (isSuccessful) {
+        scheduleOnRN(handlePress);
+      }
     })
     .onFinalize(() => {
       scale.set(withSpring(1, SPRINGS.bouncy));

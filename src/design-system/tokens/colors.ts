@@ -4,6 +4,8 @@ export const CHILD_COLORS = {
   surface: '#FFFFFF',
   surfaceMuted: '#F1EBFA',
   border: '#E3C79C',
+  /** The edge of an input, with a contrast ratio of at least 3 on `surface`. */
+  outline: '#9488B0',
   text: '#2D2245',
   textSubtle: '#5D5078',
   primary: '#FF7062',
@@ -39,6 +41,7 @@ export const PARENT_COLORS: ThemeColors = {
   backgroundStrong: '#E9E9E3',
   surfaceMuted: '#EEF1F6',
   border: '#E2E2DC',
+  outline: '#90909C',
   text: '#1B1B21',
   textSubtle: '#5A5A68',
   primary: '#2B6ED9',
