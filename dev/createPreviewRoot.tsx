@@ -33,7 +33,7 @@ function applyQueryOverrides(services: Services, query: PreviewQuery): Services 
 /** Returns the app as the query string `search` configures it. */
 export async function createPreviewRoot(search: string): Promise<ComponentType> {
   const query = parsePreviewQuery(search);
-  const baseServices = createPreviewServices();
+  const baseServices = await createPreviewServices(query);
   if (query.sample) {
     await seedSampleFamily(baseServices);
   }

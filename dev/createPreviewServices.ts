@@ -1,15 +1,18 @@
+import { createAudioPlayback } from '@/services/audio/playback/createAudioPlayback';
 import { deviceIdGenerator } from '@/services/ids/deviceIdGenerator';
 import type { Services } from '@/services/Services';
 import { createDeviceSpeech } from '@/services/speech/createDeviceSpeech';
 import { deviceStorage } from '@/services/storage/deviceStorage';
 
-import { createFakeAudioPlayback } from '../test/fakes/createFakeAudioPlayback';
-import { createFakeFileStore } from '../test/fakes/createFakeFileStore';
+import type { PreviewQuery } from './previewQuery';
+import { createPreviewChannel } from './services/createPreviewChannel';
+import { createPreviewFileStore } from './services/createPreviewFileStore';
+import { createPreviewMicrophone } from './services/createPreviewMicrophone';
 
 /** The device services that have a web implementation, and stand-ins for the others. */
-export function createPreviewServices(): Services {
-  const fileStore = createFakeFileStore();
-  const audioPlayback = createFakeAudioPlayback();
+export async function createPreviewServices(query: PreviewQuery): Promise<Services> {
+  const fileStore = await createPreviewFileStore('phone-files');
+  const audioPlayback = createAudioPlayback(createPreviewChannel, fileStore);
   return {
     audioPlayback,
     fileStore,
@@ -17,6 +20,7 @@ export function createPreviewServices(): Services {
     haptics: { playPattern() {} },
     idGenerator: deviceIdGenerator,
     languageTags: navigator.languages,
+    microphone: createPreviewMicrophone(audioPlayback, query.microphone),
     speech: createDeviceSpeech(),
     storage: deviceStorage,
   };

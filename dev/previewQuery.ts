@@ -13,6 +13,8 @@ const previewQuerySchema = z
     locale: z.string(),
     /** Makes every storage read, or every write, fail. */
     storage: z.enum(['unreadable', 'full']),
+    /** Makes the microphone refuse permission, hear nothing or be interrupted. */
+    microphone: z.enum(['denied', 'blocked', 'silent', 'interrupted']),
     /** Nickname of the sample profile to select. */
     profile: z.string(),
     /** Name of the route to open. */

@@ -6,12 +6,14 @@ import { AppStack } from '@/navigation/AppStack';
 import { AppErrorBoundary } from './AppErrorBoundary';
 import { SaveFailureToast } from './SaveFailureToast';
 import { ToastHost } from './ToastHost';
+import { useSoundSetting } from './useSoundSetting';
 
 type Props = { initialNavigationState?: InitialState };
 
 /** The screens and the overlays above them. After a crash it restarts at the initial route. */
 export function AppContent({ initialNavigationState }: Props) {
   const [initialState, setInitialState] = useState(initialNavigationState);
+  useSoundSetting();
 
   return (
     <AppErrorBoundary onReset={() => setInitialState(undefined)}>

@@ -1,4 +1,5 @@
 import type { AudioPlayback } from './audio/AudioPlayback';
+import type { Microphone } from './audio/Microphone';
 import type { FileStore } from './files/FileStore';
 import type { Haptics } from './haptics/Haptics';
 import type { IdGenerator } from './ids/IdGenerator';
@@ -13,6 +14,7 @@ export type Services = {
   idGenerator: IdGenerator;
   /** The user's BCP 47 language tags, most preferred first. */
   languageTags: readonly string[];
+  microphone: Microphone;
   speech: Speech;
   storage: KeyValueStorage;
 };

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 
 import { createDeviceAudioPlayback } from './audio/createDeviceAudioPlayback';
+import { createDeviceMicrophone } from './audio/createDeviceMicrophone';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceIdGenerator } from './ids/deviceIdGenerator';
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     idGenerator: deviceIdGenerator,
     languageTags: getLocales().map((locale) => locale.languageTag),
+    microphone: createDeviceMicrophone(audioPlayback),
     speech: createDeviceSpeech(),
     storage: deviceStorage,
   };

@@ -2,9 +2,10 @@ import type { AudioPlayback, RobotVoice } from '@/services/audio/AudioPlayback';
 import type { EffectId } from '@/services/audio/effects';
 import type { MusicId } from '@/services/audio/musicLoops';
 
-/** What a listener would have heard: nothing is recorded while muted. */
+/** What a listener would have heard: nothing is recorded while muted or suspended. */
 type PlaybackState = {
   isMuted: boolean;
+  isSuspended: boolean;
   playedEffectIds: EffectId[];
   playedVoices: RobotVoice[];
   isThrustActive: boolean;
@@ -21,6 +22,7 @@ export type FakeAudioPlayback = AudioPlayback & {
 export function createFakeAudioPlayback(): FakeAudioPlayback {
   const state: PlaybackState = {
     isMuted: false,
+    isSuspended: false,
     playedEffectIds: [],
     playedVoices: [],
     isThrustActive: false,
@@ -28,6 +30,8 @@ export function createFakeAudioPlayback(): FakeAudioPlayback {
   };
   let onVoiceEnd: (() => void) | undefined;
   let onMusicPosition: ((positionMs: number) => void) | undefined;
+
+  const isSilent = () => state.isMuted || state.isSuspended;
 
   function stopVoice() {
     const onEnd = onVoiceEnd;
@@ -54,17 +58,23 @@ export function createFakeAudioPlayback(): FakeAudioPlayback {
         stopAll();
       }
     },
+    setSuspended(isSuspended) {
+      state.isSuspended = isSuspended;
+      if (isSuspended) {
+        stopAll();
+      }
+    },
     playEffect(effectId) {
-      if (!state.isMuted) {
+      if (!isSilent()) {
         state.playedEffectIds.push(effectId);
       }
     },
     setThrustActive(isActive) {
-      state.isThrustActive = isActive && !state.isMuted;
+      state.isThrustActive = isActive && !isSilent();
     },
     playVoice(voice, onEnd) {
       stopVoice();
-      if (state.isMuted) {
+      if (isSilent()) {
         onEnd?.();
         return;
       }
@@ -73,13 +83,12 @@ export function createFakeAudioPlayback(): FakeAudioPlayback {
     },
     stopVoice,
     startMusic(musicId, onPosition) {
-      if (!state.isMuted) {
+      if (!isSilent()) {
         state.activeMusicId = musicId;
         onMusicPosition = onPosition;
       }
     },
     stopMusic,
-    stopAll,
     finishVoice: stopVoice,
     emitMusicPosition: (positionMs) => onMusicPosition?.(positionMs),
   };

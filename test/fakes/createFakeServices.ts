@@ -4,6 +4,7 @@ import { createFakeAudioPlayback } from './createFakeAudioPlayback';
 import { createFakeFileStore } from './createFakeFileStore';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeIdGenerator } from './createFakeIdGenerator';
+import { createFakeMicrophone } from './createFakeMicrophone';
 import { createFakeSpeech } from './createFakeSpeech';
 import { createFakeStorage } from './createFakeStorage';
 
@@ -16,6 +17,7 @@ function createDefaultFakes() {
     haptics: createFakeHaptics(),
     idGenerator: createFakeIdGenerator(),
     languageTags: ['en-GB'],
+    microphone: createFakeMicrophone(),
     speech: createFakeSpeech(),
     storage: createFakeStorage(),
   } satisfies Services;

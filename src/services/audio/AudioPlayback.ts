@@ -14,6 +14,8 @@ export type RobotVoice = {
 export type AudioPlayback = {
   /** Muting stops every sound, and no sound starts while muted. */
   setMuted(isMuted: boolean): void;
+  /** Silences playback as muting does, independently of it. `Microphone` sets it while capturing. */
+  setSuspended(isSuspended: boolean): void;
   /** Different effects overlap. Repeating an effect restarts it. */
   playEffect(effectId: EffectId): void;
   /** Starts or stops the looping thrust effect. Repeating the current value does nothing. */
@@ -30,5 +32,4 @@ export type AudioPlayback = {
    */
   startMusic(musicId: MusicId, onPosition?: (positionMs: number) => void): void;
   stopMusic(): void;
-  stopAll(): void;
 };

@@ -1,0 +1,14 @@
+import { getSampleCount, type PcmClip } from '@/services/audio/processing/pcm';
+
+export function createTestTone({
+  frequencyHz = 440,
+  amplitude = 0.5,
+  durationMs = 1000,
+  sampleRateHz = 48_000,
+} = {}): PcmClip {
+  const angleStep = (2 * Math.PI * frequencyHz) / sampleRateHz;
+  const samples = new Float32Array(getSampleCount(durationMs, sampleRateHz)).map(
+    (_, index) => amplitude * Math.sin(angleStep * index),
+  );
+  return { samples, sampleRateHz };
+}
