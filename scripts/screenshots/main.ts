@@ -1,4 +1,5 @@
 // Usage: npm run screenshots -- [filter...] [--size small,phone,landscape,portrait] [--locale es]
+import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -12,6 +13,7 @@ import { ensurePreviewServer } from './ensurePreviewServer';
 import type { Scenario } from './Scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const CONTACT_SHEET_PREFIX = 'sheet';
 
 /** Returns every scenario, with its name prefixed by the name of its file. */
 async function loadScenarios(): Promise<Scenario[]> {
@@ -33,6 +35,26 @@ function localizeScenario(scenario: Scenario, locale: string): Scenario {
   return { ...scenario, name: `${scenario.name}-${locale}`, query: { ...scenario.query, locale } };
 }
 
+/** Contact sheets of the part catalogue are drawn in Node, without the preview. */
+function writeContactSheets(filter: string) {
+  const scriptPath = require.resolve('../art/contactSheets');
+  execFileSync(process.execPath, ['--import', 'tsx', scriptPath, filter], { stdio: 'inherit' });
+}
+
+async function captureScenarios(scenarios: Scenario[], viewportNames: ViewportName[]) {
+  await ensurePreviewServer();
+  const browser = await chromium.launch(getLaunchOptions());
+  for (const viewportName of viewportNames) {
+    for (const scenario of scenarios) {
+      for (const errorMessage of await captureScenario(browser, scenario, viewportName)) {
+        console.error(`${scenario.name}: ${errorMessage}`);
+        process.exitCode = 1;
+      }
+    }
+  }
+  await browser.close();
+}
+
 async function main() {
   const { values, positionals: filters } = parseArgs({
     allowPositionals: true,
@@ -45,21 +67,18 @@ async function main() {
   const scenarios = (await loadScenarios())
     .filter(({ name }) => filters.length === 0 || filters.some((filter) => name.includes(filter)))
     .map((scenario) => (values.locale ? localizeScenario(scenario, values.locale) : scenario));
-  if (scenarios.length === 0) {
+  const sheetFilters =
+    filters.length === 0
+      ? [CONTACT_SHEET_PREFIX]
+      : filters.filter((filter) => filter.startsWith(CONTACT_SHEET_PREFIX));
+  if (scenarios.length === 0 && sheetFilters.length === 0) {
     throw new RangeError(`No scenario name contains "${filters.join('" or "')}"`);
   }
 
-  await ensurePreviewServer();
-  const browser = await chromium.launch(getLaunchOptions());
-  for (const viewportName of viewportNames) {
-    for (const scenario of scenarios) {
-      for (const errorMessage of await captureScenario(browser, scenario, viewportName)) {
-        console.error(`${scenario.name}: ${errorMessage}`);
-        process.exitCode = 1;
-      }
-    }
+  sheetFilters.forEach(writeContactSheets);
+  if (scenarios.length > 0) {
+    await captureScenarios(scenarios, viewportNames);
   }
-  await browser.close();
 }
 
 void main();
