@@ -1,14 +1,140 @@
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader, ScreenLayout } from '@/design-system';
-import type { ScreenProps } from '@/navigation/routes';
+import { IconButton, ScreenHeader, ScreenLayout, useWindowLayout } from '@/design-system';
+import type { PartSlot, PlacementSlot } from '@/domain/slots';
+import type { RouteParams, ScreenProps } from '@/navigation/routes';
+import { useDraftDesign, useDraftRobotId, useRobot } from '@/state/hooks';
 
-export function BuilderScreen({ navigation }: ScreenProps<'Builder'>) {
-  const { t } = useTranslation();
+import { BuilderPanel } from '../components/BuilderPanel';
+import { ColorSchemePicker } from '../components/ColorSchemePicker';
+import { DetachedPartsLayer } from '../components/DetachedPartsLayer';
+import { SocketAccessibilityTargets } from '../components/SocketAccessibilityTargets';
+import { StageControls } from '../components/StageControls';
+import { ThrustToWeightIndicator } from '../components/ThrustToWeightIndicator';
+import { UnsavedChangesDialog } from '../components/UnsavedChangesDialog';
+import { WorkshopScene } from '../components/WorkshopScene';
+import { useBuilderExit } from '../hooks/useBuilderExit';
+import { useBuilderLayout } from '../hooks/useBuilderLayout';
+import { useDragController } from '../hooks/useDragController';
+import { useEditAnnouncements } from '../hooks/useEditAnnouncements';
+import { useRobotEditor } from '../hooks/useRobotEditor';
+import { useTrayState } from '../hooks/useTrayState';
+import { useWorkshopView } from '../hooks/useWorkshopView';
+import { REFUSAL_HINTS } from '../saveRefusal';
+import { computeBuildThrustToWeight } from '../scene/sceneTransition';
+
+/** After a test the legs are the likeliest swap; a new robot starts with its torso. */
+function getInitialTab({ robotId, arenaId }: RouteParams['Builder']): PartSlot {
+  if (arenaId) {
+    return 'legs';
+  }
+  return robotId ? 'head' : 'torso';
+}
+
+export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
+  const { params } = screenProps.route;
+  const { t } = useTranslation(['builder', 'common']);
+  const { isTablet } = useWindowLayout();
+  const robotId = useDraftRobotId(params.robotId);
+  const design = useDraftDesign(robotId);
+  const isNewRobot = useRobot(robotId) === undefined;
+
+  const layout = useBuilderLayout();
+  const trayState = useTrayState(getInitialTab(params));
+  const editor = useRobotEditor(robotId);
+  const view = useWorkshopView(design, editor, layout.workshop, trayState.slot);
+  const dragController = useDragController(view, editor);
+  const exit = useBuilderExit(screenProps, robotId, (reason) => {
+    editor.showRefusal(reason);
+    trayState.openTab(REFUSAL_HINTS[reason].traySlot ?? trayState.slot);
+  });
+  useEditAnnouncements(design.parts);
+
+  function handleEmptyTap(markerSlot: PlacementSlot | null) {
+    editor.clearSelection();
+    if (markerSlot) {
+      trayState.openTabForSocket(markerSlot);
+    }
+  }
+
+  const background = layout.isMeasured && (
+    <>
+      <WorkshopScene
+        layout={layout.workshop}
+        view={view}
+        transition={editor.transition}
+        dragController={dragController}
+        onEmptyTap={handleEmptyTap}
+      />
+      <SocketAccessibilityTargets
+        view={view}
+        onPartActivate={editor.toggleSelection}
+        onEmptySocketActivate={handleEmptyTap}
+      />
+    </>
+  );
+
+  const panel = (
+    <BuilderPanel
+      design={design}
+      editor={editor}
+      tray={layout.tray}
+      trayState={trayState}
+      dragController={dragController}
+    />
+  );
+
+  const overlay = (
+    <>
+      <DetachedPartsLayer
+        view={view}
+        tray={layout.tray}
+        transition={editor.transition}
+        colorScheme={design.colorScheme}
+        drags={dragController.drags}
+      />
+      {exit.isDialogOpen && (
+        <UnsavedChangesDialog
+          design={design}
+          onKeep={exit.keepChanges}
+          onDiscard={exit.discardChanges}
+          onClose={exit.closeDialog}
+        />
+      )}
+    </>
+  );
+
+  const saveButton = (
+    <IconButton
+      icon={Check}
+      tone="success"
+      size="largeControl"
+      accessibilityLabel={t('save')}
+      isSilent
+      onPress={exit.saveRobot}
+    />
+  );
 
   return (
-    <ScreenLayout testID="BuilderScreen">
-      <ScreenHeader back={{ label: t('back'), onPress: navigation.goBack }} />
+    <ScreenLayout testID="BuilderScreen" background={background} panel={panel} overlay={overlay}>
+      <ScreenHeader back={{ label: t('common:back'), onPress: exit.goBack }} trailing={saveButton}>
+        <ThrustToWeightIndicator thrustToWeight={computeBuildThrustToWeight(design.parts)} />
+      </ScreenHeader>
+      <StageControls
+        design={design}
+        editor={editor}
+        trayState={trayState}
+        canRandomize={isNewRobot}
+        onLayout={layout.measureStage}
+      />
+      {isTablet && (
+        <ColorSchemePicker
+          variant="strip"
+          colorScheme={design.colorScheme}
+          onSelect={editor.setColorScheme}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,0 +1,71 @@
+import { useDeferredValue } from 'react';
+import type { ViewStyle } from 'react-native';
+
+import { BottomPanel, useWindowLayout } from '@/design-system';
+import type { RobotDesign } from '@/domain/robotRules';
+
+import type { DragController } from '../hooks/useDragController';
+import type { RobotEditor } from '../hooks/useRobotEditor';
+import type { TrayState } from '../hooks/useTrayState';
+import { REFUSAL_HINTS } from '../saveRefusal';
+import type { TrayLayout } from '../trayLayout';
+import { ColorSchemePicker } from './ColorSchemePicker';
+import { PartTray } from './PartTray';
+import { SlotTabs } from './SlotTabs';
+
+/** The tiles scroll to the edges of the panel, so it has no padding along the scroll axis. */
+function getContentStyle({ isVertical, bounds, padding, gap }: TrayLayout): ViewStyle {
+  return isVertical
+    ? { flexDirection: 'row', gap, paddingHorizontal: padding, paddingTop: 0, paddingBottom: 0 }
+    : {
+        height: bounds.bottom - bounds.top,
+        gap,
+        paddingHorizontal: 0,
+        paddingTop: padding,
+        paddingBottom: padding,
+      };
+}
+
+type Props = {
+  design: RobotDesign;
+  editor: RobotEditor;
+  tray: TrayLayout;
+  trayState: TrayState;
+  dragController: DragController;
+};
+
+export function BuilderPanel({ design, editor, tray, trayState, dragController }: Props) {
+  const { isTablet } = useWindowLayout();
+  // The robot changes color at once; rasterizing the thumbnails again can follow.
+  const thumbnailColorScheme = useDeferredValue(design.colorScheme);
+
+  return (
+    <BottomPanel contentStyle={getContentStyle(tray)}>
+      {trayState.isPaletteOpen && !isTablet ? (
+        <ColorSchemePicker
+          variant="grid"
+          colorScheme={design.colorScheme}
+          onSelect={editor.setColorScheme}
+        />
+      ) : (
+        <>
+          <SlotTabs
+            tray={tray}
+            activeSlot={trayState.slot}
+            highlightedSlot={editor.refusal && REFUSAL_HINTS[editor.refusal.reason].traySlot}
+            colorScheme={thumbnailColorScheme}
+            onSelect={trayState.openTab}
+          />
+          <PartTray
+            slot={trayState.slot}
+            placements={design.parts}
+            colorScheme={thumbnailColorScheme}
+            tray={tray}
+            dragController={dragController}
+            onPress={editor.tapTrayPart}
+          />
+        </>
+      )}
+    </BottomPanel>
+  );
+}

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { PartTraitBadge } from '@/components/PartTraitBadge';
+import {
+  AppText,
+  CHILD_COLORS,
+  RADII,
+  SPACING,
+  TapTarget,
+  useLabelVisibility,
+  useWindowLayout,
+} from '@/design-system';
+import type { PartDef } from '@/domain/partDef';
+import { listPartTraits } from '@/domain/partTraits';
+import { usePartText } from '@/hooks/usePartText';
+import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
+
+import type { DragController } from '../hooks/useDragController';
+import { useTileGesture } from '../hooks/useTileGesture';
+import type { TrayLayout } from '../trayLayout';
+
+const DRAGGED_OPACITY = 0.25;
+
+type Props = {
+  part: PartDef;
+  colorScheme: number;
+  isInUse: boolean;
+  tray: TrayLayout;
+  dragController: DragController;
+  onPress: (partId: string) => void;
+};
+
+export function PartTile({ part, colorScheme, isInUse, tray, dragController, onPress }: Props) {
+  const { t } = useTranslation('builder');
+  const { sizes } = useWindowLayout();
+  const hasLabels = useLabelVisibility();
+  const partId = part.id;
+  const { name, description } = usePartText()(partId);
+  const traits = listPartTraits(part);
+  const { isVertical, tileLength, tileHeight, gap } = tray;
+
+  const { drags } = dragController;
+  const gesture = useTileGesture(dragController, { partId, colorScheme, isVertical });
+  const thumbnailStyle = useAnimatedStyle(() => {
+    const isDragged = drags.get().some((drag) => drag.id === partId && drag.phase !== 'pressed');
+    return { opacity: isDragged ? DRAGGED_OPACITY : 1 };
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction={isVertical ? 'pan-y' : 'pan-x'}>
+      <View
+        collapsable={false}
+        style={isVertical ? { marginBottom: gap } : { width: tileLength, marginRight: gap }}
+      >
+        <TapTarget
+          accessibilityLabel={[name, ...traits.map((trait) => t(`traits.${trait}`))].join(', ')}
+          accessibilityHint={description}
+          isSelected={isInUse}
+          isSilent
+          onPress={() => onPress(partId)}
+          style={[styles.tile, { height: tileHeight }, isInUse && styles.inUseTile]}
+        >
+          <Animated.View style={thumbnailStyle}>
+            <PartThumbnail part={part} colorScheme={colorScheme} size={tray.thumbnailSize} />
+          </Animated.View>
+          {hasLabels && (
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {name}
+            </AppText>
+          )}
+          {isInUse && <View style={styles.inUseOutline} />}
+          <View style={styles.traits}>
+            {traits.map((trait) => (
+              <PartTraitBadge key={trait} trait={trait} size={sizes.icon} />
+            ))}
+          </View>
+        </TapTarget>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.xxs,
+    borderRadius: RADII.tile,
+    backgroundColor: CHILD_COLORS.background,
+  },
+  inUseTile: { backgroundColor: CHILD_COLORS.backgroundStrong },
+  inUseOutline: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 3,
+    borderRadius: RADII.tile,
+    borderColor: CHILD_COLORS.text,
+  },
+  traits: { position: 'absolute', top: 6, right: 6, gap: 2 },
+});

@@ -1,0 +1,74 @@
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import {
+  CHILD_COLORS,
+  IconButton,
+  RADII,
+  SHADOWS,
+  SPACING,
+  SPRINGS,
+  useWindowLayout,
+} from '@/design-system';
+import type { PartDef } from '@/domain/partDef';
+import { usePartText } from '@/hooks/usePartText';
+import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
+
+const START_SCALE = 0.6;
+
+type Props = { part: PartDef; colorScheme: number; onFlip: () => void; onRemove: () => void };
+
+export function PlacedPartMenu({ part, colorScheme, onFlip, onRemove }: Props) {
+  const { t } = useTranslation('builder');
+  const { sizes, isTablet } = useWindowLayout();
+  const { name } = usePartText()(part.id);
+  const scale = useSharedValue(START_SCALE);
+  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    scale.set(withSpring(1, SPRINGS.bouncy));
+    AccessibilityInfo.announceForAccessibility(t('announcements.selected', { name }));
+  }, [name, scale, t]);
+
+  return (
+    <Animated.View style={[styles.menu, isTablet && styles.tabletMenu, entranceStyle]}>
+      <View style={styles.thumbnail}>
+        <PartThumbnail part={part} colorScheme={colorScheme} size={sizes.control - SPACING.xs} />
+      </View>
+      <IconButton
+        icon={FlipHorizontal}
+        tone="info"
+        accessibilityLabel={t('flipPart', { name })}
+        onPress={onFlip}
+        isSilent
+      />
+      <IconButton
+        icon={Trash}
+        tone="primary"
+        accessibilityLabel={t('removePart', { name })}
+        onPress={onRemove}
+        isSilent
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xxs,
+    borderRadius: RADII.pill,
+    backgroundColor: CHILD_COLORS.surface,
+    boxShadow: SHADOWS.control,
+  },
+  // The taller menu of a tablet would cover the feet in the center.
+  tabletMenu: { alignSelf: 'flex-end', marginBottom: SPACING.xs },
+  thumbnail: { paddingLeft: SPACING.sm, paddingRight: SPACING.xxs },
+});

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import type { RobotDesign } from '@/domain/robotRules';
+import type { PartSlot } from '@/domain/slots';
+import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
+
+import { REFUSAL_HINTS } from '../saveRefusal';
+import { createRobotModel, listContentBounds, listMarkedSlots } from '../scene/robotModel';
+import { fitCamera, type WorkshopLayout } from '../scene/workshopLayout';
+import type { WorkshopView } from '../scene/workshopView';
+import type { RobotEditor } from './useRobotEditor';
+
+export function useWorkshopView(
+  { parts, colorScheme }: RobotDesign,
+  { selectedSlot, refusal }: RobotEditor,
+  layout: WorkshopLayout,
+  traySlot: PartSlot,
+): WorkshopView {
+  const model = useMemo(
+    () => createRobotModel(SKIA_GRAPHICS, parts, colorScheme),
+    [colorScheme, parts],
+  );
+
+  return useMemo(
+    () => ({
+      model,
+      camera: fitCamera(listContentBounds(model), layout),
+      markedSlots: listMarkedSlots(model, traySlot),
+      pulsingSlots: refusal ? REFUSAL_HINTS[refusal.reason].pulsingSlots : [],
+      selectedSlot,
+    }),
+    [layout, model, refusal, selectedSlot, traySlot],
+  );
+}

@@ -1,0 +1,130 @@
+import type { PartDef } from '@/domain/partDef';
+import { listPartTraits } from '@/domain/partTraits';
+import type { PlacementSlot } from '@/domain/slots';
+import type { Posture } from '@/rendering/poses/posture';
+
+export type Reaction =
+  | 'waveLeft'
+  | 'waveRight'
+  | 'sag'
+  | 'flap'
+  | 'fly'
+  | 'stamp'
+  | 'hop'
+  | 'roll'
+  | 'nod'
+  | 'wiggle'
+  | 'cheer'
+  | 'shrug';
+
+/** A posture at full strength, with the effects that accompany it, each from 0 to 1. */
+type ReactionSample = Posture & { squash?: number; squint?: number; thrustLevel?: number };
+
+export const SHRUG_POSTURE: Posture = {
+  leftArmRaise: 0.65,
+  rightArmRaise: 0.65,
+  leftArmBend: 1.5,
+  rightArmBend: 1.5,
+  headTilt: -0.14,
+};
+
+const DEFAULT_REACTIONS: Record<PlacementSlot, Reaction> = {
+  head: 'nod',
+  torso: 'wiggle',
+  armL: 'waveLeft',
+  armR: 'waveRight',
+  legs: 'stamp',
+  back: 'wiggle',
+  extra1: 'nod',
+  extra2: 'wiggle',
+};
+
+/** `canFly` describes the whole robot, so that only a robot that can fly leaves the ground. */
+export function selectReaction(part: PartDef, slot: PlacementSlot, canFly: boolean): Reaction {
+  const traits = listPartTraits(part);
+  if (traits.includes('lifts') && canFly) {
+    return 'fly';
+  }
+  if (part.gait === 'fly') {
+    return 'flap';
+  }
+  if (part.gait === 'hop') {
+    return 'hop';
+  }
+  if (slot === 'legs' && part.bodies.some((body) => body.joint.type === 'wheel')) {
+    return 'roll';
+  }
+  return slot !== 'legs' && traits.includes('heavy') ? 'sag' : DEFAULT_REACTIONS[slot];
+}
+
+/** `progress` runs from 0 to 1. The numbers are amplitudes in the units of `Posture`. */
+export function sampleReaction(reaction: Reaction, progress: number): ReactionSample {
+  'worklet';
+  const slow = Math.sin(2 * Math.PI * 2 * progress);
+  const medium = Math.sin(2 * Math.PI * 3 * progress);
+  const fast = Math.sin(2 * Math.PI * 5 * progress);
+  switch (reaction) {
+    case 'waveLeft':
+      return { leftArmRaise: 1.5 + 0.2 * medium, leftArmBend: 0.7 + 0.5 * medium, headTilt: 0.12 };
+    case 'waveRight':
+      return {
+        rightArmRaise: 1.5 + 0.2 * medium,
+        rightArmBend: 0.7 + 0.5 * medium,
+        headTilt: -0.12,
+      };
+    case 'sag':
+      return {
+        crouch: 0.8 + 0.06 * fast,
+        jumpHeight: -0.2,
+        torsoLean: 0.1,
+        headTilt: 0.16,
+        wingLift: -0.3,
+        squash: 1,
+        squint: 0.65,
+      };
+    case 'flap':
+      return { wingLift: 0.5 * fast, jumpHeight: 0.01 * (1 + fast), thrustLevel: 0.6 };
+    case 'fly':
+      return {
+        wingLift: 0.5 * fast,
+        jumpHeight: 0.16 + 0.01 * fast,
+        leftArmRaise: 0.6,
+        rightArmRaise: 0.6,
+        thrustLevel: 1,
+      };
+    case 'stamp':
+      return {
+        leftLegLift: Math.max(0, medium),
+        rightLegLift: Math.max(0, -medium),
+        torsoLean: 0.06 * medium,
+      };
+    case 'hop':
+      return {
+        crouch: 0.8 * Math.max(0, -medium),
+        jumpHeight: 0.18 * Math.max(0, medium),
+        sway: 0.2 * medium,
+      };
+    case 'roll':
+      return { offsetX: 0.16 * slow, torsoLean: 0.08 * slow, sway: 0.3 * slow };
+    case 'nod':
+      return { headTilt: 0.22 * slow, torsoLean: 0.03 * slow, sway: 0.35 * medium };
+    case 'wiggle':
+      return {
+        torsoLean: 0.08 * medium,
+        leftArmRaise: 0.35,
+        rightArmRaise: 0.35,
+        sway: -0.35 * medium,
+      };
+    case 'cheer':
+      return {
+        leftArmRaise: 1.7 + 0.2 * medium,
+        rightArmRaise: 1.7 + 0.2 * medium,
+        leftArmBend: 0.6,
+        rightArmBend: 0.6,
+        wingLift: 0.3 * medium,
+        jumpHeight: 0.07 * Math.max(0, medium),
+      };
+    case 'shrug':
+      return SHRUG_POSTURE;
+  }
+}

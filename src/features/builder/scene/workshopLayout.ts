@@ -1,0 +1,70 @@
+import { PHONE_SIZES, SPACING } from '@/design-system/tokens/dimensions';
+import type { Point } from '@/domain/shapes';
+import type { Bounds, ViewTransform } from '@/rendering/bounds';
+
+/** All lengths are in window points. */
+export type WorkshopLayout = {
+  width: number;
+  height: number;
+  /** The area between the header and the tray or the color strip. */
+  stage: Bounds;
+  /** The center of the turntable, which is the origin of the scene. */
+  origin: Point;
+  /** The size of the button column in each upper corner of the stage. */
+  buttonColumn: { width: number; height: number };
+  /** Enlarges markers and the wall pattern with the controls. */
+  controlScale: number;
+};
+
+type WindowLayout = { width: number; height: number; sizes: typeof PHONE_SIZES };
+
+export const BUTTON_GAP = SPACING.sm;
+const BUTTONS_PER_COLUMN = 2;
+/** The part of the stage height that lies below the origin. */
+const FLOOR_FRACTION = 0.15;
+const MAX_FLOOR_HEIGHT = 76;
+/** The camera always shows this area (cm), so that a small build is not magnified. */
+const MIN_VISIBLE_BOUNDS: Bounds = { left: -45, top: -165, right: 45, bottom: 0 };
+/** Leaves room for the idle motion. */
+const CAMERA_MARGIN = SPACING.xs;
+
+export function computeWorkshopLayout(
+  { width, height, sizes }: WindowLayout,
+  stage: Bounds,
+): WorkshopLayout {
+  const floorHeight = Math.min(MAX_FLOOR_HEIGHT, FLOOR_FRACTION * (stage.bottom - stage.top));
+  return {
+    width,
+    height,
+    stage,
+    origin: [(stage.left + stage.right) / 2, stage.bottom - floorHeight],
+    buttonColumn: {
+      width: sizes.gutter + sizes.largeControl,
+      height: BUTTONS_PER_COLUMN * (sizes.control + BUTTON_GAP),
+    },
+    controlScale: sizes.control / PHONE_SIZES.control,
+  };
+}
+
+function computeMaxScale(bounds: Bounds, { stage, origin, buttonColumn }: WorkshopLayout): number {
+  const reachCm = Math.max(-bounds.left, bounds.right);
+  // A body that hangs below the origin has no height to limit.
+  const heightCm = Math.max(-bounds.top, Number.EPSILON);
+  const halfWidth = stage.right - origin[0] - CAMERA_MARGIN;
+  const height = origin[1] - stage.top - CAMERA_MARGIN;
+  const scaleBetweenColumns = (halfWidth - buttonColumn.width) / reachCm;
+  const scaleBelowColumns = (height - buttonColumn.height) / heightCm;
+  return Math.min(
+    halfWidth / reachCm,
+    height / heightCm,
+    Math.max(scaleBetweenColumns, scaleBelowColumns),
+  );
+}
+
+/** Returns the closest view that keeps all `contentBounds` (cm) clear of the edges and buttons. */
+export function fitCamera(contentBounds: readonly Bounds[], layout: WorkshopLayout): ViewTransform {
+  const maxScales = [MIN_VISIBLE_BOUNDS, ...contentBounds].map((bounds) =>
+    computeMaxScale(bounds, layout),
+  );
+  return { x: layout.origin[0], y: layout.origin[1], scale: Math.min(...maxScales) };
+}

@@ -1,0 +1,78 @@
+import { SPACING, type PHONE_SIZES } from '@/design-system/tokens/dimensions';
+import type { Point } from '@/domain/shapes';
+import { PART_SLOTS, type PartSlot } from '@/domain/slots';
+import type { Bounds } from '@/rendering/bounds';
+
+/** All lengths are in points. */
+export type TrayLayout = {
+  /** True in landscape, where the tray is at the side and scrolls vertically. */
+  isVertical: boolean;
+  /** The tabs and the tiles with their padding, in the window. */
+  bounds: Bounds;
+  padding: number;
+  gap: number;
+  /** Measured across the scroll axis. */
+  tabThickness: number;
+  /** Measured along the scroll axis. */
+  tileLength: number;
+  tileHeight: number;
+  thumbnailSize: number;
+  /** Includes the tile that is partly visible. */
+  visibleTileCount: number;
+};
+
+type TrayOptions = {
+  safeArea: Bounds;
+  stage: Bounds;
+  sizes: typeof PHONE_SIZES;
+  isTablet: boolean;
+  isLandscape: boolean;
+  hasLabels: boolean;
+};
+
+/** This much of the next tile shows, which tells a child that the tray scrolls. */
+const PARTIAL_TILE_FRACTION = 0.35;
+const LABEL_HEIGHT = 20;
+
+export function computeTrayLayout(options: TrayOptions): TrayLayout {
+  const { safeArea, stage, sizes, isTablet, isLandscape: isVertical, hasLabels } = options;
+  const padding = isTablet ? SPACING.md : SPACING.sm;
+  const gap = isTablet ? SPACING.sm : SPACING.xs;
+  const labelHeight = hasLabels ? LABEL_HEIGHT : 0;
+  const tabThickness = isVertical ? sizes.mainAction : sizes.control;
+
+  const trayLength = isVertical ? safeArea.bottom - safeArea.top : safeArea.right - safeArea.left;
+  const listLength = trayLength - padding;
+  const minTileLength = sizes.trayTile + (isVertical ? LABEL_HEIGHT : 0);
+  const wholeTileCount = Math.floor(
+    (listLength - PARTIAL_TILE_FRACTION * minTileLength) / (minTileLength + gap),
+  );
+  const tileLength = Math.floor(
+    (listLength - wholeTileCount * gap) / (wholeTileCount + PARTIAL_TILE_FRACTION),
+  );
+  const tileHeight = isVertical ? tileLength : tileLength + labelHeight;
+
+  return {
+    isVertical,
+    bounds: isVertical
+      ? { ...safeArea, left: stage.right }
+      : { ...safeArea, top: safeArea.bottom - (tabThickness + gap + tileHeight + 2 * padding) },
+    padding,
+    gap,
+    tabThickness,
+    tileLength,
+    tileHeight,
+    thumbnailSize: tileHeight - labelHeight - 2 * SPACING.sm,
+    visibleTileCount: wholeTileCount + 1,
+  };
+}
+
+export function getTabCenter(tray: TrayLayout, slot: PartSlot): Point {
+  const { bounds, padding, tabThickness } = tray;
+  const left = bounds.left + padding;
+  const top = bounds.top + padding;
+  const fraction = (PART_SLOTS.indexOf(slot) + 0.5) / PART_SLOTS.length;
+  return tray.isVertical
+    ? [left + tabThickness / 2, top + fraction * (bounds.bottom - padding - top)]
+    : [left + fraction * (bounds.right - padding - left), top + tabThickness / 2];
+}
