@@ -1,14 +1,37 @@
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 
-import { ScreenHeader, ScreenLayout } from '@/design-system';
+import { ScreenLayout } from '@/design-system';
 import type { ScreenProps } from '@/navigation/routes';
+import { useRobot } from '@/state/hooks';
 
-export function ArenaScreen({ navigation }: ScreenProps<'Arena'>) {
-  const { t } = useTranslation();
+import { ArenaView } from '../components/ArenaView';
 
+export function ArenaScreen({ navigation, route }: ScreenProps<'Arena'>) {
+  const { robotId, arenaId = 'flat', shouldStart = false } = route.params;
+  const robot = useRobot(robotId);
+  const isRobotMissing = robot === undefined || robot.deleted;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isRobotMissing) {
+        navigation.goBack();
+      }
+    }, [isRobotMissing, navigation]),
+  );
+
+  if (isRobotMissing) {
+    return <ScreenLayout />;
+  }
   return (
-    <ScreenLayout testID="ArenaScreen">
-      <ScreenHeader back={{ label: t('back'), onPress: navigation.goBack }} />
-    </ScreenLayout>
+    <ArenaView
+      // Discards a run whose design is replaced from another device, so that no stale result is stored.
+      key={JSON.stringify([robot.parts, robot.colorScheme])}
+      robot={robot}
+      initialArenaId={arenaId}
+      shouldStart={shouldStart}
+      onBack={navigation.goBack}
+      onSwapPart={(selectedId) => navigation.replace('Builder', { robotId, arenaId: selectedId })}
+    />
   );
 }

@@ -1,0 +1,47 @@
+import Play from 'lucide-react-native/icons/play';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PrimaryButton, SPACING, useWindowLayout } from '@/design-system';
+
+import type { ArenaPhase } from '../arenaState';
+
+type Props = { phase: ArenaPhase; onStart: () => void; onSwapPart: () => void };
+
+/** The buttons of the ready and result phases. The other phases have none. */
+export function ArenaActions({ phase, onStart, onSwapPart }: Props) {
+  const { t } = useTranslation('arena');
+  const { isLandscape } = useWindowLayout();
+
+  if (phase === 'ready') {
+    return <PrimaryButton icon={Play} label={t('go')} onPress={onStart} />;
+  }
+  if (phase !== 'result') {
+    return null;
+  }
+  return (
+    <View style={isLandscape ? styles.column : styles.row}>
+      <PrimaryButton
+        icon={RefreshCw}
+        label={t('retry')}
+        tone="successSoft"
+        onPress={onStart}
+        style={styles.button}
+      />
+      <PrimaryButton
+        icon={Wrench}
+        label={t('swapPart')}
+        onPress={onSwapPart}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  column: { gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { AppText, useLabelVisibility, useWindowLayout } from '@/design-system';
+import { BADGE_IDS, type BadgeId } from '@/domain/badges';
+
+import { ScaleInView } from './ScaleInView';
+
+/** Five of these fit the narrowest phone and the side panel. */
+const COMPACT_BADGE_SIZE = 60;
+const STAGGER_DELAY_MS = 90;
+
+type Props = { litBadgeIds: readonly BadgeId[] };
+
+export function BadgeRow({ litBadgeIds }: Props) {
+  const { t } = useTranslation('arena');
+  const { sizes, isTablet, isLandscape } = useWindowLayout();
+  const hasLabels = useLabelVisibility();
+  const size = isTablet && !isLandscape ? sizes.mainAction : COMPACT_BADGE_SIZE;
+
+  return (
+    <View style={styles.row}>
+      {BADGE_IDS.map((badgeId, index) => {
+        const isLit = litBadgeIds.includes(badgeId);
+        const badge = <Badge badgeId={badgeId} size={size} isLit={isLit} shape="rosette" />;
+        return (
+          <View key={badgeId} style={styles.cell}>
+            {isLit ? (
+              <ScaleInView delayMs={(index + 1) * STAGGER_DELAY_MS}>{badge}</ScaleInView>
+            ) : (
+              badge
+            )}
+            {hasLabels && (
+              <AppText
+                aria-hidden
+                variant={isLit ? 'label' : 'caption'}
+                color={isLit ? 'text' : 'textSubtle'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {t(`badges.${badgeId}`)}
+              </AppText>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center', gap: 2 },
+});

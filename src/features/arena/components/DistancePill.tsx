@@ -1,0 +1,37 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, CHILD_COLORS, Icon, RADII, SPACING } from '@/design-system';
+
+import { truncateDistanceM } from '../resultSummary';
+import { ScaleInView } from './ScaleInView';
+
+type Props = { distanceM: number; hasReachedFinish: boolean };
+
+export function DistancePill({ distanceM, hasReachedFinish }: Props) {
+  const { t } = useTranslation('arena');
+  const values = { distanceM: truncateDistanceM(distanceM) };
+
+  return (
+    <ScaleInView style={styles.pill}>
+      {hasReachedFinish && <Icon icon={Trophy} color={CHILD_COLORS.selected} />}
+      <AppText variant="heading" color="surface" accessibilityLabel={t('spokenDistance', values)}>
+        {t('distance', values)}
+      </AppText>
+    </ScaleInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+    backgroundColor: CHILD_COLORS.text,
+  },
+});

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+} from 'react-native-reanimated';
+
+import { SPRINGS } from '@/design-system';
+
+type Props = ViewProps & { delayMs?: number };
+
+/** A view that springs to its size on mount, or appears at once under Reduce Motion. */
+export function ScaleInView({ delayMs = 0, style, ...viewProps }: Props) {
+  const scale = useSharedValue(0);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    scale.set(withDelay(delayMs, withSpring(1, SPRINGS.bouncy)));
+  }, [delayMs, scale]);
+
+  return <Animated.View style={[style, scaleStyle]} {...viewProps} />;
+}

@@ -1,0 +1,36 @@
+import { useRef } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { useDerivedValue, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPRINGS, useWindowLayout } from '@/design-system';
+import type { Bounds } from '@/rendering/bounds';
+
+/** Keeps the camera's scale positive when very large text leaves no room above the panel. */
+const MIN_STAGE_HEIGHT = 80;
+
+/**
+ * Tracks the window area that no control covers. Pass `onStageLayout` to the direct child of
+ * `ScreenLayout` that fills it.
+ */
+export function useStage() {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowLayout();
+  const fixedEdges = useSharedValue({ left: 0, top: 0, right: width });
+  const bottom = useSharedValue(height);
+  const measuredWidthRef = useRef<number | null>(null);
+  const stage = useDerivedValue((): Bounds => ({ ...fixedEdges.get(), bottom: bottom.get() }));
+
+  const onStageLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const left = insets.left + layout.x;
+    const top = insets.top + layout.y;
+    const targetBottom = top + Math.max(MIN_STAGE_HEIGHT, layout.height);
+    // The camera eases after a panel that grows, and cuts on the first layout or a rotation.
+    const isPanelChange = measuredWidthRef.current === layout.width;
+    measuredWidthRef.current = layout.width;
+    fixedEdges.set({ left, top, right: left + layout.width });
+    bottom.set(isPanelChange ? withSpring(targetBottom, SPRINGS.stiff) : targetBottom);
+  };
+
+  return { stage, onStageLayout };
+}
