@@ -1,7 +1,7 @@
 import Weight from 'lucide-react-native/icons/weight';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { IconBadge } from '@/design-system';
+import { CHILD_COLORS, Icon, RADII } from '@/design-system';
 import type { BadgeId } from '@/domain/badges';
 import type { PartTrait } from '@/domain/partTraits';
 
@@ -15,17 +15,30 @@ const BADGE_IDS_BY_TRAIT: Record<Exclude<PartTrait, 'heavy'>, BadgeId> = {
   lifts: 'flew',
 };
 
+const ICON_SCALE = 0.58;
+
 type Props = { trait: PartTrait; size: number };
 
 /** Decorative: the caller names the trait for screen readers. */
 export function PartTraitBadge({ trait, size }: Props) {
   return (
-    <View aria-hidden testID={`trait-${trait}`}>
+    <View aria-hidden>
       {trait === 'heavy' ? (
-        <IconBadge icon={Weight} tone="surface" diameter={size} />
+        <View style={[styles.heavyDisc, { width: size, height: size }]}>
+          <Icon icon={Weight} size={size * ICON_SCALE} color={CHILD_COLORS.surface} />
+        </View>
       ) : (
-        <Badge badgeId={BADGE_IDS_BY_TRAIT[trait]} size={size} isLit shape="disc" />
+        <Badge badgeId={BADGE_IDS_BY_TRAIT[trait]} size={size} />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heavyDisc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: CHILD_COLORS.textSubtle,
+  },
+});

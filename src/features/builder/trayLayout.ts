@@ -32,7 +32,7 @@ type TrayOptions = {
 
 /** This much of the next tile shows, which tells a child that the tray scrolls. */
 const PARTIAL_TILE_FRACTION = 0.35;
-const LABEL_HEIGHT = 20;
+const LABEL_HEIGHT = 22;
 
 export function computeTrayLayout(options: TrayOptions): TrayLayout {
   const { safeArea, stage, sizes, isTablet, isLandscape: isVertical, hasLabels } = options;

@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     borderColor: CHILD_COLORS.text,
   },
-  traits: { position: 'absolute', top: 6, right: 6, gap: 2 },
+  traits: { position: 'absolute', top: 5, left: 5, gap: 2 },
 });

@@ -1,4 +1,4 @@
-import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';

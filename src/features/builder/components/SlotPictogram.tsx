@@ -1,11 +1,16 @@
-import { getItem } from '@/domain/arrays';
-import { listPartsForSlot } from '@/domain/partCatalog';
+import { getPart } from '@/domain/partCatalog';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { PartSlot } from '@/domain/slots';
 import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
 
+/** Together these builds have, for every slot, a part that is recognizable at a small size. */
+const PICTOGRAM_PARTS = [...SAMPLE_BUILDS.walker, ...SAMPLE_BUILDS.wheeled].map(({ partId }) =>
+  getPart(partId),
+);
+
 type Props = { slot: PartSlot; colorScheme: number; size: number };
 
-/** The first part of a slot stands for the whole slot. */
 export function SlotPictogram({ slot, ...thumbnailProps }: Props) {
-  return <PartThumbnail part={getItem(listPartsForSlot(slot), 0)} {...thumbnailProps} />;
+  const part = PICTOGRAM_PARTS.find((candidate) => candidate.slot === slot);
+  return part && <PartThumbnail part={part} {...thumbnailProps} />;
 }

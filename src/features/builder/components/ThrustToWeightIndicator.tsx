@@ -10,13 +10,13 @@ import type { ThrustToWeight } from '@/domain/thrustToWeight';
 
 /** Even a narrow margin tilts the beam visibly. */
 const MIN_TILT_DEG = 4;
-const MAX_TILT_DEG = 13;
+const MAX_TILT_DEG = 12;
 /** The tilt is halfway between its limits at this difference of the two forces. */
 const HALF_TILT_FORCE_N = 70;
 const BEAM_SPRING = { mass: 1, stiffness: 150, damping: 7 };
 const LIFT_COLOR = '#2B62C9';
 const TABLET_SCALE = 1.25;
-const ICON_SIZE = 24;
+const ICON_SIZE = 22;
 
 function computeTiltDeg({ thrustN, weightN, canFly }: ThrustToWeight): number {
   if (weightN === 0) {
@@ -67,7 +67,7 @@ export function ThrustToWeightIndicator({ thrustToWeight }: Props) {
 
 const styles = StyleSheet.create({
   pill: {
-    width: 164,
+    width: 156,
     height: 60,
     alignItems: 'center',
     borderRadius: RADII.pill,
@@ -76,11 +76,11 @@ const styles = StyleSheet.create({
   },
   flyingPill: { backgroundColor: CHILD_COLORS.infoSoft },
   tabletPill: { transform: [{ scale: TABLET_SCALE }] },
-  fulcrum: { position: 'absolute', top: 38 },
+  fulcrum: { position: 'absolute', top: 39 },
   beam: {
-    width: 108,
+    width: 100,
     height: 5,
-    marginTop: 35,
+    marginTop: 36,
     borderRadius: RADII.pill,
     backgroundColor: CHILD_COLORS.text,
   },

@@ -35,13 +35,13 @@ export function UnsavedChangesDialog({ design, onKeep, onDiscard, onClose }: Pro
       />
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Path
-          d="M76 6C78 0 88 2 87 8C86.5 12 81 11.5 80.5 15.5"
+          d="M8 8C7 2 17 0 18.5 6C19.5 10 14 11.5 15 15.5"
           fill="none"
           stroke={CHILD_COLORS.textSubtle}
           strokeWidth={3.4}
           strokeLinecap="round"
         />
-        <Circle cx={79.6} cy={21} r={2.1} fill={CHILD_COLORS.textSubtle} />
+        <Circle cx={16} cy={21} r={2.1} fill={CHILD_COLORS.textSubtle} />
       </Svg>
     </View>
   );

@@ -1,3 +1,4 @@
+import { useSoundEffect } from '@/hooks/useSoundEffect';
 import type { EffectId } from '@/services/audio/effects';
 import type { HapticPattern } from '@/services/haptics/Haptics';
 import { useServices } from '@/services/ServicesContext';
@@ -17,10 +18,11 @@ export type FeedbackId = keyof typeof HAPTIC_PATTERNS;
 
 /** Returns a function that plays a sound effect together with its haptic pattern. */
 export function useBuilderFeedback(): (feedbackId: FeedbackId) => void {
-  const { audioPlayback, haptics } = useServices();
+  const playEffect = useSoundEffect();
+  const { haptics } = useServices();
 
   return (feedbackId) => {
-    audioPlayback.playEffect(feedbackId);
+    playEffect(feedbackId);
     haptics.playPattern(HAPTIC_PATTERNS[feedbackId]);
   };
 }

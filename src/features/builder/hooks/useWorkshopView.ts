@@ -5,9 +5,9 @@ import type { PartSlot } from '@/domain/slots';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 
 import { REFUSAL_HINTS } from '../saveRefusal';
-import { createRobotModel, listContentBounds, listMarkedSlots } from '../scene/robotModel';
-import { fitCamera, type WorkshopLayout } from '../scene/workshopLayout';
-import type { WorkshopView } from '../scene/workshopView';
+import { createRobotModel } from '../scene/robotModel';
+import type { WorkshopLayout } from '../scene/workshopLayout';
+import { createWorkshopView, type WorkshopView } from '../scene/workshopView';
 import type { RobotEditor } from './useRobotEditor';
 
 export function useWorkshopView(
@@ -23,9 +23,7 @@ export function useWorkshopView(
 
   return useMemo(
     () => ({
-      model,
-      camera: fitCamera(listContentBounds(model), layout),
-      markedSlots: listMarkedSlots(model, traySlot),
+      ...createWorkshopView(model, layout, traySlot),
       pulsingSlots: refusal ? REFUSAL_HINTS[refusal.reason].pulsingSlots : [],
       selectedSlot,
     }),

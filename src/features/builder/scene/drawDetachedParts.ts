@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Point } from '@/domain/shapes';
+import type { PlacementSlot } from '@/domain/slots';
 
 import { addPoints, computeSmoothStep, interpolatePoint } from './geometry';
 import type { PartDrag } from './partDrag';
@@ -22,12 +23,14 @@ export const FLIGHT_DURATION_MS = 700;
 /** The greatest deviation from a straight flight, which carries the part clear of the robot. */
 const FLIGHT_ARC_CM = { sideways: 42, upwards: 34 };
 const FLIGHT_ROTATION_DEG = 200;
+/** An arm leaves on its own side; any other part leaves on the side of its destination. */
+const ARM_DIRECTIONS: Partial<Record<PlacementSlot, number>> = { armL: -1, armR: 1 };
 
 function drawFlight(canvas: SkCanvas, flight: PartFlight, frame: DetachedPartsFrame): void {
   'worklet';
   const { flightProgress: progress, cameraScale } = frame;
-  const isRightward = flight.sprite.placement.slot === 'armR' || flight.to[0] > flight.from[0];
-  const direction = isRightward && flight.sprite.placement.slot !== 'armL' ? 1 : -1;
+  const direction =
+    ARM_DIRECTIONS[flight.sprite.placement.slot] ?? Math.sign(flight.to[0] - flight.from[0]);
   const arcScale = Math.sin(Math.PI * progress) * cameraScale;
   const center = addPoints(interpolatePoint(flight.from, flight.to, computeSmoothStep(progress)), [
     direction * FLIGHT_ARC_CM.sideways * arcScale,

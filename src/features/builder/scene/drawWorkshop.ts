@@ -12,7 +12,7 @@ import type { BodyArt } from '@/rendering/robot/robotArt';
 import { animateRobot, type RobotFrame } from './animateRobot';
 import { addPoints, projectPoint, unprojectPoint } from './geometry';
 import { isSlotDetached, type PartDrag } from './partDrag';
-import { getMarkerPoint, getMountPoint } from './robotModel';
+import { getMarkerPoint, getModelSocket, getMountPoint } from './robotModel';
 import type { SceneTransition } from './sceneTransition';
 import type { MarkerStyle, WorkshopArt } from './workshopArt';
 import type { WorkshopView } from './workshopView';
@@ -153,6 +153,26 @@ function selectMarkerStyle(
   return view.markedSlots.includes(slot) ? 'empty' : null;
 }
 
+/** An occupied socket shows only the halo. */
+function drawMarker(
+  canvas: SkCanvas,
+  frame: WorkshopFrame,
+  slot: PlacementSlot,
+  point: Point,
+  artState: ArtState,
+): void {
+  'worklet';
+  const markerStyle = selectMarkerStyle(frame, slot);
+  if (!markerStyle) {
+    return;
+  }
+  const { halo, socket } = frame.art.markers[markerStyle];
+  drawAtPoint(canvas, halo, point, 1, artState);
+  if (!getModelSocket(frame.view.model, slot).dragSource || isSlotDetached(frame.drags, slot)) {
+    drawAtPoint(canvas, socket, point, 1, artState);
+  }
+}
+
 function drawSparkles(canvas: SkCanvas, frame: WorkshopFrame, center: Point): void {
   'worklet';
   const { sparkles } = frame.art;
@@ -184,10 +204,7 @@ export function drawWorkshop(canvas: SkCanvas, frame: WorkshopFrame): void {
   drawTurntableAndRobot(canvas, frame, robot);
   for (const { slot } of view.model.sockets) {
     const markerPoint = projectPoint(camera, getMarkerPoint(view.model, slot, robot.pose));
-    const markerStyle = selectMarkerStyle(frame, slot);
-    if (markerStyle) {
-      drawAtPoint(canvas, art.markers[markerStyle], markerPoint, 1, robot.artState);
-    }
+    drawMarker(canvas, frame, slot, markerPoint, robot.artState);
     if (progress < POP_FRACTION && transition.changedSlots.includes(slot)) {
       drawSparkles(canvas, frame, markerPoint);
     }

@@ -21,10 +21,10 @@ export type Reaction =
 type ReactionSample = Posture & { squash?: number; squint?: number; thrustLevel?: number };
 
 export const SHRUG_POSTURE: Posture = {
-  leftArmRaise: 0.65,
-  rightArmRaise: 0.65,
-  leftArmBend: 1.5,
-  rightArmBend: 1.5,
+  leftArmRaise: 0.5,
+  rightArmRaise: 0.5,
+  leftArmBend: 1.15,
+  rightArmBend: 1.15,
   headTilt: -0.14,
 };
 

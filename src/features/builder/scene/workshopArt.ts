@@ -32,7 +32,7 @@ export type WorkshopArt = {
   hoverBeam: Drawing;
   contactShadow: Drawing;
   /** In points, about their own centers. */
-  markers: Record<MarkerStyle, Drawing>;
+  markers: Record<MarkerStyle, { halo: Drawing; socket: Drawing }>;
   sparkles: Drawing[];
   /** Turns a layer into a silhouette in the selection color. */
   selectionPaint: SkPaint;
@@ -88,7 +88,8 @@ function createHalo(fill: Role, amplitude: number): Shape<Role> {
     animation: { type: 'oscillate', driver: 'time', rate: 1.3, scale: [amplitude, amplitude] },
     shapes: [
       { type: 'circle', center: [0, 0], radius: 34, fill, opacity: 0.3 },
-      { type: 'circle', center: [0, 0], radius: 24, fill, opacity: 0.6 },
+      { type: 'circle', center: [0, 0], radius: 24, fill, opacity: 0.5 },
+      { type: 'circle', center: [0, 0], radius: 24, stroke: 'surface', strokeWidth: 2 },
     ],
   };
 }
@@ -110,12 +111,15 @@ export function recordWorkshopArt(graphics: Graphics, layout: WorkshopLayout): W
     hoverBeam: recordShapes(HOVER_BEAM_SHAPES),
     contactShadow: recordShapes(CONTACT_SHADOW_SHAPES),
     markers: {
-      empty: recordScaledShapes(listSocketShapes('emptyStroke')),
-      matching: recordScaledShapes([
-        createHalo('success', 0.08),
-        ...listSocketShapes('matchingStroke'),
-      ]),
-      pulsing: recordScaledShapes([createHalo('primary', 0.24), ...listSocketShapes('danger')]),
+      empty: { halo: [], socket: recordScaledShapes(listSocketShapes('emptyStroke')) },
+      matching: {
+        halo: recordScaledShapes([createHalo('success', 0.08)]),
+        socket: recordScaledShapes(listSocketShapes('matchingStroke')),
+      },
+      pulsing: {
+        halo: recordScaledShapes([createHalo('primary', 0.24)]),
+        socket: recordScaledShapes(listSocketShapes('danger')),
+      },
     },
     sparkles: SPARKLE_COLORS.map((fill) =>
       recordScaledShapes([{ type: 'path', d: SPARKLE_PATH, fill }]),

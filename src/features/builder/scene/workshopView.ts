@@ -1,7 +1,8 @@
-import type { PlacementSlot } from '@/domain/slots';
+import type { PartSlot, PlacementSlot } from '@/domain/slots';
 import type { ViewTransform } from '@/rendering/bounds';
 
-import type { RobotModel } from './robotModel';
+import { listContentBounds, listMarkedSlots, type RobotModel } from './robotModel';
+import { fitCamera, type WorkshopLayout } from './workshopLayout';
 
 /** What the workshop shows between two actions. Drawing and hit testing both read it. */
 export type WorkshopView = {
@@ -15,3 +16,18 @@ export type WorkshopView = {
   /** Its part is outlined and drawn in front of the others. */
   selectedSlot: PlacementSlot | null;
 };
+
+/** Returns a view without a selection or a refused save. `traySlot` is the open tab. */
+export function createWorkshopView(
+  model: RobotModel,
+  layout: WorkshopLayout,
+  traySlot: PartSlot,
+): WorkshopView {
+  return {
+    model,
+    camera: fitCamera(listContentBounds(model), layout),
+    markedSlots: listMarkedSlots(model, traySlot),
+    pulsingSlots: [],
+    selectedSlot: null,
+  };
+}
