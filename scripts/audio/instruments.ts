@@ -42,13 +42,18 @@ export function renderSteelPan(pitchHz: number): Signal {
   ]);
 }
 
-/**
- * A string that is excited at the fraction `position` of its length. A harmonic at 1 kHz decays
- * with the time constant `dampingS`, and higher ones proportionally faster.
- */
-function createStringSpectrum(position: number, dampingS: number): Spectrum {
+type StringOptions = {
+  /** Where the string is plucked or struck, as a fraction of its length. */
+  position: number;
+  /** The exponent by which higher harmonics weaken. A lower value is brighter. */
+  rolloff: number;
+  /** The decay time constant of a harmonic at 1 kHz. Higher ones decay proportionally faster. */
+  dampingS: number;
+};
+
+function createStringSpectrum({ position, rolloff, dampingS }: StringOptions): Spectrum {
   return (harmonic, frequencyHz, timeS) =>
-    (Math.sin(Math.PI * harmonic * position) / harmonic ** 1.6) *
+    (Math.sin(Math.PI * harmonic * position) / harmonic ** rolloff) *
     Math.exp((-timeS / dampingS) * (frequencyHz / 1000));
 }
 
@@ -57,7 +62,7 @@ export function renderPiano(pitchHz: number, heldS: number): Signal {
   const renderString = (detuneRatio: number, decayS: number) =>
     renderTone({
       pitchHz: () => pitchHz * detuneRatio,
-      spectrum: createStringSpectrum(1 / 8, 0.6),
+      spectrum: createStringSpectrum({ position: 1 / 8, rolloff: 1.7, dampingS: 0.6 }),
       durationS: heldS + 0.09,
       attackS: 0.003,
       decayS,
@@ -74,7 +79,7 @@ export function renderGuitar(pitchHz: number, heldS: number): Signal {
   const string = renderTone({
     // A plucked string starts slightly sharp, because the pluck raises its tension.
     pitchHz: createGlide(pitchHz * 1.006, pitchHz, 0.03),
-    spectrum: createStringSpectrum(0.17, 0.36),
+    spectrum: createStringSpectrum({ position: 0.17, rolloff: 1.15, dampingS: 0.55 }),
     durationS: heldS + 0.06,
     decayS: 1.1,
     releaseS: 0.08,
@@ -87,7 +92,7 @@ export function renderGuitar(pitchHz: number, heldS: number): Signal {
 export function renderPluckedBass(pitchHz: number, heldS: number): Signal {
   return renderTone({
     pitchHz: () => pitchHz,
-    spectrum: createStringSpectrum(0.11, 0.16),
+    spectrum: createStringSpectrum({ position: 0.11, rolloff: 1.4, dampingS: 0.16 }),
     durationS: heldS + 0.02,
     attackS: 0.006,
     decayS: 0.7,

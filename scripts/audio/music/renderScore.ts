@@ -1,12 +1,14 @@
 import { getLoopDurationMs, MUSIC_LOOPS, type MusicId } from '@/services/audio/musicLoops';
 import { MS_PER_SECOND } from '@/services/audio/processing/pcm';
 
+import type { Instrument } from '../instruments';
 import { normalizeLoudness } from '../synthesis/loudness';
 import { getPitchHz } from '../synthesis/pitch';
 import { createNoiseSource } from '../synthesis/random';
 import { addReverb } from '../synthesis/reverb';
 import {
   applyFilter,
+  countSamples,
   mixLayers,
   mixSequence,
   wrapLoop,
@@ -48,11 +50,23 @@ function mixTrack(layers: Layer[], levelDb: number): Signal {
   return normalizeLoudness(mixLayers(variedLayers), levelDb);
 }
 
+/** Additive synthesis is slow, and a track has few distinct notes. */
+function memoizeInstrument(instrument: Instrument): Instrument {
+  const notesByKey = new Map<string, Signal>();
+  return (pitchHz, heldS) => {
+    const key = `${pitchHz} ${countSamples(heldS)}`;
+    const note = notesByKey.get(key) ?? instrument(pitchHz, heldS);
+    notesByKey.set(key, note);
+    return note;
+  };
+}
+
 function renderPitchedTrack(track: PitchedTrack, timing: Timing): Signal {
+  const renderNote = memoizeInstrument(track.instrument);
   const layers = parseBars(fillLoop(track.bars, timing), ' ').map((event) => {
     const startS = getBeatTimeS(event.startBeat, timing);
     const heldS = getBeatTimeS(event.endBeat, timing) - startS;
-    const notes = event.symbol.split('+').map((name) => track.instrument(getPitchHz(name), heldS));
+    const notes = event.symbol.split('+').map((name) => renderNote(getPitchHz(name), heldS));
     return { signal: mixSequence(notes, track.strumS ?? 0), startS };
   });
   return mixTrack(layers, track.levelDb);

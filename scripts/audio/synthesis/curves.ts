@@ -4,7 +4,7 @@ type Keyframe = readonly [timeS: number, value: number];
 
 /** A half cosine from 0 to 1. Its slope is zero at both ends, so it adds no click. */
 export function easeInOut(progress: number): number {
-  return 0.5 - 0.5 * Math.cos(Math.PI * Math.min(1, Math.max(0, progress)));
+  return progress >= 1 ? 1 : 0.5 - 0.5 * Math.cos(Math.PI * Math.max(0, progress));
 }
 
 /** Eases from each keyframe to the next, and holds the last value. */
