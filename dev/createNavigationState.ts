@@ -8,6 +8,7 @@ function getPreviousRoute(route: AppRoute): AppRoute | undefined {
       return undefined;
     case 'ProfileEditor':
     case 'ParentArea':
+    case 'PrivacyNotice':
     case 'Showroom':
       return { name: 'ProfilePicker' };
     default: {

@@ -1,6 +1,8 @@
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { ParentGateProvider } from '@/components/parent-gate/ParentGateProvider';
+import { UndoDeletionToast } from '@/features/showroom/components/UndoDeletionToast';
 import { AppStack } from '@/navigation/AppStack';
 
 import { AppErrorBoundary } from './AppErrorBoundary';
@@ -18,8 +20,11 @@ export function AppContent({ initialNavigationState }: Props) {
   return (
     <AppErrorBoundary onReset={() => setInitialState(undefined)}>
       <NavigationContainer initialState={initialState}>
-        <AppStack />
+        <ParentGateProvider>
+          <AppStack />
+        </ParentGateProvider>
         <ToastHost />
+        <UndoDeletionToast />
         <SaveFailureToast />
       </NavigationContainer>
     </AppErrorBoundary>

@@ -5,6 +5,7 @@ import { CHILD_COLORS, useWindowLayout } from '@/design-system';
 import { ArenaScreen } from '@/features/arena/screens/ArenaScreen';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { ParentAreaScreen } from '@/features/parent/screens/ParentAreaScreen';
+import { PrivacyNoticeScreen } from '@/features/parent/screens/PrivacyNoticeScreen';
 import { ProfileEditorScreen } from '@/features/profiles/screens/ProfileEditorScreen';
 import { ProfilePickerScreen } from '@/features/profiles/screens/ProfilePickerScreen';
 import { RobotDetailScreen } from '@/features/robot-detail/screens/RobotDetailScreen';
@@ -35,6 +36,7 @@ export function AppStack() {
       <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="ParentArea" component={ParentAreaScreen} />
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
       <Stack.Screen name="Showroom" component={ShowroomScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="RobotDetail" component={RobotDetailScreen} />
       <Stack.Screen name="Builder" component={BuilderScreen} options={NO_BACK_SWIPE} />

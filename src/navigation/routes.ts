@@ -7,6 +7,7 @@ export type RouteParams = {
   /** Creates a profile when `profileId` is absent. */
   ProfileEditor: { profileId?: string };
   ParentArea: undefined;
+  PrivacyNotice: undefined;
   /** Shows the robots of the active profile. */
   Showroom: { focusSlot?: number };
   RobotDetail: { robotId: string; arenaId?: ArenaId };

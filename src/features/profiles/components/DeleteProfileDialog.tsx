@@ -1,0 +1,42 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/design-system';
+import type { Profile } from '@/domain/records';
+import { useRobotCount } from '@/state/hooks';
+
+import { AvatarPortrait } from './AvatarPortrait';
+
+const PORTRAIT_SIZE = 140;
+
+type Props = { profile: Profile; onDelete: () => void; onClose: () => void };
+
+function getMessageKey(robotCount: number) {
+  if (robotCount === 0) {
+    return 'deleteDialog.noRobots';
+  }
+  return robotCount === 1 ? 'deleteDialog.oneRobot' : 'deleteDialog.manyRobots';
+}
+
+export function DeleteProfileDialog({ profile, onDelete, onClose }: Props) {
+  const { t } = useTranslation(['profiles', 'common']);
+  const robotCount = useRobotCount(profile.id);
+
+  return (
+    <ConfirmDialog
+      title={t('deleteDialog.title', { nickname: profile.nickname })}
+      message={t(getMessageKey(robotCount), { robotCount })}
+      illustration={<AvatarPortrait avatarColor={profile.avatarColor} width={PORTRAIT_SIZE} />}
+      secondaryAnswer={{ icon: Undo, label: t('deleteDialog.cancel'), onPress: onClose }}
+      primaryAnswer={{
+        icon: Trash,
+        label: t('deleteDialog.confirm'),
+        tone: 'danger',
+        onPress: onDelete,
+      }}
+      closeLabel={t('common:close')}
+      onClose={onClose}
+    />
+  );
+}
