@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services/ServicesContext';
-import { useActiveProfile, useSettings } from '@/state/hooks';
+import { useActiveProfile, useProfiles, useSettings } from '@/state/hooks';
 
 /**
  * Speaks the translated `prompt` in icons mode while the speech setting is on, and again whenever
@@ -14,7 +14,11 @@ export function useSpokenPrompt(prompt: string | null, repeatKey?: unknown): voi
   const { speech } = useServices();
   const { language, resolvedLanguage = language } = useTranslation().i18n;
   const { isSpeechEnabled } = useSettings();
-  const isIconsMode = useActiveProfile()?.readingMode === 'icons';
+  const profiles = useProfiles();
+  const activeProfile = useActiveProfile();
+  // Before a profile is selected, any of the children may be the listener.
+  const candidateProfiles = activeProfile ? [activeProfile] : profiles;
+  const isIconsMode = candidateProfiles.some(({ readingMode }) => readingMode === 'icons');
   const canSpeak = useIsFocused() && isSpeechEnabled && isIconsMode;
 
   useEffect(() => {

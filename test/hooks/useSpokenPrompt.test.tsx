@@ -47,6 +47,15 @@ test('speaks in icons mode', async () => {
   expect(services.speech.getActiveText()).toBe('Add a body');
 });
 
+test('speaks before a profile is selected when one uses icons mode', async () => {
+  const { services, stores } = await renderPromptScreen('icons');
+  await act(async () => stores.session.selectProfile(null));
+
+  await pressButton('Prompt');
+
+  expect(services.speech.getActiveText()).toBe('Add a body');
+});
+
 test('is silent in text mode', async () => {
   const { services } = await renderPromptScreen('text');
 

@@ -62,7 +62,7 @@ export function ModalOverlay({ variant = 'card', onClose, children }: Props) {
     : [styles.sheet, { paddingBottom: insets.bottom }];
 
   return (
-    <View style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onClose}>
+    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       />
