@@ -34,12 +34,12 @@ export function createPreviewMicrophone(
     onLevel: (level: number) => void,
     stopSignal: AbortSignal,
   ): Promise<CaptureResult> {
+    const startMs = performance.now();
     const sample = await decodeAudio({ kind: 'asset', assetId: 'giggle' });
     if (fault === 'silent') {
       sample.getChannelData(0).fill(0);
     }
     const captureBuffer = createCaptureBuffer();
-    const startMs = performance.now();
     for (let chunkIndex = 0; !stopSignal.aborted && !captureBuffer.isFull(); chunkIndex++) {
       const chunkEndMs = (chunkIndex + 1) * CHUNK_MS;
       await new Promise((resolve) => setTimeout(resolve, startMs + chunkEndMs - performance.now()));
