@@ -73,7 +73,8 @@ const colliderSchema = z.discriminatedUnion('type', [
 ]);
 export type PartCollider = z.infer<typeof colliderSchema>;
 
-const DEFAULT_FRICTION = 0.6;
+/** A smooth shell slides out from under a fallen robot. Feet and wheels set their own grip. */
+const DEFAULT_FRICTION = 0.03;
 
 const bodySchema = z.strictObject({
   name: z.string(),

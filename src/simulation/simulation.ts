@@ -14,7 +14,9 @@ import type { AppliedForces, ControlInput, Controller, SimulationState } from '.
 export type Simulation = { state: SimulationState; controllers: readonly Controller[] };
 
 const THROTTLE_RAMP_DURATION_S = 0.7;
-const MAX_BALANCED_ANGLE_RAD = 0.9;
+/** Balance is lost beyond the first tilt, or beyond the second while the robot is propped up. */
+const BALANCE_LOSS_TILT_RAD = 0.7;
+const BALANCE_RECOVERY_TILT_RAD = 0.3;
 /** Bounds stacked gearboxes and turbines. */
 const MIN_LEG_SPEED_FACTOR = 0.5;
 const MAX_LEG_SPEED_FACTOR = 2;
@@ -75,7 +77,10 @@ function updateMeasurements(state: SimulationState): void {
   const { robot } = state;
   state.centerOfMass = measureCenterOfMass(robot);
   state.airborneStepCount = robot.bodies.some(isTouchingTerrain) ? 0 : state.airborneStepCount + 1;
-  state.hasLostBalance = Math.abs(getTorsoTilt(robot)) > MAX_BALANCED_ANGLE_RAD;
+  const isPropped = robot.upperBodies.some(isTouchingTerrain);
+  const maxTiltRad =
+    state.hasLostBalance || isPropped ? BALANCE_RECOVERY_TILT_RAD : BALANCE_LOSS_TILT_RAD;
+  state.hasLostBalance = Math.abs(getTorsoTilt(robot)) > maxTiltRad;
 }
 
 /** Advances the simulation by 1/60 s. */

@@ -30,8 +30,7 @@ function readContacts({ robot }: SimulationState): ContactSample[] {
     const force = getContactForce(body);
     if (force) {
       const bodyIndex = robot.links.findIndex((link) => link.body === body);
-      const { partIndex } = getItem(robot.skeleton.bodies, bodyIndex);
-      contacts.push({ ...force, bodyIndex, slot: getItem(robot.skeleton.parts, partIndex).slot });
+      contacts.push({ ...force, bodyIndex, slot: getItem(robot.links, bodyIndex).slot });
     }
   }
   return contacts;

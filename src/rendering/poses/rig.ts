@@ -91,13 +91,22 @@ function listMotorGains(skeleton: Skeleton, body: SkeletonBody, role: string): C
   }
 }
 
+/** Cancels the rotation of the motors above `body`, so that a held object stays upright. */
+function listUprightGains(skeleton: Skeleton, body: SkeletonBody): ChannelGain[] {
+  return listChain(skeleton, body).flatMap((ancestor) => {
+    const { joint } = ancestor.definition;
+    const gains = joint.type === 'motor' ? listMotorGains(skeleton, ancestor, joint.role) : [];
+    return gains.map(([channel, gain]): ChannelGain => [channel, -gain]);
+  });
+}
+
 function listGains(skeleton: Skeleton, body: SkeletonBody): ChannelGain[] {
   const { joint } = body.definition;
   switch (joint.type) {
     case 'fixed':
       return [];
     case 'spring':
-      return [['sway', -1]];
+      return [['sway', -1], ...listUprightGains(skeleton, body)];
     case 'slider':
       return [['crouch', joint.travel / CENTIMETERS_PER_METER]];
     case 'wheel': {

@@ -12,6 +12,8 @@ export type RobotAssembly = {
   /** One link for each entry of `skeleton.bodies`. */
   links: Link[];
   bodies: readonly Body[];
+  /** The bodies of the head, arms, back and extras that move relative to the torso. */
+  upperBodies: readonly Body[];
   torso: Body;
   massKg: number;
 };
@@ -72,16 +74,21 @@ export function assembleRobot(world: World, skeleton: Skeleton, groundY: number)
       parent && hasFixedJoint(restingBody)
         ? parent.body
         : addRigidBody(world, listSubtree(restPose, index, hasFixedJoint));
-    const link = { skeletonBody, body, localOrigin: getLocalPoint(body, origin), restAngle: angle };
+    const { slot } = getItem(skeleton.parts, skeletonBody.partIndex);
+    const localOrigin = getLocalPoint(body, origin);
+    const link = { skeletonBody, slot, body, localOrigin, restAngle: angle };
     const actuator =
       parent && addLinkJoint(world, parent, link, computePivotInertia(restPose, index));
     links.push({ ...link, ...actuator });
   });
+  const torso = getItem(links, 0).body;
+  const legBodies = links.filter((link) => link.slot === 'legs').map((link) => link.body);
   return {
     skeleton,
     links,
     bodies: world.bodies,
-    torso: getItem(links, 0).body,
+    upperBodies: world.bodies.filter((body) => body !== torso && !legBodies.includes(body)),
+    torso,
     massKg: sumBy(skeleton.parts, (part) => part.definition.mass),
   };
 }

@@ -1,4 +1,5 @@
 import type { SkeletonBody } from '@/domain/skeleton';
+import type { PlacementSlot } from '@/domain/slots';
 import {
   getWorldPoint,
   type Body,
@@ -16,6 +17,7 @@ export type Slider = { joint: PrismaticJoint; stiffness: number };
 /** A skeleton body in the physics world. Links joined by fixed joints share one `body`. */
 export type Link = {
   skeletonBody: SkeletonBody;
+  slot: PlacementSlot;
   body: Body;
   /** The link's pivot in the coordinates of `body`. */
   localOrigin: Vector;

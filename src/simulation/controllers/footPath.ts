@@ -2,7 +2,6 @@ import type { MechanismOf } from '@/domain/mechanisms';
 import { atan2, clamp, sin, type Vector } from '@/physics';
 
 import { getLinkOrigin } from '../assembly/link';
-import { getTorsoTilt } from '../assembly/measureRobot';
 import {
   getGroundHeight,
   getSegmentSlope,
@@ -29,6 +28,8 @@ export type FootPath = {
   supportY: number;
   /** How much the leg is shortened because its foot stands above the lowest one. */
   terrainOffsetM: number;
+  /** Moves the foot back on a climb, so that the robot leans into it. */
+  climbShiftM: number;
   soleAngle: number;
 };
 
@@ -40,13 +41,16 @@ const TERRAIN_SMOOTHING = 0.2;
 const MAX_TERRAIN_FOLLOWING_AIRBORNE_STEP_COUNT = 30;
 const STEP_SENSOR_RANGE_M = 0.45;
 const MIN_SENSED_RISE_M = 0.03;
-/** The feet shift under a lean by this many meters per radian. */
-const LEAN_FOOT_SHIFT_M = 0.22;
+/** The feet shift back by this many meters per unit of slope, measured over the span. */
+const CLIMB_FOOT_SHIFT_M = 0.4;
+const CLIMB_SPAN_M = 0.3;
+/** Anything steeper is a wall or a gap. */
+const MAX_CLIMB_SLOPE = 0.6;
 /** The fraction of a foot's reach that can bear weight. */
-const TOE_FRACTION = 0.9;
+const TOE_FRACTION = 0.95;
 /** How far towards its landing point a swinging foot senses the ground. */
-const DEFAULT_LANDING_PREVIEW = 0.2;
-const STEP_SENSOR_LANDING_PREVIEW = 0.8;
+const DEFAULT_LANDING_PREVIEW = 0.5;
+const STEP_SENSOR_LANDING_PREVIEW = 0.85;
 
 export function createFootPaths(legs: readonly TwoLinkLeg[]): FootPath[] {
   return legs.map((leg) => ({
@@ -57,6 +61,7 @@ export function createFootPaths(legs: readonly TwoLinkLeg[]): FootPath[] {
     sensorLift: 0,
     supportY: 0,
     terrainOffsetM: 0,
+    climbShiftM: 0,
     soleAngle: 0,
   }));
 }
@@ -104,6 +109,13 @@ function senseTerrain(state: SimulationState, path: FootPath, gait: Gait, drive:
   path.soleAngle += TERRAIN_SMOOTHING * (slopeAngle - path.soleAngle);
 }
 
+function measureClimbSlope({ environment: { terrain }, centerOfMass: { x } }: SimulationState) {
+  const riseM =
+    getGroundHeight(terrain, x + CLIMB_SPAN_M) - getGroundHeight(terrain, x - CLIMB_SPAN_M);
+  const slope = riseM / (2 * CLIMB_SPAN_M);
+  return Math.abs(slope) > MAX_CLIMB_SLOPE ? 0 : slope;
+}
+
 /** Moves every foot to `cycleCount`. `drive` is the signed fraction of the full stride. */
 export function advanceFootPaths(
   state: SimulationState,
@@ -120,7 +132,9 @@ export function advanceFootPaths(
   }
   const isFollowingTerrain =
     !state.hasLostBalance && state.airborneStepCount < MAX_TERRAIN_FOLLOWING_AIRBORNE_STEP_COUNT;
+  const climbShiftM = isFollowingTerrain ? -CLIMB_FOOT_SHIFT_M * measureClimbSlope(state) : 0;
   for (const path of paths) {
+    path.climbShiftM += TERRAIN_SMOOTHING * (climbShiftM - path.climbShiftM);
     const maxOffsetM = isFollowingTerrain ? MAX_TERRAIN_OFFSET * path.leg.lengthM : 0;
     const offsetM = clamp(path.supportY - lowestSupportY, 0, maxOffsetM);
     path.terrainOffsetM += TERRAIN_SMOOTHING * (offsetM - path.terrainOffsetM);
@@ -130,14 +144,13 @@ export function advanceFootPaths(
 /** Returns the ankle's position relative to the hip. */
 export function computeFootTarget(
   state: SimulationState,
-  { leg, strideFraction, swingFraction, sensorLift, terrainOffsetM }: FootPath,
+  { leg, strideFraction, swingFraction, sensorLift, terrainOffsetM, climbShiftM }: FootPath,
   { stride, footLift, hipHeight }: Gait,
   drive: number,
 ): Vector {
-  const leanShiftM = state.hasLostBalance ? 0 : -LEAN_FOOT_SHIFT_M * getTorsoTilt(state.robot);
   const lift = Math.abs(drive) * (footLift + sensorLift) * sin(Math.PI * swingFraction);
   return {
-    x: leg.neutralX + leanShiftM + drive * stride * strideFraction * leg.lengthM,
+    x: leg.neutralX + climbShiftM + drive * stride * strideFraction * leg.lengthM,
     y: (lift - hipHeight) * leg.lengthM + terrainOffsetM,
   };
 }

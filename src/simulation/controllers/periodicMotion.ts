@@ -36,7 +36,7 @@ export function createRestPoseController(state: SimulationState): Controller {
     // The offset keeps the swing outboard of the rest angle, clear of the torso.
     const swing = Math.abs(state.throttle) * (1 + sin(FULL_TURN_RAD * cycleCount));
     for (const { servo, amplitude } of joints) {
-      setServoTarget(servo, amplitude * swing);
+      setServoTarget(state, servo, amplitude * swing);
     }
   };
 }
@@ -52,7 +52,7 @@ export function createOscillationController(
 
   return () => {
     const wave = sin(FULL_TURN_RAD * (state.stepIndex / periodSteps + phase));
-    setServoTarget(servo, getStartRamp(state) * amplitudeRad * wave);
+    setServoTarget(state, servo, getStartRamp(state) * amplitudeRad * wave);
   };
 }
 
@@ -75,9 +75,8 @@ export function createPressureWaveController(
     // Legs reverse the wave to walk backwards.
     cycleCount += (isLegs ? Math.sign(state.throttle) * state.legSpeedFactor : 1) / periodSteps;
     const scale = amplitudeRad * (isLegs ? Math.abs(state.throttle) : getStartRamp(state));
-    const torqueFactor = isLegs ? state.legTorqueFactor : 1;
     for (const { servo, phase } of joints) {
-      setServoTarget(servo, scale * sin(FULL_TURN_RAD * (cycleCount + phase)), torqueFactor);
+      setServoTarget(state, servo, scale * sin(FULL_TURN_RAD * (cycleCount + phase)));
     }
   };
 }

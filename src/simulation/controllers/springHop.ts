@@ -12,13 +12,12 @@ import {
 
 import { getLink } from '../assembly/assembleRobot';
 import { getLinkOrigin, getSlider } from '../assembly/link';
-import { getTorsoTilt } from '../assembly/measureRobot';
 import { getFacing } from '../capabilities';
 import { getGroundHeight } from '../environment/terrainProfile';
 import type { SimulationState } from '../simulationState';
 import { planHop } from './jumpPlanning';
 import type { LegMotion } from './legJump';
-import { createServo, setServoTarget, type Servo } from './servo';
+import { createServo, setHipTarget, type Servo } from './servo';
 
 type SpringLeg = {
   hipServo: Servo;
@@ -46,8 +45,7 @@ const HOP_SPEED_MPS = 2.8;
 
 function setLegAngle(state: SimulationState, leg: SpringLeg, angle: number): void {
   leg.angle = clamp(angle, -MAX_LEG_ANGLE_RAD, MAX_LEG_ANGLE_RAD);
-  const parentAngle = state.hasLostBalance ? 0 : getTorsoTilt(state.robot);
-  setServoTarget(leg.hipServo, leg.angle, state.legTorqueFactor, parentAngle);
+  setHipTarget(state, leg.hipServo, leg.angle);
 }
 
 /** A positive `forceN` extends the spring. */
@@ -95,10 +93,11 @@ function* performStance(
 }
 
 function createSpringLeg(
-  { robot, environment }: SimulationState,
+  state: SimulationState,
   part: SkeletonPart,
   mechanism: MechanismOf<'springHop'>,
 ): SpringLeg {
+  const { robot, environment } = state;
   const leg = getLink(robot, part, mechanism.leg);
   const foot = getLink(robot, part, mechanism.foot);
   const { joint, stiffness } = getSlider(foot);

@@ -6,9 +6,8 @@ import { acos, atan2, clamp, type Vector } from '@/physics';
 
 import { getLink } from '../assembly/assembleRobot';
 import { getLinkOrigin, type Link } from '../assembly/link';
-import { getTorsoTilt } from '../assembly/measureRobot';
 import type { SimulationState } from '../simulationState';
-import { createServo, setServoTarget, type Servo } from './servo';
+import { createServo, setHipTarget, setServoTarget, type Servo } from './servo';
 
 export type TwoLinkLeg = {
   thigh: Link;
@@ -36,8 +35,6 @@ const MIN_EXTENSION = 0.35;
 const MAX_EXTENSION = 0.985;
 /** Full centering would hide one leg of a biped behind the other. */
 const SUPPORT_CENTERING = 0.55;
-/** Enough to kick, but not to throw a fallen robot along the ground. */
-const FALLEN_TORQUE_FACTOR = 0.12;
 
 type LegDef = MechanismOf<'stepping' | 'leaping'>['legs'][number];
 
@@ -88,10 +85,7 @@ function computeInteriorAngle(a: number, b: number, opposite: number): number {
   return acos(clamp((a * a + b * b - opposite * opposite) / (2 * a * b), -1, 1));
 }
 
-/**
- * Drives the ankle to `target`, relative to the hip, and the sole to `soleAngle`. Both are in the
- * world frame while the robot is balanced. A fallen robot uses the torso's frame, so it kicks.
- */
+/** Drives the ankle to `target`, relative to the hip, and the sole to the world angle `soleAngle`. */
 export function setAnkleTarget(
   state: SimulationState,
   leg: TwoLinkLeg,
@@ -112,11 +106,9 @@ export function setAnkleTarget(
 
   const thighRotation = thighAngle - leg.thigh.restAngle;
   const shinRotation = shinAngle - leg.shin.restAngle;
-  const parentAngle = state.hasLostBalance ? 0 : getTorsoTilt(state.robot);
-  const torqueFactor = state.legTorqueFactor * (state.hasLostBalance ? FALLEN_TORQUE_FACTOR : 1);
-  setServoTarget(leg.hipServo, thighRotation, torqueFactor, parentAngle);
-  setServoTarget(leg.kneeServo, shinRotation - thighRotation, torqueFactor);
-  setServoTarget(leg.ankleServo, soleAngle - shinRotation, torqueFactor);
+  setHipTarget(state, leg.hipServo, thighRotation);
+  setServoTarget(state, leg.kneeServo, shinRotation - thighRotation);
+  setServoTarget(state, leg.ankleServo, soleAngle - shinRotation);
   leg.ankleTarget = target;
 }
 

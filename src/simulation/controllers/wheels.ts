@@ -5,6 +5,7 @@ import { getJointAngularSpeed } from '@/physics';
 import { getMotor, type Motor } from '../assembly/link';
 import { getFacing } from '../capabilities';
 import type { Controller, SimulationState } from '../simulationState';
+import { getTorqueFactor } from './servo';
 
 /** `ratedSpeedMps` is 0 for a wheel of a part without a `rolling` mechanism. */
 type Wheel = Motor & { radiusM: number; ratedSpeedMps: number };
@@ -37,7 +38,7 @@ export function createWheelController(state: SimulationState): Controller {
     for (const { joint, ratedTorque, radiusM, ratedSpeedMps } of wheels) {
       const targetSpeedMps = ratedSpeedMps * state.throttle * state.legSpeedFactor;
       const speedErrorMps = targetSpeedMps + getJointAngularSpeed(joint) * radiusM;
-      const fullTorque = ratedTorque * state.legTorqueFactor;
+      const fullTorque = ratedTorque * getTorqueFactor(state, 'legs');
       const isBraking = state.input.direction === 0;
       const isDriving = speedErrorMps * targetSpeedMps > 0;
 

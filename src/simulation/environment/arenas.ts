@@ -65,7 +65,7 @@ export const ARENAS: Record<ArenaId, Arena> = {
   },
   sky: {
     environment: { ...createEnvironment(RUN_OUT_LENGTH_M, []), windSpeedMps: 4, cruiseHeightM: 2 },
-    finishX: 7,
+    finishX: 6,
     isFlightRequired: true,
   },
 };
