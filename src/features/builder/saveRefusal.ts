@@ -1,15 +1,17 @@
+import { findPlacement } from '@/domain/placementEdits';
 import { COMPLETING_SLOTS } from '@/domain/robotRules';
-import type { PartSlot, PlacementSlot } from '@/domain/slots';
+import type { PartPlacement, PartSlot, PlacementSlot } from '@/domain/slots';
 
-export type RefusalReason = 'needsTorso' | 'needsSecondPart' | 'showroomFull';
-
-/** Each refused save creates a new object, so that its prompt repeats. */
-export type SaveRefusal = { reason: RefusalReason };
-
-type RefusalHint = { pulsingSlots: readonly PlacementSlot[]; traySlot: PartSlot | null };
-
-export const REFUSAL_HINTS: Record<RefusalReason, RefusalHint> = {
-  needsTorso: { pulsingSlots: ['torso'], traySlot: 'torso' },
-  needsSecondPart: { pulsingSlots: ['torso', ...COMPLETING_SLOTS], traySlot: 'legs' },
-  showroomFull: { pulsingSlots: [], traySlot: null },
+export type SaveRefusal = {
+  reason: 'needsTorso' | 'needsSecondPart';
+  pulsingSlots: readonly PlacementSlot[];
+  /** The tab that offers a missing part. */
+  traySlot: PartSlot;
 };
+
+/** Explains why `parts` cannot be saved. Each call returns a new object, so the prompt repeats. */
+export function createSaveRefusal(parts: readonly PartPlacement[]): SaveRefusal {
+  return findPlacement(parts, 'torso')
+    ? { reason: 'needsSecondPart', pulsingSlots: ['torso', ...COMPLETING_SLOTS], traySlot: 'legs' }
+    : { reason: 'needsTorso', pulsingSlots: ['torso'], traySlot: 'torso' };
+}

@@ -7,7 +7,6 @@ import type { RobotDesign } from '@/domain/robotRules';
 import type { DragController } from '../hooks/useDragController';
 import type { RobotEditor } from '../hooks/useRobotEditor';
 import type { TrayState } from '../hooks/useTrayState';
-import { REFUSAL_HINTS } from '../saveRefusal';
 import type { TrayLayout } from '../trayLayout';
 import { ColorSchemePicker } from './ColorSchemePicker';
 import { PartTray } from './PartTray';
@@ -52,7 +51,7 @@ export function BuilderPanel({ design, editor, tray, trayState, dragController }
           <SlotTabs
             tray={tray}
             activeSlot={trayState.slot}
-            highlightedSlot={editor.refusal && REFUSAL_HINTS[editor.refusal.reason].traySlot}
+            highlightedSlot={editor.refusal?.traySlot}
             colorScheme={thumbnailColorScheme}
             onSelect={trayState.openTab}
           />

@@ -1,13 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { HintCallout, Icon, IconBadge, SPACING, useWindowLayout } from '@/design-system';
+import { HintCallout, Icon, SPACING, useWindowLayout } from '@/design-system';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 
-import { REFUSAL_HINTS, type SaveRefusal } from '../saveRefusal';
+import type { SaveRefusal } from '../saveRefusal';
 import { SlotPictogram } from './SlotPictogram';
 
 type Props = { refusal: SaveRefusal; colorScheme: number };
@@ -16,19 +15,16 @@ export function SaveRefusalCallout({ refusal, colorScheme }: Props) {
   const { t } = useTranslation('builder');
   const pictogramSize = useWindowLayout().sizes.control - SPACING.sm;
   const message = t(`refusals.${refusal.reason}`);
-  const { traySlot } = REFUSAL_HINTS[refusal.reason];
   useSpokenPrompt(message, refusal);
 
   // iOS has no live regions.
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message, refusal]);
 
-  const pictogram = traySlot ? (
+  const pictogram = (
     <View style={styles.pictogram}>
       <Icon icon={Plus} />
-      <SlotPictogram slot={traySlot} colorScheme={colorScheme} size={pictogramSize} />
+      <SlotPictogram slot={refusal.traySlot} colorScheme={colorScheme} size={pictogramSize} />
     </View>
-  ) : (
-    <IconBadge icon={Warehouse} tone="selected" diameter={pictogramSize} />
   );
 
   return (

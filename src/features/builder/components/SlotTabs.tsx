@@ -14,7 +14,7 @@ type Props = {
   tray: TrayLayout;
   activeSlot: PartSlot;
   /** Surrounded by `AttentionRings`. */
-  highlightedSlot: PartSlot | null;
+  highlightedSlot?: PartSlot;
   colorScheme: number;
   onSelect: (slot: PartSlot) => void;
 };

@@ -1,25 +1,25 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { findPlacement } from '@/domain/placementEdits';
 import { useRobotNameGenerator } from '@/hooks/useRobotNameGenerator';
 import type { ScreenProps } from '@/navigation/routes';
 import { useHasUnsavedChanges } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
 
-import type { RefusalReason } from '../saveRefusal';
+import { createSaveRefusal, type SaveRefusal } from '../saveRefusal';
 import { useBuilderFeedback } from './useBuilderFeedback';
 
 /** Save, Back and the keep-or-discard question. */
 export function useBuilderExit(
   { navigation, route }: ScreenProps<'Builder'>,
   robotId: string,
-  onRefusal: (reason: RefusalReason) => void,
+  onRefusal: (refusal: SaveRefusal) => void,
 ) {
   const { drafts } = useStores();
   const generateRobotName = useRobotNameGenerator();
   const playFeedback = useBuilderFeedback();
   const [pendingBackAction, setPendingBackAction] = useState<NavigationAction | null>(null);
+  const [isShowroomFullDialogOpen, setIsShowroomFullDialogOpen] = useState(false);
 
   // Only going back asks. Any other removal, such as the one after a save, loses no draft.
   usePreventRemove(useHasUnsavedChanges(robotId), ({ data: { action } }) => {
@@ -39,18 +39,15 @@ export function useBuilderExit(
     };
   }
 
-  function saveDraft(handleRefusal: (reason: RefusalReason) => void) {
+  /** Opens the Detail screen on success. A refusal keeps the draft. */
+  function saveDraft() {
     const { status } = drafts.saveDraft(robotId, generateRobotName());
     if (status === 'saved') {
       playFeedback('saved');
       // Without a Detail screen in the stack, `popTo` replaces this screen with one.
       navigation.popTo('RobotDetail', { robotId, arenaId: route.params.arenaId });
-    } else if (status === 'showroomFull') {
-      handleRefusal('showroomFull');
-    } else {
-      const hasTorso = findPlacement(drafts.getDesign(robotId).parts, 'torso') !== undefined;
-      handleRefusal(hasTorso ? 'needsSecondPart' : 'needsTorso');
     }
+    return status;
   }
 
   function resumeBackAction() {
@@ -59,16 +56,40 @@ export function useBuilderExit(
     }
   }
 
-  return {
-    isDialogOpen: pendingBackAction !== null,
-    closeDialog: () => setPendingBackAction(null),
-    goBack: requireFocus(navigation.goBack),
-    saveRobot: requireFocus(() => saveDraft(onRefusal)),
-    keepChanges: requireFocus(() => saveDraft(resumeBackAction)),
-    discardChanges: requireFocus(() => {
-      drafts.discardDraft(robotId);
-      playFeedback('remove');
+  function saveRobot() {
+    const status = saveDraft();
+    if (status === 'incomplete') {
+      onRefusal(createSaveRefusal(drafts.getDesign(robotId).parts));
+    } else if (status === 'showroomFull') {
+      playFeedback('refused');
+      setIsShowroomFullDialogOpen(true);
+    }
+  }
+
+  function keepChanges() {
+    if (saveDraft() !== 'saved') {
       resumeBackAction();
-    }),
+    }
+  }
+
+  function discardChanges() {
+    drafts.discardDraft(robotId);
+    playFeedback('remove');
+    resumeBackAction();
+  }
+
+  function closeDialog() {
+    setPendingBackAction(null);
+    setIsShowroomFullDialogOpen(false);
+  }
+
+  return {
+    isUnsavedChangesDialogOpen: pendingBackAction !== null,
+    isShowroomFullDialogOpen,
+    closeDialog,
+    goBack: requireFocus(navigation.goBack),
+    saveRobot: requireFocus(saveRobot),
+    keepChanges: requireFocus(keepChanges),
+    discardChanges: requireFocus(discardChanges),
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '@/domain/placementEdits';
 import { MATCHING_SLOTS, type PartPlacement, type PlacementSlot } from '@/domain/slots';
 
-import type { RefusalReason, SaveRefusal } from '../saveRefusal';
+import type { SaveRefusal } from '../saveRefusal';
 import type { PartDrop } from '../scene/partDrag';
 import { createTransition, EMPTY_TRANSITION, type SceneTransition } from '../scene/sceneTransition';
 import { useBuilderFeedback, type FeedbackId } from './useBuilderFeedback';
@@ -123,9 +123,9 @@ export function useRobotEditor(robotId: string) {
       startTransition('remove', createTransition(previousParts, getParts()));
     },
 
-    showRefusal(reason: RefusalReason) {
+    showRefusal(saveRefusal: SaveRefusal) {
       startTransition('refused', { reaction: 'shrug' });
-      setRefusal({ reason });
+      setRefusal(saveRefusal);
     },
   };
 }

@@ -4,7 +4,6 @@ import type { RobotDesign } from '@/domain/robotRules';
 import type { PartSlot } from '@/domain/slots';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 
-import { REFUSAL_HINTS } from '../saveRefusal';
 import { createRobotModel } from '../scene/robotModel';
 import type { WorkshopLayout } from '../scene/workshopLayout';
 import { createWorkshopView, type WorkshopView } from '../scene/workshopView';
@@ -24,7 +23,7 @@ export function useWorkshopView(
   return useMemo(
     () => ({
       ...createWorkshopView(model, layout, traySlot),
-      pulsingSlots: refusal ? REFUSAL_HINTS[refusal.reason].pulsingSlots : [],
+      pulsingSlots: refusal?.pulsingSlots ?? [],
       selectedSlot,
     }),
     [layout, model, refusal, selectedSlot, traySlot],

@@ -1,5 +1,6 @@
 import type { Point } from '@/domain/shapes';
 import type { ArtState } from '@/rendering/drawing/artState';
+import { computeSmoothRamp } from '@/rendering/landscape/curves';
 import { computePose } from '@/rendering/poses/computePose';
 import {
   computeIdleArtState,
@@ -9,7 +10,8 @@ import {
 import type { Pose } from '@/rendering/poses/pose';
 import type { PostureChannel } from '@/rendering/poses/posture';
 
-import { computeSmoothStep, subtractPoints } from './geometry';
+import { limitArmMotion } from './armMobility';
+import { subtractPoints } from './geometry';
 import { sampleReaction, type Reaction } from './reactions';
 import { getMarkerPoint, type RobotModel } from './robotModel';
 
@@ -62,9 +64,9 @@ export function animateRobot(model: RobotModel, input: AnimationInput): RobotFra
   'worklet';
   const { timeS, reaction, progress, gazeTarget } = input;
   const sample = reaction ? sampleReaction(reaction, progress) : {};
-  const weight = computeSmoothStep(
-    Math.min(progress / BLEND_IN_FRACTION, (1 - progress) / BLEND_OUT_FRACTION),
-  );
+  const weight =
+    computeSmoothRamp(progress, 0, BLEND_IN_FRACTION) *
+    computeSmoothRamp(1 - progress, 0, BLEND_OUT_FRACTION);
 
   const posture = computeIdlePosture(timeS);
   for (const channel of REACTION_CHANNELS) {
@@ -75,8 +77,8 @@ export function animateRobot(model: RobotModel, input: AnimationInput): RobotFra
   posture.jumpHeight = Math.max(0, heightM);
 
   const artState = computeIdleArtState(timeS);
-  artState.motor += REACTION_MOTOR_TIME_S * computeSmoothStep(progress);
-  artState.wind += REACTION_WIND_DISTANCE_M * computeSmoothStep(progress);
+  artState.motor += REACTION_MOTOR_TIME_S * computeSmoothRamp(progress, 0, 1);
+  artState.wind += REACTION_WIND_DISTANCE_M * computeSmoothRamp(progress, 0, 1);
   artState.travel = posture.offsetX ?? 0;
   artState.thrustLevel = weight * (sample.thrustLevel ?? 0);
   artState.eyeOpenness *= 1 - weight * (sample.squint ?? 0);
@@ -89,5 +91,5 @@ export function animateRobot(model: RobotModel, input: AnimationInput): RobotFra
   }
 
   const heightScale = 1 - MAX_SQUASH * weight * (sample.squash ?? 0);
-  return { pose: computePose(model.rig, posture), artState, heightScale };
+  return { pose: computePose(model.rig, limitArmMotion(model, posture)), artState, heightScale };
 }

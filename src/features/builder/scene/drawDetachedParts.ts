@@ -2,8 +2,9 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Point } from '@/domain/shapes';
 import type { PlacementSlot } from '@/domain/slots';
+import { computeSmoothRamp } from '@/rendering/landscape/curves';
 
-import { addPoints, computeSmoothStep, interpolatePoint } from './geometry';
+import { addPoints, interpolatePoint } from './geometry';
 import type { PartDrag } from './partDrag';
 import { drawPartSprite, type PartSprite } from './partSprite';
 
@@ -32,7 +33,8 @@ function drawFlight(canvas: SkCanvas, flight: PartFlight, frame: DetachedPartsFr
   const direction =
     ARM_DIRECTIONS[flight.sprite.placement.slot] ?? Math.sign(flight.to[0] - flight.from[0]);
   const arcScale = Math.sin(Math.PI * progress) * cameraScale;
-  const center = addPoints(interpolatePoint(flight.from, flight.to, computeSmoothStep(progress)), [
+  const linePoint = interpolatePoint(flight.from, flight.to, computeSmoothRamp(progress, 0, 1));
+  const center = addPoints(linePoint, [
     direction * FLIGHT_ARC_CM.sideways * arcScale,
     -FLIGHT_ARC_CM.upwards * arcScale,
   ]);

@@ -21,13 +21,6 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
   return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
 }
 
-/** Clamps `value` to [0, 1] and eases both ends. */
-export function computeSmoothStep(value: number): number {
-  'worklet';
-  const fraction = Math.max(0, Math.min(1, value));
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 /** Converts scene centimeters to window points. */
 export function projectPoint(camera: ViewTransform, point: Point): Point {
   'worklet';

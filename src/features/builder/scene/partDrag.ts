@@ -1,11 +1,11 @@
 import { getItem } from '@/domain/arrays';
 import type { Point } from '@/domain/shapes';
 import type { PartPlacement, PlacementSlot } from '@/domain/slots';
+import { computeSmoothRamp } from '@/rendering/landscape/curves';
 
 import {
   addPoints,
   computeDistance,
-  computeSmoothStep,
   interpolatePoint,
   projectPoint,
   subtractPoints,
@@ -97,7 +97,7 @@ export function advanceDrag(view: WorkshopView, drag: PartDrag, pointer: Point):
   const { sprite, distance } = getItem(candidates, 0);
 
   const snapRadius = Math.max(MIN_SNAP_RADIUS, SNAP_RADIUS_CM * camera.scale);
-  const attraction = computeSmoothStep((1 - distance / snapRadius) / ATTRACTION_FRACTION);
+  const attraction = computeSmoothRamp(1 - distance / snapRadius, 0, ATTRACTION_FRACTION);
   const center = interpolatePoint(freeCenter, getAttachedCenter(view, sprite), attraction);
   return { ...drag, phase: 'moving', pointer, sprite, center, isSnapped: distance <= snapRadius };
 }

@@ -21,10 +21,10 @@ export type Reaction =
 type ReactionSample = Posture & { squash?: number; squint?: number; thrustLevel?: number };
 
 export const SHRUG_POSTURE: Posture = {
-  leftArmRaise: 0.5,
-  rightArmRaise: 0.5,
-  leftArmBend: 1.15,
-  rightArmBend: 1.15,
+  leftArmRaise: 0.6,
+  rightArmRaise: 0.6,
+  leftArmBend: 1.45,
+  rightArmBend: 1.45,
   headTilt: -0.14,
 };
 
@@ -65,11 +65,15 @@ export function sampleReaction(reaction: Reaction, progress: number): ReactionSa
   const fast = Math.sin(2 * Math.PI * 5 * progress);
   switch (reaction) {
     case 'waveLeft':
-      return { leftArmRaise: 1.5 + 0.2 * medium, leftArmBend: 0.7 + 0.5 * medium, headTilt: 0.12 };
+      return {
+        leftArmRaise: 1.3 + 0.25 * medium,
+        leftArmBend: 0.6 + 0.55 * medium,
+        headTilt: 0.12,
+      };
     case 'waveRight':
       return {
-        rightArmRaise: 1.5 + 0.2 * medium,
-        rightArmBend: 0.7 + 0.5 * medium,
+        rightArmRaise: 1.3 + 0.25 * medium,
+        rightArmBend: 0.6 + 0.55 * medium,
         headTilt: -0.12,
       };
     case 'sag':
@@ -117,8 +121,8 @@ export function sampleReaction(reaction: Reaction, progress: number): ReactionSa
       };
     case 'cheer':
       return {
-        leftArmRaise: 1.7 + 0.2 * medium,
-        rightArmRaise: 1.7 + 0.2 * medium,
+        leftArmRaise: 1.5 + 0.2 * medium,
+        rightArmRaise: 1.5 + 0.2 * medium,
         leftArmBend: 0.6,
         rightArmBend: 0.6,
         wingLift: 0.3 * medium,

@@ -70,7 +70,7 @@ const CONTACT_SHADOW_SHAPES: Shape<Role>[] = [
   { type: 'ellipse', center: [0, 0], radii: [36, 4.2], fill: 'text', opacity: 0.14 },
 ];
 
-const SPARKLE_PATH = 'M0 -11Q2 -2 11 0Q2 2 0 11Q-2 2 -11 0Q-2 -2 0 -11Z';
+const SPARKLE_PATH = 'M0 -15Q3 -3 15 0Q3 3 0 15Q-3 3 -15 0Q-3 -3 0 -15Z';
 const SPARKLE_COLORS: Role[] = ['selected', 'info', 'selected', 'success', 'primary'];
 
 function listSocketShapes(stroke: Role): Shape<Role>[] {

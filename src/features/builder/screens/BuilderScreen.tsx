@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
+import { ShowroomFullDialog } from '@/components/showroom-full/ShowroomFullDialog';
 import { IconButton, ScreenHeader, ScreenLayout, useWindowLayout } from '@/design-system';
 import type { PartSlot, PlacementSlot } from '@/domain/slots';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
@@ -21,7 +22,6 @@ import { useEditAnnouncements } from '../hooks/useEditAnnouncements';
 import { useRobotEditor } from '../hooks/useRobotEditor';
 import { useTrayState } from '../hooks/useTrayState';
 import { useWorkshopView } from '../hooks/useWorkshopView';
-import { REFUSAL_HINTS } from '../saveRefusal';
 import { computeBuildThrustToWeight } from '../scene/sceneTransition';
 
 /** After a test the legs are the likeliest swap; a new robot starts with its torso. */
@@ -45,9 +45,9 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
   const editor = useRobotEditor(robotId);
   const view = useWorkshopView(design, editor, layout.workshop, trayState.slot);
   const dragController = useDragController(view, editor);
-  const exit = useBuilderExit(screenProps, robotId, (reason) => {
-    editor.showRefusal(reason);
-    trayState.openTab(REFUSAL_HINTS[reason].traySlot ?? trayState.slot);
+  const exit = useBuilderExit(screenProps, robotId, (refusal) => {
+    editor.showRefusal(refusal);
+    trayState.openTab(refusal.traySlot);
   });
   useEditAnnouncements(design.parts);
 
@@ -94,8 +94,10 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
         colorScheme={design.colorScheme}
         drags={dragController.drags}
       />
-      {exit.isDialogOpen && (
+      {exit.isShowroomFullDialogOpen && <ShowroomFullDialog onClose={exit.closeDialog} />}
+      {exit.isUnsavedChangesDialogOpen && (
         <UnsavedChangesDialog
+          model={view.model}
           design={design}
           onKeep={exit.keepChanges}
           onDiscard={exit.discardChanges}
