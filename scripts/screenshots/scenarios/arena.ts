@@ -1,32 +1,42 @@
+import type { Page } from '@playwright/test';
+
 import type { ArenaId } from '@/domain/records';
 import en from '@/services/i18n/locales/en/arena.json';
 import es from '@/services/i18n/locales/es/arena.json';
 
-import { tapButton } from '../../../e2e/support/touch';
+import { startTouch } from '../../../e2e/support/touch';
 import type { Scenario } from '../Scenario';
 
-/** A run is slower than real time when software rendering drops below four frames a second. */
-const RUN_TIMEOUT_MS = 120_000;
-const RUN_CAPTURE_DELAY_MS = 4500;
+/** The longest frame that a scene's clock accepts, so a run takes the fewest rendered frames. */
+const FRAME_DURATION_MS = 250;
+const CLOCK_START_TIME = '2026-03-14T09:00:00';
+const CLOCK_PAUSE_TIME = '2026-03-14T10:00:00';
 
 const GO_LABEL = new RegExp(`${en.go}|${es.go}`);
-const RETRY_LABEL = new RegExp(`${en.retry}|${es.retry}`);
 
-/** Captures the ready, countdown and run phases, and ends on the result. */
+async function advanceClock(page: Page, durationMs: number): Promise<void> {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_DURATION_MS) {
+    await page.clock.fastForward(FRAME_DURATION_MS);
+  }
+}
+
+/** Captures the ready, countdown and run phases on a stepped clock, and ends on the result. */
 function createScenario(name: string, profile: string, robot: string, arena: ArenaId): Scenario {
   return {
     name,
     query: { sample: true, screen: 'Arena', profile, robot, arena },
+    preparePage: (page) => page.clock.install({ time: CLOCK_START_TIME }),
     async runSteps(page, captureFrame) {
-      await page.getByRole('button', { name: GO_LABEL }).tap({ trial: true });
+      await page.clock.pauseAt(CLOCK_PAUSE_TIME);
+      await advanceClock(page, 1500);
       await captureFrame('ready');
-      await tapButton(page, GO_LABEL);
-      await page.getByRole('timer').waitFor();
+      const touch = await startTouch(page, page.getByRole('button', { name: GO_LABEL }));
+      await touch.release();
+      await advanceClock(page, 1500);
       await captureFrame('countdown');
-      await page.getByRole('timer').waitFor({ state: 'detached' });
-      await page.waitForTimeout(RUN_CAPTURE_DELAY_MS);
+      await advanceClock(page, 6500);
       await captureFrame('run');
-      await page.getByRole('button', { name: RETRY_LABEL }).waitFor({ timeout: RUN_TIMEOUT_MS });
+      await advanceClock(page, 7000);
     },
   };
 }
@@ -34,8 +44,8 @@ function createScenario(name: string, profile: string, robot: string, arena: Are
 export const SCENARIOS: Scenario[] = [
   createScenario('flat', 'Mia', 'Dash', 'flat'),
   createScenario('stairs', 'Mia', 'Boing', 'stairs'),
-  createScenario('gap', 'Mia', 'Clanky', 'gap'),
+  createScenario('gap', 'Mia', 'Dash', 'gap'),
   createScenario('ramp', 'Mia', 'Rumble', 'ramp'),
   createScenario('sky', 'Mia', 'Flappy', 'sky'),
-  createScenario('icons', 'Theo', 'Beep', 'stairs'),
+  createScenario('icons', 'Theo', 'Pip', 'stairs'),
 ];

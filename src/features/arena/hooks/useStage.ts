@@ -1,13 +1,15 @@
 import { useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useDerivedValue, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPRINGS, useWindowLayout } from '@/design-system';
+import { useWindowLayout } from '@/design-system';
 import type { Bounds } from '@/rendering/bounds';
 
 /** Keeps the camera's scale positive when very large text leaves no room above the panel. */
 const MIN_STAGE_HEIGHT = 80;
+/** Smooths the layout events of a resizing panel, which a busy JavaScript thread receives unevenly. */
+const PANEL_FOLLOW_TIMING = { duration: 100, easing: Easing.out(Easing.quad) };
 
 /**
  * Tracks the window area that no control covers. Pass `onStageLayout` to the direct child of
@@ -29,7 +31,7 @@ export function useStage() {
     const isPanelChange = measuredWidthRef.current === layout.width;
     measuredWidthRef.current = layout.width;
     fixedEdges.set({ left, top, right: left + layout.width });
-    bottom.set(isPanelChange ? withSpring(targetBottom, SPRINGS.stiff) : targetBottom);
+    bottom.set(isPanelChange ? withTiming(targetBottom, PANEL_FOLLOW_TIMING) : targetBottom);
   };
 
   return { stage, onStageLayout };

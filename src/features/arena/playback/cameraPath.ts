@@ -8,7 +8,6 @@ import {
   getTerrainSegment,
   type TerrainProfile,
 } from '@/simulation/environment/terrainProfile';
-import { interpolate } from '@/simulation/interpolation';
 import type { Task } from '@/simulation/task';
 
 import type { ArenaScene } from '../scene/arenaScene';
@@ -21,7 +20,8 @@ export type CameraPath = Record<keyof CameraTarget, Track>;
 const SAMPLES_PER_SECOND = 15;
 /** Half of the smoothing window, in samples. */
 const SMOOTHING_RADIUS = 6;
-const START_BLEND_S = 0.8;
+/** The offset between the view before the run and the path decays within this time. */
+const START_BLEND_S = 1.8;
 /** The path continues after the run, until the camera has centered the robot. */
 const TAIL_DURATION_S = 1.5;
 /** A moving robot needs a wider margin behind it than one at rest. */
@@ -63,8 +63,10 @@ function getGroundY(terrain: TerrainProfile, { left, right, bottom }: Bounds): n
 /** Two passes of the moving average give a path with continuous velocity. */
 function createSmoothTrack(values: readonly number[], startValue: number): Track {
   const smoothedValues = smoothValues(smoothValues(values, SMOOTHING_RADIUS), SMOOTHING_RADIUS);
-  const blendedValues = smoothedValues.map((value, index) =>
-    interpolate(startValue, value, computeSmoothRamp(index / SAMPLES_PER_SECOND, 0, START_BLEND_S)),
+  const startOffset = startValue - getItem(smoothedValues, 0);
+  const blendedValues = smoothedValues.map(
+    (value, index) =>
+      value + startOffset * computeSmoothRamp(index / SAMPLES_PER_SECOND, START_BLEND_S, 0),
   );
   return createTrack(blendedValues, SAMPLES_PER_SECOND);
 }

@@ -4,7 +4,6 @@ import { buildSkeleton, getSocket, type Socket } from '@/domain/skeleton';
 import type { Graphics } from '@/rendering/graphics';
 import { recordEffectArt, type EffectArt } from '@/rendering/landscape/effects/effectArt';
 import { recordFlag, type Flag } from '@/rendering/landscape/flag';
-import { levelSpans } from '@/rendering/landscape/groundSpans';
 import { recordLandscape, type Landscape } from '@/rendering/landscape/recordLandscape';
 import { CLOUD } from '@/rendering/landscape/shapes/backdropShapes';
 import { createHoop } from '@/rendering/landscape/shapes/balloonShapes';
@@ -59,8 +58,7 @@ function getFlagBase({ environment, finishX, isFlightRequired }: Arena) {
 function recordCourse(graphics: Graphics, arenaId: ArenaId): Course {
   const arena = ARENAS[arenaId];
   const landscape = recordLandscape(graphics, ARENA_THEMES[arenaId], arena.environment.terrain);
-  // Marks stay at ground level, where they hide no step or ramp.
-  const markerShapes = createDistanceMarks(levelSpans(landscape.spans));
+  const markerShapes = createDistanceMarks(landscape.spans);
   if (arena.isFlightRequired) {
     const { x, baseY } = getFlagBase(arena);
     markerShapes.push(

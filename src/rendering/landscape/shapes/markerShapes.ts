@@ -19,6 +19,8 @@ const DIGIT_PATHS = [
   'M-2.8 5.4C1.6 7.4 3.7 3.6 3.7-1.2C3.7-7.6-3.7-7.2-3.7-2.3C-3.7 2.2 2.6 2.4 3.6-1.6',
 ];
 const DIGIT_ADVANCE_CM = 10;
+/** On raised ground a tag hangs lower, so that it hides no edge of a step or ramp. */
+const RAISED_GROUND_OFFSET_CM = 14;
 
 /** A numbered tag that points up at its origin. */
 function createDistanceTag(distanceM: number): LandscapeShape[] {
@@ -41,8 +43,11 @@ export function createDistanceMarks(spans: readonly GroundSpan[]): LandscapeShap
   return Array.from({ length: markCount }).flatMap((_, distanceM) => {
     const x = distanceM * CENTIMETERS_PER_METER;
     const span = spans.find(({ right }) => x < right);
-    return span && !span.isGap
-      ? [placeShapes(createDistanceTag(distanceM), x, getSurfaceY(span, x))]
-      : [];
+    if (span === undefined || span.isGap) {
+      return [];
+    }
+    const surfaceY = getSurfaceY(span, x);
+    const y = surfaceY < 0 ? Math.min(0, surfaceY + RAISED_GROUND_OFFSET_CM) : surfaceY;
+    return [placeShapes(createDistanceTag(distanceM), x, y)];
   });
 }

@@ -1,0 +1,71 @@
+import { Picture } from '@shopify/react-native-skia';
+import { screen, within } from '@testing-library/react-native';
+import * as Reanimated from 'react-native-reanimated';
+
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { SceneCanvas } from '@/rendering/SceneCanvas';
+
+import { advanceTime, renderArenaRun, uninstallFakeFrameClock } from '../../support/arena';
+import { findWorkletViolations } from '../../support/findWorkletViolations';
+
+const mockHandleCommit = jest.fn();
+
+jest.mock('@/features/arena/screens/ArenaScreen', () => {
+  const { Profiler } = jest.requireActual('react');
+  const { ArenaScreen } = jest.requireActual('@/features/arena/screens/ArenaScreen');
+  return {
+    ArenaScreen: (props: object) => (
+      <Profiler id="arena" onRender={mockHandleCommit}>
+        <ArenaScreen {...props} />
+      </Profiler>
+    ),
+  };
+});
+
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return {
+    __esModule: true,
+    ...reanimated,
+    useAnimatedReaction: jest.fn(reanimated.useAnimatedReaction),
+  };
+});
+
+function getArena() {
+  return within(screen.getByTestId('ArenaScreen'));
+}
+
+afterEach(uninstallFakeFrameClock);
+
+test('draws new frames during a run without a React commit', async () => {
+  // The walker takes several audible steps in this interval, and earns no badge.
+  await renderArenaRun({ frameDurationMs: 16 }, 250);
+  const { picture } = getArena().UNSAFE_getByType(Picture).props;
+  const initialPicture: unknown = picture.get();
+  mockHandleCommit.mockClear();
+
+  await advanceTime(1500);
+
+  expect(picture.get() === initialPicture).toBe(false);
+  expect(mockHandleCommit).not.toHaveBeenCalled();
+});
+
+test.each([20, 200])('ends a run after 10 s when a frame takes %d ms', async (frameDurationMs) => {
+  const { getLastTest } = await renderArenaRun({ frameDurationMs }, 9500);
+  expect(getLastTest()).toBeNull();
+
+  await advanceTime(1250);
+
+  expect(getLastTest()).not.toBeNull();
+});
+
+test('shares only worklets and plain data with the UI thread', async () => {
+  await renderArenaRun({ parts: SAMPLE_BUILDS.flyer, arenaId: 'sky' }, 500);
+  const { drawScene, inputs } = getArena().UNSAFE_getByType(SceneCanvas).props;
+  const inputValues = inputs.map((input: Reanimated.SharedValue) => input.get());
+  const reactions = jest.mocked(Reanimated.useAnimatedReaction).mock.calls;
+
+  const violations = findWorkletViolations({ drawScene, inputValues, reactions });
+
+  expect(violations).toEqual([]);
+});
