@@ -1,0 +1,45 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Play from 'lucide-react-native/icons/play';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ShowroomFullIcon } from '@/components/showroom-full/ShowroomFullIcon';
+import { ActionTile, PrimaryButton, SPACING } from '@/design-system';
+import { useIsShowroomFull } from '@/state/hooks';
+
+type Props = {
+  isTestHighlighted: boolean;
+  onTest: () => void;
+  onEdit: () => void;
+  onDuplicate: () => void;
+};
+
+export function DetailActions({ isTestHighlighted, onTest, onEdit, onDuplicate }: Props) {
+  const { t } = useTranslation('robotDetail');
+  const isShowroomFull = useIsShowroomFull();
+
+  return (
+    <>
+      <PrimaryButton
+        icon={Play}
+        label={t('test')}
+        isHighlighted={isTestHighlighted}
+        onPress={onTest}
+      />
+      <View style={styles.tiles}>
+        <ActionTile icon={Wrench} tone="selected" label={t('edit')} onPress={onEdit} />
+        <ActionTile
+          icon={isShowroomFull ? ShowroomFullIcon : CopyPlus}
+          tone="infoSoft"
+          label={t('duplicate')}
+          onPress={onDuplicate}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+});

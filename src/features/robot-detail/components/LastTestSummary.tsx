@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import {
+  AppText,
+  CHILD_COLORS,
+  RADII,
+  SPACING,
+  useLabelVisibility,
+  useWindowLayout,
+} from '@/design-system';
+import { listEarnedBadges } from '@/domain/listEarnedBadges';
+import type { TestResult } from '@/domain/records';
+
+import { ArenaIcon } from './ArenaIcon';
+
+const BADGE_SCALE = 0.8;
+
+type Props = { result: TestResult };
+
+export function LastTestSummary({ result }: Props) {
+  const { t } = useTranslation(['arena', 'robotDetail']);
+  const { sizes } = useWindowLayout();
+  const hasLabels = useLabelVisibility();
+  const badgeIds = listEarnedBadges(result);
+  const arenaName = t(`arenas.${result.arenaId}`);
+  // Rounding up would show a badge's threshold for a run that fell short of it.
+  const distanceM = Math.floor(result.distanceM * 10) / 10;
+  const details = [
+    arenaName,
+    t('spokenDistance', { distanceM }),
+    ...badgeIds.map((badgeId) => t(`badges.${badgeId}`)),
+  ].join(', ');
+
+  return (
+    <View
+      accessible
+      role="summary"
+      accessibilityLabel={t('robotDetail:lastTest', { details })}
+      style={styles.card}
+    >
+      {badgeIds.length > 0 && (
+        <View style={styles.badges}>
+          {badgeIds.map((badgeId) => (
+            <Badge
+              key={badgeId}
+              badgeId={badgeId}
+              shape="rosette"
+              size={sizes.control * BADGE_SCALE}
+            />
+          ))}
+        </View>
+      )}
+      <View style={styles.run}>
+        <ArenaIcon arenaId={result.arenaId} size={sizes.icon + SPACING.xs} />
+        <View>
+          <AppText variant="bodyStrong">{t('distance', { distanceM })}</AppText>
+          {hasLabels && (
+            <AppText variant="label" color="textSubtle">
+              {arenaName}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignSelf: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.tile,
+    // Translucent and without a shadow, so that it does not look like a button.
+    backgroundColor: `${CHILD_COLORS.surface}B8`,
+  },
+  badges: { flexDirection: 'row', gap: SPACING.xxs },
+  run: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});
