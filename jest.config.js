@@ -20,7 +20,10 @@ const createPhoneProject = (platform) => ({
   testEnvironment: '<rootDir>/test/support/skiaEnvironment.js',
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: [
+    '<rootDir>/test/support/disableCoreAnimations.ts',
+    'react-native-gesture-handler/jestSetup.js',
+  ],
   setupFilesAfterEnv: [
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/test/support/setUpPhone.ts',

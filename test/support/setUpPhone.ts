@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setWindowSize } from './userActions';
@@ -10,16 +9,11 @@ const HERMES_INTL_MEMBERS = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getC
 /** Allows for a machine with two slow cores. A passing query returns as soon as it matches. */
 const QUERY_TIMEOUT_MS = 10_000;
 
-const PLATFORM_CONSTANTS = { ...Platform.constants, isDisableAnimations: true };
-
 for (const memberName of Object.getOwnPropertyNames(Intl)) {
   if (!HERMES_INTL_MEMBERS.includes(memberName)) {
     Reflect.deleteProperty(Intl, memberName);
   }
 }
-
-// Makes `Animated`, which the toast uses, finish at once instead of updating React from a timer.
-jest.spyOn(Platform, 'constants', 'get').mockReturnValue(PLATFORM_CONSTANTS);
 
 setUpTests();
 configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
