@@ -20,6 +20,14 @@ async function advanceClock(page: Page, durationMs: number): Promise<void> {
   }
 }
 
+/** Layout events follow the browser's real frames, which the stepped clock does not drive. */
+async function flushLayout(page: Page): Promise<void> {
+  await page.evaluate(
+    'new Promise((resolve) => new ResizeObserver(() => resolve()).observe(document.body))',
+  );
+  await advanceClock(page, 4 * FRAME_DURATION_MS);
+}
+
 /** Captures the ready, countdown and run phases on a stepped clock, and ends on the result. */
 function createScenario(name: string, profile: string, robot: string, arena: ArenaId): Scenario {
   return {
@@ -28,15 +36,19 @@ function createScenario(name: string, profile: string, robot: string, arena: Are
     preparePage: (page) => page.clock.install({ time: CLOCK_START_TIME }),
     async runSteps(page, captureFrame) {
       await page.clock.pauseAt(CLOCK_PAUSE_TIME);
-      await advanceClock(page, 1500);
+      await flushLayout(page);
       await captureFrame('ready');
       const touch = await startTouch(page, page.getByRole('button', { name: GO_LABEL }));
       await touch.release();
-      await advanceClock(page, 1500);
+      await advanceClock(page, 250);
+      await flushLayout(page);
+      // Springs advance by at most 64 ms in a frame.
+      await page.clock.runFor(150);
       await captureFrame('countdown');
-      await advanceClock(page, 6500);
+      await advanceClock(page, 7250);
       await captureFrame('run');
-      await advanceClock(page, 7000);
+      await advanceClock(page, 5000);
+      await flushLayout(page);
     },
   };
 }

@@ -7,11 +7,7 @@ import { drawArena } from '@/features/arena/scene/drawArena';
 import { COMMON_COLORS } from '@/rendering/landscape/palette';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 
-import {
-  countColorPixels,
-  countDifferentPixels,
-  renderPixels,
-} from '../../rendering/landscape/pixels';
+import { countColorPixels, countDifferentPixels, renderPixels } from '../../support/pixels';
 import { createTestPlayback, PHONE_VIEWPORT } from './createTestPlayback';
 
 const { walker, flyer } = SAMPLE_BUILDS;

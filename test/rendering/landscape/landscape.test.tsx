@@ -19,7 +19,12 @@ import { SNOW_THEME } from '@/rendering/landscape/themes/snow';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 import { buildTerrainProfile } from '@/simulation/environment/terrainProfile';
 
-import { countColorPixels, countDifferentPixels, parsePixel, renderPixels } from './pixels';
+import {
+  countColorPixels,
+  countDifferentPixels,
+  parsePixel,
+  renderPixels,
+} from '../../support/pixels';
 
 const LEVEL_TERRAIN = buildTerrainProfile(-5, [{ lengthM: 25 }]);
 const MEADOW = recordLandscape(SKIA_GRAPHICS, MEADOW_THEME, LEVEL_TERRAIN);

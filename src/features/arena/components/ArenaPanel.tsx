@@ -5,14 +5,16 @@ import type { ArenaId, Robot } from '@/domain/records';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 
 import type { ArenaState } from '../arenaState';
-import { AnimatedHeightView } from './AnimatedHeightView';
 import { ArenaActions } from './ArenaActions';
 import { ArenaPicker } from './ArenaPicker';
 import { BadgeRow } from './BadgeRow';
 import { DistancePill } from './DistancePill';
+import { SlideUpView } from './SlideUpView';
 
 /** The pill is centered in a box of this height, which fits it at the largest text size. */
 const PILL_BOX_HEIGHT = 88;
+/** About the height of the result's rows, so that the panel's top edge starts where it was. */
+const RESULT_SLIDE_DISTANCE = 200;
 
 type Props = {
   robot: Robot;
@@ -23,7 +25,7 @@ type Props = {
 };
 
 /**
- * The picker is last in both layouts and never moves, so a second tap on a button that has just
+ * The picker is at the bottom in every phase, so a second tap on a button that has just
  * disappeared cannot select another arena.
  */
 export function ArenaPanel({ robot, state, onSelectArena, ...actionProps }: Props) {
@@ -61,23 +63,24 @@ export function ArenaPanel({ robot, state, onSelectArena, ...actionProps }: Prop
     );
   }
 
+  const isResult = phase === 'result';
   return (
-    <BottomPanel contentStyle={styles.panel}>
-      <View style={styles.pillBox}>{distancePill}</View>
-      <AnimatedHeightView>
+    <SlideUpView key={String(isResult)} distance={isResult ? RESULT_SLIDE_DISTANCE : 0}>
+      <BottomPanel contentStyle={styles.panel}>
+        <View style={styles.pillBox}>{distancePill}</View>
         <View
           style={[
             styles.rows,
             phase === 'ready' && styles.readyRows,
-            phase === 'result' && styles.resultRows,
+            isResult && styles.resultRows,
           ]}
         >
-          {phase === 'result' && badgeRow}
+          {isResult && badgeRow}
           {actions}
         </View>
-      </AnimatedHeightView>
-      <View style={styles.picker}>{picker}</View>
-    </BottomPanel>
+        <View style={styles.picker}>{picker}</View>
+      </BottomPanel>
+    </SlideUpView>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowLayout } from '@/design-system';
@@ -8,8 +8,8 @@ import type { Bounds } from '@/rendering/bounds';
 
 /** Keeps the camera's scale positive when very large text leaves no room above the panel. */
 const MIN_STAGE_HEIGHT = 80;
-/** Smooths the layout events of a resizing panel, which a busy JavaScript thread receives unevenly. */
-const PANEL_FOLLOW_TIMING = { duration: 100, easing: Easing.out(Easing.quad) };
+
+export const PANEL_TIMING = { duration: 420 };
 
 /**
  * Tracks the window area that no control covers. Pass `onStageLayout` to the direct child of
@@ -27,11 +27,11 @@ export function useStage() {
     const left = insets.left + layout.x;
     const top = insets.top + layout.y;
     const targetBottom = top + Math.max(MIN_STAGE_HEIGHT, layout.height);
-    // The camera eases after a panel that grows, and cuts on the first layout or a rotation.
+    // The camera eases when the panel resizes, and cuts on the first layout or a rotation.
     const isPanelChange = measuredWidthRef.current === layout.width;
     measuredWidthRef.current = layout.width;
     fixedEdges.set({ left, top, right: left + layout.width });
-    bottom.set(isPanelChange ? withTiming(targetBottom, PANEL_FOLLOW_TIMING) : targetBottom);
+    bottom.set(isPanelChange ? withTiming(targetBottom, PANEL_TIMING) : targetBottom);
   };
 
   return { stage, onStageLayout };

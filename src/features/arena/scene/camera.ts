@@ -14,7 +14,7 @@ export type Framing = {
   startTarget: CameraTarget;
 };
 
-export type Camera = LandscapeView & { transform: ViewTransform };
+type Camera = LandscapeView & { transform: ViewTransform };
 
 const MIN_VIEW_WIDTH_CM = 235;
 const SCENERY_WIDTH_CM = 165;

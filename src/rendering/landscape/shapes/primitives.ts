@@ -60,7 +60,7 @@ export function placeShapes(
   return { type: 'group', shapes, translate: [x, y], scale: [scale, scale] };
 }
 
-export function animateShapes(shapes: LandscapeShape[], animation: ShapeAnimation): LandscapeShape {
+function animateShapes(shapes: LandscapeShape[], animation: ShapeAnimation): LandscapeShape {
   return { type: 'group', shapes, animation };
 }
 

@@ -15,7 +15,6 @@ import {
   createCircle,
   createEllipse,
   createPath,
-  createRect,
   createRoundedPath,
   createStroke,
   placeShapes,
