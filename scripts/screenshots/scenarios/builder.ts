@@ -7,6 +7,15 @@ import type { Scenario } from '../Scenario';
 const REACTION_DURATION_MS = 1700;
 const QUERY = { sample: true, screen: 'Builder' } as const;
 
+async function captureAfterReaction(
+  page: Page,
+  captureFrame: (suffix: string) => Promise<void>,
+  suffix: string,
+) {
+  await page.waitForTimeout(REACTION_DURATION_MS);
+  await captureFrame(suffix);
+}
+
 function getTileAt(page: Page, index: number) {
   return page.getByTestId('part-tray').getByRole('button').nth(index);
 }
@@ -16,13 +25,12 @@ function createNewRobotScenario(name: string, profile: string): Scenario {
     name,
     query: { ...QUERY, profile },
     async runSteps(page, captureFrame) {
-      await page.waitForTimeout(REACTION_DURATION_MS);
-      await captureFrame('empty');
+      await captureAfterReaction(page, captureFrame, 'empty');
       await tapButton(page, 'Save');
-      await captureFrame('needs-torso');
+      await captureAfterReaction(page, captureFrame, 'needs-torso');
       await getTileAt(page, 0).tap();
       await tapButton(page, 'Save');
-      await captureFrame('needs-second-part');
+      await captureAfterReaction(page, captureFrame, 'needs-second-part');
       await tapButton(page, 'Surprise robot');
       await page.waitForTimeout(REACTION_DURATION_MS);
     },
@@ -37,16 +45,15 @@ function createEditScenario(name: string, profile: string, robot: string): Scena
       const tap = await startTouch(page, getSocket(page, 'Right arm'));
       await tap.release();
       await openTab(page, 'Arms');
-      await captureFrame('selected');
+      await captureAfterReaction(page, captureFrame, 'selected');
       await tapButton(page, /^Remove/);
-      await page.waitForTimeout(REACTION_DURATION_MS);
 
       const legsBox = await getSocket(page, 'Legs').boundingBox();
       const drag = await startTouch(page, getTileAt(page, 1));
       if (legsBox) {
         await drag.moveTo({ x: legsBox.x + 1.6 * legsBox.width, y: legsBox.y + legsBox.height });
       }
-      await captureFrame('dragging');
+      await captureAfterReaction(page, captureFrame, 'dragging');
       await drag.moveTo(getSocket(page, 'Right arm'));
       await drag.release();
 
@@ -54,8 +61,7 @@ function createEditScenario(name: string, profile: string, robot: string): Scena
         await tapButton(page, 'Colours');
       }
       await page.getByRole('radio', { name: 'Lagoon turquoise' }).tap();
-      await page.waitForTimeout(REACTION_DURATION_MS);
-      await captureFrame('colors');
+      await captureAfterReaction(page, captureFrame, 'colors');
       await tapButton(page, 'Back');
     },
   };

@@ -13,7 +13,7 @@ import type { DragController } from './useDragController';
  */
 const ACTIVATION_DISTANCE = 6;
 /** A fast swipe can pass both thresholds in one event; the pan tests this one first. */
-const SCROLL_RANGE: [number, number] = [-24, 24];
+const SCROLL_RANGE: [number, number] = [-40, 40];
 
 type Options = { partId: string; colorScheme: number; isVertical: boolean };
 

@@ -50,14 +50,14 @@ function createGear(center: Point, toothCount: number, direction: 1 | -1): Backd
   };
 }
 
-function listGears({ stage, origin, controlScale }: WorkshopLayout): BackdropShape[] {
-  const scale: Point = [controlScale, controlScale];
+function listGears({ stage, origin, artScale }: WorkshopLayout): BackdropShape[] {
+  const scale: Point = [artScale, artScale];
   return [
     {
       type: 'group',
       translate: [stage.left, origin[1]],
       scale,
-      shapes: [createGear([16, -44], 8, 1), createGear([16, -119], 5, -1)],
+      shapes: [createGear([16, -44], 8, 1), createGear([16, -121], 5, -1)],
     },
     {
       type: 'group',
@@ -74,11 +74,11 @@ function createSpotlight({ stage, origin }: WorkshopLayout): BackdropShape {
   return { type: 'circle', center, radius, fill: 'spotlight' };
 }
 
-function listFloorShapes({ width, height, origin, controlScale }: WorkshopLayout): BackdropShape[] {
+function listFloorShapes({ width, height, origin, artScale }: WorkshopLayout): BackdropShape[] {
   const [centerX, top] = origin;
-  const boardWidth = FLOORBOARD_WIDTH * controlScale;
-  const skirtingHeight = SKIRTING_HEIGHT * controlScale;
-  const spread = 1 + (height - top) / (VANISHING_POINT_HEIGHT * controlScale);
+  const boardWidth = FLOORBOARD_WIDTH * artScale;
+  const skirtingHeight = SKIRTING_HEIGHT * artScale;
+  const spread = 1 + (height - top) / (VANISHING_POINT_HEIGHT * artScale);
   const seamsPerSide = Math.ceil(centerX / boardWidth);
   const seamPaths = Array.from({ length: 2 * seamsPerSide }, (_, seamIndex) => {
     const offsetX = (seamIndex - seamsPerSide + 0.5) * boardWidth;
@@ -91,13 +91,13 @@ function listFloorShapes({ width, height, origin, controlScale }: WorkshopLayout
   ];
 }
 
-function recordDots(graphics: Graphics, { width, origin, controlScale }: WorkshopLayout) {
+function recordDots(graphics: Graphics, { width, origin, artScale }: WorkshopLayout) {
   const paint = createFillPaint(graphics, PALETTE.dot);
-  const spacing = DOT_SPACING * controlScale;
+  const spacing = DOT_SPACING * artScale;
   return recordPicture(graphics, (canvas) => {
     for (let y = spacing / 2; y < origin[1]; y += spacing) {
       for (let x = origin[0] % spacing; x < width; x += spacing) {
-        canvas.drawCircle(x, y, DOT_RADIUS * controlScale, paint);
+        canvas.drawCircle(x, y, DOT_RADIUS * artScale, paint);
       }
     }
   });

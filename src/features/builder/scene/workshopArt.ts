@@ -96,10 +96,10 @@ function createHalo(fill: Role, amplitude: number): Shape<Role> {
 
 export function recordWorkshopArt(graphics: Graphics, layout: WorkshopLayout): WorkshopArt {
   const { Skia, BlendMode } = graphics;
-  const { controlScale } = layout;
+  const { artScale } = layout;
   const recordShapes = (shapes: Shape<Role>[]) => recordDrawing(graphics, shapes, PALETTE);
   const recordScaledShapes = (shapes: Shape<Role>[]) =>
-    recordShapes([{ type: 'group', scale: [controlScale, controlScale], shapes }]);
+    recordShapes([{ type: 'group', scale: [artScale, artScale], shapes }]);
 
   const selectionPaint = Skia.Paint();
   const selectionColor = Skia.Color(PALETTE.selected);

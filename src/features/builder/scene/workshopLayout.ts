@@ -12,37 +12,41 @@ export type WorkshopLayout = {
   origin: Point;
   /** The size of the button column in each upper corner of the stage. */
   buttonColumn: { width: number; height: number };
-  /** Enlarges markers and the wall pattern with the controls. */
-  controlScale: number;
+  /** Sizes markers and the wall pattern: 1 on a phone, less on a short one, more on a tablet. */
+  artScale: number;
 };
 
 type WindowLayout = { width: number; height: number; sizes: typeof PHONE_SIZES };
 
 export const BUTTON_GAP = SPACING.sm;
 const BUTTONS_PER_COLUMN = 2;
-/** The part of the stage height that lies below the origin. */
-const FLOOR_FRACTION = 0.15;
-const MAX_FLOOR_HEIGHT = 76;
+/** The part menu and the callout fit on the floor, below the robot's feet. */
+const FLOOR_HEIGHT = 68;
+/** The stage height that markers need at full size. */
+const REFERENCE_STAGE_HEIGHT = 420;
 /** The camera always shows this area (cm), so that a small build is not magnified. */
 const MIN_VISIBLE_BOUNDS: Bounds = { left: -45, top: -165, right: 45, bottom: 0 };
 /** Leaves room for the idle motion. */
-const CAMERA_MARGIN = SPACING.xs;
+const CAMERA_MARGIN = SPACING.xxs;
 
 export function computeWorkshopLayout(
   { width, height, sizes }: WindowLayout,
   stage: Bounds,
 ): WorkshopLayout {
-  const floorHeight = Math.min(MAX_FLOOR_HEIGHT, FLOOR_FRACTION * (stage.bottom - stage.top));
   return {
     width,
     height,
     stage,
-    origin: [(stage.left + stage.right) / 2, stage.bottom - floorHeight],
+    origin: [(stage.left + stage.right) / 2, stage.bottom - FLOOR_HEIGHT],
     buttonColumn: {
-      width: sizes.gutter + sizes.largeControl,
+      // The right column is centered below the larger Save button.
+      width: sizes.gutter + (sizes.largeControl + sizes.control) / 2,
       height: BUTTONS_PER_COLUMN * (sizes.control + BUTTON_GAP),
     },
-    controlScale: sizes.control / PHONE_SIZES.control,
+    artScale: Math.min(
+      sizes.control / PHONE_SIZES.control,
+      (stage.bottom - stage.top) / REFERENCE_STAGE_HEIGHT,
+    ),
   };
 }
 

@@ -1,0 +1,77 @@
+import { screen, within } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+
+import { pressButton, setWindowSize } from '../../support/userActions';
+import { renderBuilder } from './renderBuilder';
+
+const PHONE = { width: 390, height: 844 };
+const LANDSCAPE_TABLET = { width: 1180, height: 820 };
+
+jest.useFakeTimers();
+
+test('mounts only the tiles in view when it opens', async () => {
+  await renderBuilder();
+
+  expect(within(screen.getByTestId('part-tray')).getAllByRole('button')).toHaveLength(4);
+});
+
+test('marks the part in use', async () => {
+  await renderBuilder({ savedParts: SAMPLE_BUILDS.walker });
+
+  const tile = within(screen.getByTestId('part-tray')).getByRole('button', { selected: true });
+
+  expect(tile).toHaveAccessibleName('Telly');
+});
+
+test('names the traits of a part', async () => {
+  await renderBuilder();
+
+  await pressButton('Legs', 'tab');
+
+  expect(screen.getByRole('button', { name: 'Plodders, walks' })).toBeOnTheScreen();
+});
+
+test.each([
+  { readingMode: 'text', expectedCount: 1 },
+  { readingMode: 'icons', expectedCount: 0 },
+] as const)('shows a name $expectedCount times in $readingMode mode', async (testCase) => {
+  await renderBuilder({ readingMode: testCase.readingMode });
+
+  expect(screen.queryAllByText('Boiler')).toHaveLength(testCase.expectedCount);
+});
+
+test('gives way to all nine swatches on a phone', async () => {
+  await renderBuilder();
+
+  await pressButton('Colours');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(9);
+  expect(screen.queryByTestId('part-tray')).toBeNull();
+});
+
+test('appears together with the swatches on a tablet', async () => {
+  setWindowSize(LANDSCAPE_TABLET);
+
+  await renderBuilder();
+
+  expect(screen.getAllByRole('radio')).toHaveLength(9);
+  expect(screen.getByTestId('part-tray')).toBeOnTheScreen();
+});
+
+test.each([
+  { direction: 'upwards in portrait', size: PHONE, expectedKey: 'activeOffsetYStart' },
+  {
+    direction: 'leftwards in landscape',
+    size: LANDSCAPE_TABLET,
+    expectedKey: 'activeOffsetXStart',
+  },
+])('starts a drag only $direction', async ({ size, expectedKey }) => {
+  setWindowSize(size);
+
+  await renderBuilder();
+
+  const configKeys = Object.keys(getByGestureTestId('drag-torso-boiler').config);
+  expect(configKeys.filter((key) => key.startsWith('activeOffset'))).toEqual([expectedKey]);
+});
