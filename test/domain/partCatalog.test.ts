@@ -1,6 +1,8 @@
 import { getItem } from '@/domain/arrays';
 import type { Position } from '@/domain/colliders';
+import { mechanismSchema } from '@/domain/mechanisms';
 import { findPart, listPartsForSlot, PART_CATALOG } from '@/domain/partCatalog';
+import { PART_CATEGORIES } from '@/domain/partDef';
 import { buildPartSkeleton } from '@/domain/skeleton';
 import englishManual from '@assets/manual/en.json';
 import spanishManual from '@assets/manual/es.json';
@@ -12,6 +14,22 @@ function isConvex(vertices: readonly Position[]): boolean {
     return (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x) > 0;
   });
 }
+
+test('has at least 100 parts', () => {
+  expect(PART_CATALOG.length).toBeGreaterThanOrEqual(100);
+});
+
+test.each(PART_CATEGORIES)('has at least 6 parts in the category %s', (category) => {
+  expect(PART_CATALOG.filter((part) => part.category === category).length).toBeGreaterThanOrEqual(
+    6,
+  );
+});
+
+test('uses every type of mechanism', () => {
+  const types = new Set(PART_CATALOG.flatMap((part) => part.mechanisms.map(({ type }) => type)));
+
+  expect(types.size).toBe(mechanismSchema.options.length);
+});
 
 test('has a unique id for each part', () => {
   const ids = PART_CATALOG.map((part) => part.id);

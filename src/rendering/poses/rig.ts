@@ -42,7 +42,7 @@ function listLegGains(skeleton: Skeleton, body: SkeletonBody, role: string): Cha
   const motors = listChain(skeleton, body).filter((link) => link.definition.joint.type === 'motor');
   const hip = getItem(motors, motors.length - 1);
   // A leg folds further in the direction in which it rests.
-  const direction = hip.restAngleRad < 0 ? -1 : 1;
+  const direction = Math.sign(hip.restAngleRad) || (hip.isMirrored ? -1 : 1);
   const flexionByRole: Partial<Record<string, number>> = {
     hip: MAX_HIP_FLEXION_RAD,
     knee: -2 * MAX_HIP_FLEXION_RAD,
