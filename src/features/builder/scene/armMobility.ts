@@ -5,7 +5,7 @@ import { getModelSocket, type RobotModel } from './robotModel';
 // Elevations are angles from straight down to the center of the arm's art.
 const HANGING_ELEVATION_RAD = 0.45;
 const UPRIGHT_ELEVATION_RAD = 1.9;
-const MIN_MOBILITY = 0.2;
+const MIN_MOBILITY = 0.25;
 
 function computeMobility(model: RobotModel, slot: 'armL' | 'armR'): number {
   'worklet';

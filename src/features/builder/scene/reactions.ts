@@ -66,14 +66,14 @@ export function sampleReaction(reaction: Reaction, progress: number): ReactionSa
   switch (reaction) {
     case 'waveLeft':
       return {
-        leftArmRaise: 1.3 + 0.25 * medium,
-        leftArmBend: 0.6 + 0.55 * medium,
+        leftArmRaise: 1.45 + 0.25 * medium,
+        leftArmBend: 0.75 + 0.55 * medium,
         headTilt: 0.12,
       };
     case 'waveRight':
       return {
-        rightArmRaise: 1.3 + 0.25 * medium,
-        rightArmBend: 0.6 + 0.55 * medium,
+        rightArmRaise: 1.45 + 0.25 * medium,
+        rightArmBend: 0.75 + 0.55 * medium,
         headTilt: -0.12,
       };
     case 'sag':
