@@ -1,10 +1,9 @@
 /** Height divided by width. */
 const TILE_ASPECT_RATIO = 1.36;
 const MAX_TILE_WIDTH = 250;
-/** Tiles shrink until at least this many rows and columns fit. */
-const MIN_TRACK_COUNT = 2;
+const MIN_COLUMN_COUNT = 2;
 /** The visible fraction of the next column, which shows that the grid scrolls. */
-const PARTIAL_COLUMN_FRACTION = 0.3;
+const PARTIAL_COLUMN_FRACTION = { min: 0.3, max: 0.6 };
 
 /** In points. `gap` separates the tiles from each other and from the edges. */
 type GridArea = { width: number; height: number; gap: number };
@@ -15,7 +14,13 @@ function createTileSize(width: number): TileSize {
   return { width: Math.floor(width), height: Math.floor(width * TILE_ASPECT_RATIO) };
 }
 
-/** Fills the rows that fit in `area`, then adds columns, which scroll horizontally. */
+/** Rounds `columnCount` up until its fractional part is within `PARTIAL_COLUMN_FRACTION`. */
+function roundUpToPartialColumn(columnCount: number): number {
+  const wholeColumnCount = Math.ceil(columnCount - PARTIAL_COLUMN_FRACTION.max);
+  return Math.max(columnCount, wholeColumnCount + PARTIAL_COLUMN_FRACTION.min);
+}
+
+/** Fills the rows that fit in the area, then adds columns, which scroll horizontally. */
 export function computeTileGrid(
   tileCount: number,
   { width, height, gap }: GridArea,
@@ -23,11 +28,12 @@ export function computeTileGrid(
   const getTileLength = (length: number, trackCount: number) => (length - gap) / trackCount - gap;
   const getTrackCount = (length: number, tileLength: number) => (length - gap) / (tileLength + gap);
 
+  const minRowCount = tileCount <= getTrackCount(width, MAX_TILE_WIDTH) ? 1 : 2;
   const tileSize = createTileSize(
     Math.min(
       MAX_TILE_WIDTH,
-      getTileLength(width, MIN_TRACK_COUNT),
-      getTileLength(height, MIN_TRACK_COUNT) / TILE_ASPECT_RATIO,
+      getTileLength(width, MIN_COLUMN_COUNT),
+      getTileLength(height, minRowCount) / TILE_ASPECT_RATIO,
     ),
   );
   const columnCapacity = getTrackCount(width, tileSize.width);
@@ -39,8 +45,6 @@ export function computeTileGrid(
   if (columnCount <= columnCapacity) {
     return { columnCount, rowCount, tileSize };
   }
-
-  const wholeColumnCount = Math.ceil(columnCapacity - PARTIAL_COLUMN_FRACTION);
-  const reducedWidth = getTileLength(width, wholeColumnCount + PARTIAL_COLUMN_FRACTION);
+  const reducedWidth = getTileLength(width, roundUpToPartialColumn(columnCapacity));
   return { columnCount, rowCount, tileSize: createTileSize(reducedWidth) };
 }

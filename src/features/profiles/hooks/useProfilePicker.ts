@@ -14,17 +14,15 @@ export function useProfilePicker(navigation: ScreenProps<'ProfilePicker'>['navig
     }
   };
 
-  const openProfileEditor = async () => {
+  const runAfterApproval = async (runAction: () => void) => {
     if (await requestParentApproval()) {
-      navigation.navigate('ProfileEditor', {});
+      runAction();
     }
   };
 
-  const openParentArea = async () => {
-    if (await requestParentApproval()) {
-      navigation.navigate('ParentArea');
-    }
+  return {
+    openShowroom,
+    openProfileEditor: () => void runAfterApproval(() => navigation.navigate('ProfileEditor', {})),
+    openParentArea: () => void runAfterApproval(() => navigation.navigate('ParentArea')),
   };
-
-  return { openShowroom, openProfileEditor, openParentArea };
 }

@@ -30,7 +30,7 @@ type RobotLayout = {
 /** In draw order. */
 const ROBOT_LAYOUTS: readonly RobotLayout[] = [
   { avatarId: 'blueberry', xCm: 88, yCm: -148, scale: 0.46, timeOffsetS: 0.6, isFlying: true },
-  { avatarId: 'tomato', xCm: -205, yCm: -14, scale: 0.6, timeOffsetS: 4.4 },
+  { avatarId: 'moonRock', xCm: -205, yCm: -14, scale: 0.6, timeOffsetS: 4.4 },
   { avatarId: 'pickle', xCm: 205, yCm: -14, scale: 0.6, timeOffsetS: 1.1 },
   { avatarId: 'bubblegum', xCm: -88, yCm: -12, scale: 0.64, timeOffsetS: 3.3 },
   { avatarId: 'bumblebee', xCm: 84, yCm: -12, scale: 0.6, timeOffsetS: 2.2 },
