@@ -42,10 +42,15 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'undo',
     query: { ...TEXT_QUERY, screen: 'RobotDetail', robot: 'Blub' },
-    preparePage: setDayClock,
+    preparePage: (page) => page.clock.install({ time: '2026-06-01T12:00' }),
     async runSteps(page) {
       await tapButton(page, 'Delete robot');
+      // Slow rendering would otherwise use up the undo period.
+      await page.clock.pauseAt('2026-06-01T12:30');
       await tapButton(page, 'Delete');
+      for (let elapsedMs = 0; elapsedMs < 3000; elapsedMs += 200) {
+        await page.clock.fastForward(200);
+      }
     },
   },
 ];

@@ -20,8 +20,10 @@ const FLAG_ROLES: Role[] = ['coral', 'yellow', 'green', 'blue'];
 const FLOOR_JOINTS_CM = [-6, 12, 120, 152, 190, 234];
 const CARPET = { topCm: 34, heightCm: 64 };
 
-function createBand(top: number, height: number, fill: Role): ShowroomShape {
-  return { type: 'rect', box: [-HALF_SECTION_CM, top, 2 * HALF_SECTION_CM, height], fill };
+/** A band on a higher `layer` is wider, so that it covers the antialiased ends of those below. */
+function createBand(top: number, height: number, fill: Role, layer: number): ShowroomShape {
+  const halfWidth = HALF_SECTION_CM + layer;
+  return { type: 'rect', box: [-halfWidth, top, 2 * halfWidth, height], fill };
 }
 
 function createGear(center: Point, radius: number, fill: Role, hubFill: Role): ShowroomShape {
@@ -68,23 +70,23 @@ function createWainscot(): ShowroomShape[] {
     fill: 'wainscotPanel',
   }));
   return [
-    createBand(-70, 50, 'wainscot'),
+    createBand(-70, 50, 'wainscot', 1),
     ...panels,
-    createBand(-72, 6, 'trim'),
-    createBand(FLOOR_TOP_CM - 6, 7, 'trim'),
+    createBand(-72, 6, 'trim', 2),
+    createBand(FLOOR_TOP_CM - 6, 7, 'trim', 2),
   ];
 }
 
 function createFloor(): ShowroomShape[] {
   const { topCm, heightCm } = CARPET;
   return [
-    createBand(FLOOR_TOP_CM, OVERSCAN_CM, 'floor'),
-    createBand(FLOOR_TOP_CM, 3, 'floorJoint'),
-    ...FLOOR_JOINTS_CM.map((top) => createBand(top, 1.2, 'floorJoint')),
-    createBand(topCm, heightCm, 'carpet'),
-    createBand(topCm + 3.5, 1.5, 'carpetStripe'),
-    createBand(topCm + heightCm - 6.5, 2, 'carpetStripe'),
-    createBand(topCm + heightCm, 2.5, 'floorJoint'),
+    createBand(FLOOR_TOP_CM, OVERSCAN_CM, 'floor', 1),
+    createBand(FLOOR_TOP_CM, 3, 'floorJoint', 2),
+    ...FLOOR_JOINTS_CM.map((top) => createBand(top, 1.2, 'floorJoint', 2)),
+    createBand(topCm, heightCm, 'carpet', 2),
+    createBand(topCm + 3.5, 1.5, 'carpetStripe', 3),
+    createBand(topCm + heightCm - 6.5, 2, 'carpetStripe', 3),
+    createBand(topCm + heightCm, 2.5, 'floorJoint', 2),
   ];
 }
 

@@ -7,8 +7,8 @@ export const MAX_ROBOT_HEIGHT_CM = 200;
 
 /** Shows one pedestal and the edge of each neighbor. */
 const MIN_VIEWPORT_WIDTH_CM = 290;
-const MIN_WALL_HEIGHT_CM = 255;
-const MIN_FLOOR_HEIGHT_CM = 98;
+const MIN_WALL_HEIGHT_CM = 245;
+const MIN_FLOOR_HEIGHT_CM = 108;
 /** The floor's share of the height beyond the two minimums. */
 const SPARE_FLOOR_FRACTION = 0.3;
 /** Keeps the neighbors half visible on a tablet in portrait. */

@@ -1,4 +1,5 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +13,12 @@ type Props = {
   isTestHighlighted: boolean;
   onTest: () => void;
   onEdit: () => void;
+  onDance: () => void;
   onDuplicate: () => void;
 };
 
-export function DetailActions({ isTestHighlighted, onTest, onEdit, onDuplicate }: Props) {
-  const { t } = useTranslation('robotDetail');
+export function DetailActions({ isTestHighlighted, onTest, onEdit, onDance, onDuplicate }: Props) {
+  const { t } = useTranslation(['robotDetail', 'dance']);
   const isShowroomFull = useIsShowroomFull();
 
   return (
@@ -29,6 +31,7 @@ export function DetailActions({ isTestHighlighted, onTest, onEdit, onDuplicate }
       />
       <View style={styles.tiles}>
         <ActionTile icon={Wrench} tone="selected" label={t('edit')} onPress={onEdit} />
+        <ActionTile icon={Music} tone="success" label={t('dance:open')} onPress={onDance} />
         <ActionTile
           icon={isShowroomFull ? ShowroomFullIcon : CopyPlus}
           tone="infoSoft"

@@ -8,7 +8,7 @@ import { PEDESTAL_DEPTH_CM, PEDESTAL_RIM_HEIGHT_CM } from '@/rendering/showroom/
 
 import { LOW_PEDESTAL_SIZE } from '../scene/stageLayout';
 
-const NUMBER_FONT_SIZE_CM = 13;
+const NUMBER_FONT_SIZE_CM = 13.5;
 
 type Props = Pick<ViewProps, 'onLayout' | 'style'> & {
   robot: Robot;

@@ -31,6 +31,7 @@ export function useDetailNavigation(
   return {
     goBack: () => navigation.popTo('Showroom', { focusSlot }),
     openBuilder: () => navigation.navigate('Builder', { robotId, arenaId }),
+    openDance: () => navigation.navigate('Dance', { robotId }),
     openArena() {
       navigation.setParams({ arenaId: undefined });
       navigation.navigate('Arena', { robotId, arenaId, shouldStart: arenaId !== undefined });

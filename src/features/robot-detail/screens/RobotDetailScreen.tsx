@@ -98,6 +98,7 @@ function RobotDetail({ navigation, route, robot, detailNavigation }: Props) {
           isTestHighlighted={route.params.arenaId !== undefined}
           onTest={detailNavigation.openArena}
           onEdit={detailNavigation.openBuilder}
+          onDance={detailNavigation.openDance}
           onDuplicate={duplicateRobot}
         />
       </View>

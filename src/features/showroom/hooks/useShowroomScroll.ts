@@ -25,7 +25,7 @@ export function useShowroomScroll({ range, slotWidth, initialSlot }: Options) {
   const dragStartPosition = useSharedValue(centerSlot);
 
   useAnimatedReaction(
-    () => Math.abs(Math.round(scrollPosition.get())),
+    () => Math.max(0, Math.round(scrollPosition.get())),
     (slot, previousSlot) => {
       if (slot !== previousSlot) {
         scheduleOnRN(setCenterSlot, slot);
@@ -49,7 +49,10 @@ export function useShowroomScroll({ range, slotWidth, initialSlot }: Options) {
 
   useEffect(() => {
     // Applies a range that a rotation or a purge has narrowed.
-    scheduleOnUI(() => animateToSlot(targetSlot.get()));
+    scheduleOnUI(() => {
+      'worklet';
+      animateToSlot(targetSlot.get());
+    });
   }, [animateToSlot, targetSlot]);
 
   const panGesture = useMemo(
