@@ -11,6 +11,8 @@ function getPreviousRoute(route: AppRoute): AppRoute | undefined {
     case 'PrivacyNotice':
     case 'Showroom':
       return { name: 'ProfilePicker' };
+    case 'Recorder':
+      return { name: 'Builder', params: { robotId: route.params.robotId } };
     default: {
       const robotId = 'params' in route && 'robotId' in route.params && route.params.robotId;
       return robotId && route.name !== 'RobotDetail'

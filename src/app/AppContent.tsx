@@ -2,6 +2,7 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { useState } from 'react';
 
 import { ParentGateProvider } from '@/components/parent-gate/ParentGateProvider';
+import { useReviewFileCleanup } from '@/features/recorder/hooks/useReviewFileCleanup';
 import { UndoDeletionToast } from '@/features/showroom/components/UndoDeletionToast';
 import { AppStack } from '@/navigation/AppStack';
 
@@ -16,6 +17,7 @@ type Props = { initialNavigationState?: InitialState };
 export function AppContent({ initialNavigationState }: Props) {
   const [initialState, setInitialState] = useState(initialNavigationState);
   useSoundSetting();
+  useReviewFileCleanup();
 
   return (
     <AppErrorBoundary onReset={() => setInitialState(undefined)}>

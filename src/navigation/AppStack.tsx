@@ -4,10 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CHILD_COLORS, useWindowLayout } from '@/design-system';
 import { ArenaScreen } from '@/features/arena/screens/ArenaScreen';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
+import { DanceScreen } from '@/features/dance/screens/DanceScreen';
 import { ParentAreaScreen } from '@/features/parent/screens/ParentAreaScreen';
 import { PrivacyNoticeScreen } from '@/features/parent/screens/PrivacyNoticeScreen';
 import { ProfileEditorScreen } from '@/features/profiles/screens/ProfileEditorScreen';
 import { ProfilePickerScreen } from '@/features/profiles/screens/ProfilePickerScreen';
+import { RecorderScreen } from '@/features/recorder/screens/RecorderScreen';
 import { RobotDetailScreen } from '@/features/robot-detail/screens/RobotDetailScreen';
 import { ShowroomScreen } from '@/features/showroom/screens/ShowroomScreen';
 
@@ -41,6 +43,8 @@ export function AppStack() {
       <Stack.Screen name="RobotDetail" component={RobotDetailScreen} />
       <Stack.Screen name="Builder" component={BuilderScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Arena" component={ArenaScreen} />
+      <Stack.Screen name="Dance" component={DanceScreen} options={NO_BACK_SWIPE} />
+      <Stack.Screen name="Recorder" component={RecorderScreen} options={NO_BACK_SWIPE} />
     </Stack.Navigator>
   );
 }

@@ -14,6 +14,9 @@ export type RouteParams = {
   /** Builds a new robot when `robotId` is absent. */
   Builder: { robotId?: string; arenaId?: ArenaId };
   Arena: { robotId: string; arenaId?: ArenaId; shouldStart?: boolean };
+  Dance: { robotId: string };
+  /** Changes the sound of the robot's draft. `robotId` may be that of a new robot. */
+  Recorder: { robotId: string };
 };
 
 export type RouteName = keyof RouteParams;

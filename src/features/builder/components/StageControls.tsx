@@ -1,3 +1,4 @@
+import Mic from 'lucide-react-native/icons/mic';
 import Palette from 'lucide-react-native/icons/palette';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +20,19 @@ type Props = Pick<ViewProps, 'onLayout'> & {
   editor: RobotEditor;
   trayState: TrayState;
   canRandomize: boolean;
+  onRecord: () => void;
 };
 
 /** Fills the stage. The camera keeps the robot clear of two buttons in each column. */
-export function StageControls({ design, editor, trayState, canRandomize, onLayout }: Props) {
-  const { t } = useTranslation('builder');
+export function StageControls({
+  design,
+  editor,
+  trayState,
+  canRandomize,
+  onRecord,
+  onLayout,
+}: Props) {
+  const { t } = useTranslation(['builder', 'recorder']);
   const { sizes, isTablet } = useWindowLayout();
   const selectedPart = editor.selectedSlot && findPlacedPart(design.parts, editor.selectedSlot);
 
@@ -53,6 +62,12 @@ export function StageControls({ design, editor, trayState, canRandomize, onLayou
               onPress={trayState.togglePalette}
             />
           )}
+          <IconButton
+            icon={Mic}
+            tone={design.soundId === null ? 'surface' : 'primary'}
+            accessibilityLabel={t('recorder:open')}
+            onPress={onRecord}
+          />
         </View>
       </View>
       {selectedPart && (

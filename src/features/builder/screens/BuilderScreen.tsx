@@ -128,6 +128,7 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
         editor={editor}
         trayState={trayState}
         canRandomize={isNewRobot}
+        onRecord={() => screenProps.navigation.navigate('Recorder', { robotId })}
         onLayout={layout.measureStage}
       />
       {isTablet && (

@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+import type { Scenario } from '../Scenario';
+
+const QUERY = { sample: true, screen: 'Dance', profile: 'Mia' } as const;
+
+function selectMusic(page: Page, name: string) {
+  return page.getByRole('radio', { name }).tap();
+}
+
+export const SCENARIOS: Scenario[] = [
+  { name: 'calypso', query: { ...QUERY, robot: 'Blub' } },
+  {
+    name: 'boogie-icons',
+    query: { ...QUERY, profile: 'Theo', robot: 'Pip' },
+    runSteps: (page) => selectMusic(page, 'Boogie'),
+  },
+  {
+    name: 'surf',
+    query: { ...QUERY, robot: 'Zoom' },
+    runSteps: (page) => selectMusic(page, 'Surf'),
+  },
+  {
+    name: 'disco',
+    query: { ...QUERY, robot: 'Clanky' },
+    runSteps: (page) => selectMusic(page, 'Disco'),
+  },
+];
