@@ -23,7 +23,7 @@ const NICKNAME_SYMBOLS = new Set(' ');
 /** Includes the curly quotes, dashes, ellipsis and full-width forms that phone keyboards type. */
 const ROBOT_NAME_SYMBOLS = new Set(` -–—_.…,:;!¡?¿'‘’´"“”&#+*/()·・、。！？`);
 
-function normalizeText(input: string): string {
+export function normalizeText(input: string): string {
   return input.replace(INVISIBLE_PATTERN, '').replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 
