@@ -84,6 +84,17 @@ test.each(['legs-piston', 'legs-frog', 'legs-spring'])('%s jumps on a lift comma
   expect(samples.filter((sample) => sample.isAirborne).length).toBeGreaterThan(12);
 });
 
+test.each(['legs-spring', 'legs-ball'])('a light robot hops higher on %s', (legsId) => {
+  const measureTakeoffSpeed = (torsoId: string) => {
+    const parts = createPlacements({ head: 'head-screen', torso: torsoId, legs: legsId });
+    const { samples } = recordSimulation(parts, { stepCount: 300 });
+    const airborneSamples = samples.filter((sample) => sample.isAirborne);
+    return Math.max(...airborneSamples.map((sample) => sample.centerOfMass.velocityY));
+  };
+
+  expect(measureTakeoffSpeed('torso-egg')).toBeGreaterThan(measureTakeoffSpeed('torso-safe'));
+});
+
 test('a heavy head tips a runner', () => {
   expect(runArenaTest(SAMPLE_BUILDS.topHeavy, 'flat').outcome.tipped).toBe(true);
 });
