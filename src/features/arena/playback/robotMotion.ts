@@ -69,8 +69,8 @@ function addCelebration(idlePosture: Posture, elapsedS: number): Posture {
   return {
     ...idlePosture,
     jumpHeight: 0.1 * strength * Math.abs(swing),
-    leftArmRaise: (idlePosture.leftArmRaise ?? 0) + strength * (1.6 + 0.3 * swing),
-    rightArmRaise: (idlePosture.rightArmRaise ?? 0) + strength * (1.6 - 0.3 * swing),
+    leftArmRaise: (idlePosture.leftArmRaise ?? 0) + strength * (1.9 + 0.3 * swing),
+    rightArmRaise: (idlePosture.rightArmRaise ?? 0) + strength * (1.9 - 0.3 * swing),
   };
 }
 
