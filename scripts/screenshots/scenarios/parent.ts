@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import { MAX_GATE_FAILURES } from '@/domain/gateLock';
+
+import { failParentGate, findGateCard } from '../../../e2e/support/parentGate';
+import { startTouch, tapButton } from '../../../e2e/support/touch';
+import type { Scenario } from '../Scenario';
+
+const HOLD_FRAME_COUNT = 3;
+const HOLD_FRAME_INTERVAL_MS = 350;
+
+async function openGate(page: Page, failureCount = 0) {
+  await tapButton(page, /For grown-ups|Para adultos/);
+  for (let failureIndex = 0; failureIndex < failureCount; failureIndex += 1) {
+    await failParentGate(page);
+  }
+}
+
+export const SCENARIOS: Scenario[] = [
+  { name: 'gate-open', query: { sample: true }, runSteps: (page) => openGate(page) },
+  {
+    name: 'gate-second-step',
+    query: { sample: true },
+    runSteps: async (page, captureFrame) => {
+      await openGate(page);
+      const card = await findGateCard(page, true);
+      await card.tap({ trial: true });
+      const touch = await startTouch(page, card);
+      for (let frameIndex = 0; frameIndex < HOLD_FRAME_COUNT; frameIndex += 1) {
+        await page.waitForTimeout(HOLD_FRAME_INTERVAL_MS);
+        await captureFrame(`hold-${frameIndex}`);
+      }
+      await page.getByTestId('hold-progress').waitFor({ state: 'hidden' });
+      await touch.release();
+    },
+  },
+  {
+    name: 'gate-failure',
+    query: { sample: true },
+    runSteps: (page) => openGate(page, MAX_GATE_FAILURES - 1),
+  },
+  {
+    name: 'gate-locked',
+    query: { sample: true },
+    runSteps: (page) => openGate(page, MAX_GATE_FAILURES),
+  },
+  { name: 'area', query: { sample: true, screen: 'ParentArea' } },
+  { name: 'privacy', query: { sample: true, screen: 'PrivacyNotice' } },
+];

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+
+import { tapButton } from '../../../e2e/support/touch';
+import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { createTestProfile } from '../../../test/support/recordFactories';
+import { seedProfile } from '../../../test/support/seedStorage';
+import type { Scenario } from '../Scenario';
+
+const NICKNAMES = ['Ava', 'Maximiliano', 'Noor', 'Kai', 'Mia', 'Theo', 'Nguyễn', 'Zoë', 'Sam'];
+const KEYBOARD_HEIGHT = 336;
+
+const CREATE_QUERY = { sample: true, screen: 'ProfileEditor' } as const;
+const EDIT_QUERY = { ...CREATE_QUERY, profile: 'Mia' } as const;
+
+/** Writes the profiles to `localStorage`, where AsyncStorage keeps its rows in a browser. */
+function seedProfiles(page: Page, profileCount: number) {
+  const storage = createFakeStorage();
+  NICKNAMES.slice(0, profileCount).forEach((nickname, avatarColor) =>
+    seedProfile(storage, { profile: createTestProfile({ nickname, avatarColor }) }),
+  );
+  return page.addInitScript(
+    (rows) => rows.forEach(([key, value]) => localStorage.setItem(key, value)),
+    [...storage.rows],
+  );
+}
+
+export const SCENARIOS: Scenario[] = [
+  { name: 'first-launch', query: {} },
+  { name: 'picker', query: { sample: true } },
+  { name: 'picker-one', query: {}, preparePage: (page) => seedProfiles(page, 1) },
+  { name: 'picker-many', query: {}, preparePage: (page) => seedProfiles(page, NICKNAMES.length) },
+  { name: 'create', query: CREATE_QUERY },
+  { name: 'edit', query: EDIT_QUERY },
+  {
+    name: 'nickname-empty',
+    query: CREATE_QUERY,
+    runSteps: (page) => tapButton(page, /^(Save|Guardar)$/),
+  },
+  {
+    name: 'nickname-symbol',
+    query: CREATE_QUERY,
+    runSteps: async (page) => {
+      await page.getByRole('radio', { name: /Blue bird|Pájaro azul/ }).tap();
+      await page.getByRole('textbox').fill('Leo!');
+    },
+  },
+  {
+    name: 'nickname-too-long-above-keyboard',
+    query: CREATE_QUERY,
+    runSteps: async (page) => {
+      const { width, height } = await page.evaluate(() => ({
+        width: innerWidth,
+        height: innerHeight,
+      }));
+      await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+      await page.getByRole('textbox').fill('Maximilianus1');
+    },
+  },
+  {
+    name: 'discard',
+    query: CREATE_QUERY,
+    runSteps: async (page) => {
+      await page.getByRole('textbox').fill('Leo');
+      await tapButton(page, /^(Back|Atrás)$/);
+    },
+  },
+  {
+    name: 'delete',
+    query: EDIT_QUERY,
+    runSteps: (page) => tapButton(page, /Delete this builder|Borrar este perfil/),
+  },
+];
