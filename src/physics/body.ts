@@ -122,10 +122,10 @@ export function integrateVelocities(
   subStepS: number,
 ): void {
   for (const body of bodies) {
-    const { inverseMass } = body;
-    body.velocityX += subStepS * body.forceX * inverseMass;
+    const { forceX, torque, inverseMass } = body;
     body.velocityY += subStepS * (gravity + body.forceY * inverseMass);
-    body.angularVelocity += subStepS * body.torque * body.inverseInertia;
+    if (forceX !== 0) body.velocityX += subStepS * forceX * inverseMass;
+    if (torque !== 0) body.angularVelocity += subStepS * torque * body.inverseInertia;
   }
 }
 

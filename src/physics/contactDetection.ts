@@ -64,6 +64,7 @@ function appendEdgeContacts(
   }
 }
 
+/** Replaces `body.contacts` and `body.clearance`. `speed` bounds that of any vertex, m/s. */
 export function detectContacts(body: Body, terrain: Terrain, speed: number): void {
   const { x, y, boundingRadius } = body;
   const margin = BASE_MARGIN_M + speed * TIME_STEP_S;
@@ -71,32 +72,11 @@ export function detectContacts(body: Body, terrain: Terrain, speed: number): voi
   const range = boundingRadius + clearance;
   const contacts: Contact[] = [];
   for (const edge of queryColumnIndex(terrain.edgeIndex, x - range, x + range)) {
+    if (edge.maxY < y - range || edge.minX > x + range || edge.maxX < x - range) continue;
     const boundsDistance = Math.max(y - edge.maxY, edge.minX - x, x - edge.maxX) - boundingRadius;
     if (boundsDistance < clearance) clearance = boundsDistance;
     if (boundsDistance < margin) appendEdgeContacts(contacts, body, edge, margin);
   }
   body.contacts = contacts;
   body.clearance = Math.max(clearance, margin) - TOUCH_DISTANCE_M;
-}
-
-/**
- * Accounts for `elapsedS` of motion, and repeats detection for each body that could reach an
- * unlisted feature within `lookaheadS`.
- */
-export function updateContacts(
-  bodies: readonly Body[],
-  terrain: Terrain,
-  elapsedS: number,
-  lookaheadS: number,
-): void {
-  for (const body of bodies) {
-    const { velocityX, velocityY } = body;
-    const vertexSpeed = body.angularVelocity * body.vertexRadius;
-    const speed =
-      Math.sqrt(velocityX * velocityX + velocityY * velocityY) +
-      (vertexSpeed < 0 ? -vertexSpeed : vertexSpeed);
-    const clearance = body.clearance - speed * elapsedS;
-    if (clearance < speed * lookaheadS) detectContacts(body, terrain, speed);
-    else body.clearance = clearance;
-  }
 }

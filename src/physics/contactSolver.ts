@@ -2,11 +2,7 @@
 // Friction:  t · v + ω (r × t) = 0,   |λt| ≤ friction × λn
 import type { Body } from './body';
 import type { Contact } from './contact';
-import { collideVertexWithEdge, collideWithCorner } from './contactGeometry';
 import type { Softness } from './softness';
-
-/** A contact is solved when one sub-step at its closing speed brings it this close. */
-const ACTIVATION_DISTANCE_M = 0.008;
 
 /** Caps position correction, so a body created inside terrain is not thrown out. */
 const MAX_DEPENETRATION_SPEED_M_PER_S = 3;
@@ -21,45 +17,6 @@ export function prepareContacts(bodies: readonly Body[], subStepRatio: number): 
       contact.totalTangentImpulse = 0;
     }
   }
-}
-
-/** Measures `contact` at the current pose and returns whether the solver must visit it. */
-function linearizeContact(contact: Contact, subStepS: number): boolean {
-  const { body, vertex } = contact;
-  const separation = vertex ? collideVertexWithEdge(contact, vertex) : collideWithCorner(contact);
-  contact.separation = separation;
-  if (separation === Infinity) {
-    contact.normalImpulse = 0;
-    contact.tangentImpulse = 0;
-    return false;
-  }
-  if (contact.normalImpulse > 0) {
-    contact.approachSpeed = 0;
-    return true;
-  }
-  const approachSpeed = -(
-    contact.directionX * body.velocityX +
-    contact.directionY * body.velocityY +
-    contact.normalArm * body.angularVelocity
-  );
-  contact.approachSpeed = approachSpeed;
-  return separation - approachSpeed * subStepS < ACTIVATION_DISTANCE_M;
-}
-
-/** Overwrites `activeContacts` in place, which on Hermes costs far less than filling a new array. */
-export function linearizeContacts(
-  bodies: readonly Body[],
-  activeContacts: Contact[],
-  subStepS: number,
-): void {
-  let activeCount = 0;
-  for (const { contacts } of bodies) {
-    if (contacts.length === 0) continue;
-    for (const contact of contacts) {
-      if (linearizeContact(contact, subStepS)) activeContacts[activeCount++] = contact;
-    }
-  }
-  if (activeContacts.length > activeCount) activeContacts.length = activeCount;
 }
 
 export function warmStartContacts(contacts: readonly Contact[]): void {

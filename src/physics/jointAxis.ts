@@ -1,3 +1,6 @@
+import { clamp } from './math';
+import type { Softness } from './softness';
+
 /** rad for a revolute joint, m for a prismatic joint. Equal bounds lock the joint. */
 export type JointLimits = { readonly lower: number; readonly upper: number };
 
@@ -57,6 +60,20 @@ export function prepareJointAxis(
   axis.limitImpulse *= subStepRatio;
 }
 
+/** The axis may reach a limit within the sub-step. A violation is removed by biasFactor only. */
+function computeLimitImpulse(
+  axis: JointAxis,
+  speed: number,
+  subStepS: number,
+  softness: Softness,
+): number {
+  let minSpeed = (axis.lowerLimit - axis.position) / subStepS;
+  let maxSpeed = (axis.upperLimit - axis.position) / subStepS;
+  if (minSpeed > 0) minSpeed *= softness.biasFactor;
+  if (maxSpeed < 0) maxSpeed *= softness.biasFactor;
+  return softness.impulseScale * axis.mass * (clamp(speed, minSpeed, maxSpeed) - speed);
+}
+
 /**
  * Returns the impulse to add along the axis, given its current speed q̇. The limits come last, so
  * they override the spring and the motor.
@@ -65,15 +82,14 @@ export function solveJointAxis(
   axis: JointAxis,
   initialSpeed: number,
   subStepS: number,
-  biasFactor: number,
-  impulseScale: number,
+  softness: Softness,
 ): number {
   const { mass, position, spring, motorImpulse, maxMotorImpulse, limitImpulse } = axis;
   let speed = initialSpeed;
 
   // Spring, by implicit Euler: λ = −h (k (q + h q̇) + c q̇). It looks one sub-step ahead, so the
   // unbiased relax pass, which runs after q has advanced, leaves it as it is.
-  if (spring && biasFactor > 0) {
+  if (spring !== undefined && softness.biasFactor > 0) {
     const gain = subStepS * (spring.damping + subStepS * spring.stiffness);
     const residual = axis.springImpulse + subStepS * spring.stiffness * position + gain * speed;
     const speedChange = -residual / (mass + gain);
@@ -87,18 +103,12 @@ export function solveJointAxis(
   else if (nextMotorImpulse < -maxMotorImpulse) nextMotorImpulse = -maxMotorImpulse;
   axis.motorImpulse = nextMotorImpulse;
 
-  // Limits: lower ≤ q + h q̇ ≤ upper. An existing violation is removed by biasFactor only.
+  // Limits: lower ≤ q + h q̇ ≤ upper.
   const unlimitedSpeed = speed + (nextMotorImpulse - motorImpulse - limitImpulse) / mass;
-  let minSpeed = (axis.lowerLimit - position) / subStepS;
-  let maxSpeed = (axis.upperLimit - position) / subStepS;
-  if (minSpeed > 0) minSpeed *= biasFactor;
-  else if (maxSpeed < 0) maxSpeed *= biasFactor;
-  let nextLimitImpulse = 0;
-  if (unlimitedSpeed < minSpeed)
-    nextLimitImpulse = impulseScale * mass * (minSpeed - unlimitedSpeed);
-  else if (unlimitedSpeed > maxSpeed)
-    nextLimitImpulse = impulseScale * mass * (maxSpeed - unlimitedSpeed);
-  axis.limitImpulse = nextLimitImpulse;
-
-  return mass * (unlimitedSpeed - initialSpeed) + nextLimitImpulse;
+  const unlimitedImpulse = mass * (unlimitedSpeed - initialSpeed);
+  const nextPosition = position + subStepS * unlimitedSpeed;
+  const isWithinLimits = nextPosition > axis.lowerLimit && nextPosition < axis.upperLimit;
+  if (isWithinLimits && limitImpulse === 0) return unlimitedImpulse;
+  axis.limitImpulse = computeLimitImpulse(axis, unlimitedSpeed, subStepS, softness);
+  return unlimitedImpulse + axis.limitImpulse;
 }

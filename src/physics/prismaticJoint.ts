@@ -209,7 +209,7 @@ export function solvePrismaticJoints(
       getJointLinearSpeed(joint) +
       joint.axialArmA * bodyA.inverseInertia * (lateralArmA * lateralDelta + angularDelta) +
       joint.axialArmB * bodyB.inverseInertia * (lateralArmB * lateralDelta + angularDelta);
-    const axisDelta = solveJointAxis(joint.axis, axisSpeed, subStepS, biasFactor, impulseScale);
+    const axisDelta = solveJointAxis(joint.axis, axisSpeed, subStepS, softness);
     lateralDelta -= joint.lateralReaction * axisDelta;
     angularDelta -= joint.angularReaction * axisDelta;
 

@@ -87,7 +87,7 @@ export function applyRestitution(
   subStepS: number,
 ): void {
   for (const contact of activeContacts) {
-    if (isRebounding(contact, subStepS)) {
+    if (contact.approachSpeed > MIN_REBOUND_SPEED_M_PER_S && isRebounding(contact, subStepS)) {
       for (const island of islands) reboundIsland(island, subStepS);
       return;
     }

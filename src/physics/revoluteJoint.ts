@@ -107,11 +107,15 @@ export function linearizeRevoluteJoints(joints: readonly RevoluteJoint[]): void 
 
     // J M⁻¹ Jᵀ = [K k; kᵀ k33], where rows 1 and 2 are the anchor and row 3 is the axis.
     const inverseMass = bodyA.inverseMass + bodyB.inverseMass;
-    const k11 = inverseMass + inverseInertiaA * armAY * armAY + inverseInertiaB * armBY * armBY;
-    const k22 = inverseMass + inverseInertiaA * armAX * armAX + inverseInertiaB * armBX * armBX;
-    const k12 = -(inverseInertiaA * armAX * armAY + inverseInertiaB * armBX * armBY);
-    const k13 = -(inverseInertiaA * armAY + inverseInertiaB * armBY);
-    const k23 = inverseInertiaA * armAX + inverseInertiaB * armBX;
+    const weightedAX = inverseInertiaA * armAX;
+    const weightedAY = inverseInertiaA * armAY;
+    const weightedBX = inverseInertiaB * armBX;
+    const weightedBY = inverseInertiaB * armBY;
+    const k11 = inverseMass + weightedAY * armAY + weightedBY * armBY;
+    const k22 = inverseMass + weightedAX * armAX + weightedBX * armBX;
+    const k12 = -(weightedAX * armAY + weightedBX * armBY);
+    const k13 = -(weightedAY + weightedBY);
+    const k23 = weightedAX + weightedBX;
     const determinant = k11 * k22 - k12 * k12;
     const reactionX = (k22 * k13 - k12 * k23) / determinant;
     const reactionY = (k11 * k23 - k12 * k13) / determinant;
@@ -148,6 +152,7 @@ export function solveRevoluteJoints(
   softness: Softness,
 ): void {
   const { biasFactor, impulseScale } = softness;
+  const isSoft = impulseScale < 1;
   const biasRate = biasFactor / subStepS;
   for (const joint of joints) {
     const { bodyA, bodyB, armAX, armAY, armBX, armBY, mass12, impulseX, impulseY } = joint;
@@ -156,19 +161,25 @@ export function solveRevoluteJoints(
     const { inverseMass: inverseMassA, inverseInertia: inverseInertiaA } = bodyA;
     const { inverseMass: inverseMassB, inverseInertia: inverseInertiaB } = bodyB;
 
-    // Anchor: λ ← impulseScale (λ − K⁻¹ (Ċ + biasRate C))
-    const errorX =
-      velocityBX - omegaB * armBY - velocityAX + omegaA * armAY + biasRate * joint.gapX;
-    const errorY =
-      velocityBY + omegaB * armBX - velocityAY - omegaA * armAX + biasRate * joint.gapY;
-    let deltaX = impulseScale * (impulseX - joint.mass11 * errorX - mass12 * errorY) - impulseX;
-    let deltaY = impulseScale * (impulseY - mass12 * errorX - joint.mass22 * errorY) - impulseY;
+    // Anchor: Δλ = −impulseScale K⁻¹ (Ċ + biasRate C) − (1 − impulseScale) λ
+    let deficitX = velocityAX - omegaA * armAY - velocityBX + omegaB * armBY;
+    let deficitY = velocityAY + omegaA * armAX - velocityBY - omegaB * armBX;
+    if (isSoft) {
+      deficitX -= biasRate * joint.gapX;
+      deficitY -= biasRate * joint.gapY;
+    }
+    let deltaX = joint.mass11 * deficitX + mass12 * deficitY;
+    let deltaY = mass12 * deficitX + joint.mass22 * deficitY;
+    if (isSoft) {
+      deltaX = impulseScale * (impulseX + deltaX) - impulseX;
+      deltaY = impulseScale * (impulseY + deltaY) - impulseY;
+    }
 
     // Axis: solved at the speed that the anchor impulse leaves. Its reaction keeps the anchor shut.
     const nextOmegaA = omegaA - inverseInertiaA * (armAX * deltaY - armAY * deltaX);
     const nextOmegaB = omegaB + inverseInertiaB * (armBX * deltaY - armBY * deltaX);
     const axisSpeed = nextOmegaB - nextOmegaA;
-    const axisDelta = solveJointAxis(joint.axis, axisSpeed, subStepS, biasFactor, impulseScale);
+    const axisDelta = solveJointAxis(joint.axis, axisSpeed, subStepS, softness);
     deltaX -= joint.reactionX * axisDelta;
     deltaY -= joint.reactionY * axisDelta;
 

@@ -13,7 +13,7 @@ export type Softness = {
 
 /**
  * ω h: constraints resonate at a quarter of the sub-step rate, 60 Hz at 240 sub-steps a second.
- * Twice this jitters at rest.
+ * A third of the rate jitters at rest.
  */
 const PHASE_PER_SUB_STEP_RAD = Math.PI / 2;
 

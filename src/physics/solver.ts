@@ -1,13 +1,12 @@
 import { prepareAngularMotors, solveAngularMotors, warmStartAngularMotors } from './angularMotor';
 import { clearForces, integratePositions, integrateVelocities } from './body';
-import { updateContacts } from './contactDetection';
 import {
   accumulateContactImpulses,
-  linearizeContacts,
   prepareContacts,
   solveContacts,
   warmStartContacts,
 } from './contactSolver';
+import { updateContacts } from './contactUpdate';
 import {
   linearizePrismaticJoints,
   preparePrismaticJoints,
@@ -39,23 +38,25 @@ function prepareConstraints(world: World, subStepCount: number): void {
 
 /** Applies the previous sub-step's impulses as the initial estimate. */
 function warmStartConstraints(world: World): void {
-  warmStartAngularMotors(world.angularMotors);
+  if (world.angularMotors.length > 0) warmStartAngularMotors(world.angularMotors);
   warmStartRevoluteJoints(world.revoluteJoints);
-  warmStartPrismaticJoints(world.prismaticJoints);
+  if (world.prismaticJoints.length > 0) warmStartPrismaticJoints(world.prismaticJoints);
   warmStartContacts(world.activeContacts);
 }
 
 function solveJoints(world: World, subStepS: number, softness: Softness): void {
-  solveAngularMotors(world.angularMotors, subStepS);
+  if (world.angularMotors.length > 0) solveAngularMotors(world.angularMotors, subStepS);
   solveRevoluteJoints(world.revoluteJoints, subStepS, softness);
-  solvePrismaticJoints(world.prismaticJoints, subStepS, softness);
+  if (world.prismaticJoints.length > 0) {
+    solvePrismaticJoints(world.prismaticJoints, subStepS, softness);
+  }
 }
 
 /** Caches every constraint's Jacobian and position error at the current pose. */
-function linearizeConstraints(world: World, subStepS: number): void {
+function linearizeConstraints(world: World, subStepS: number, lookaheadS: number): void {
   linearizeRevoluteJoints(world.revoluteJoints);
-  linearizePrismaticJoints(world.prismaticJoints);
-  linearizeContacts(world.bodies, world.activeContacts, subStepS);
+  if (world.prismaticJoints.length > 0) linearizePrismaticJoints(world.prismaticJoints);
+  updateContacts(world, subStepS, lookaheadS);
 }
 
 /** Advances `world` by TIME_STEP_S. */
@@ -74,8 +75,7 @@ export function stepWorld(world: World): void {
     integratePositions(bodies, subStepS);
     // The last sub-step looks a whole step ahead, for the next call of selectSubStepCount.
     const lookaheadS = subStepIndex === subStepCount - 1 ? TIME_STEP_S : subStepS;
-    updateContacts(bodies, world.terrain, subStepS, lookaheadS);
-    linearizeConstraints(world, subStepS);
+    linearizeConstraints(world, subStepS, lookaheadS);
     applyRestitution(islands, activeContacts, subStepS);
 
     solveJoints(world, subStepS, RELAX_SOFTNESS);

@@ -2,7 +2,7 @@ import { createAngularMotor, type AngularMotor, type AngularMotorDef } from './a
 import { createBody, type Body, type BodyDef } from './body';
 import type { Contact } from './contact';
 import { detectContacts } from './contactDetection';
-import { linearizeContacts } from './contactSolver';
+import { updateContacts } from './contactUpdate';
 import { createIsland, mergeIslands, type Island } from './island';
 import type { Joint } from './joint';
 import {
@@ -49,16 +49,12 @@ export function createWorld({ gravity, terrain }: WorldDef): World {
   };
 }
 
-function getSubStepDurationS(world: World): number {
-  return TIME_STEP_S / world.subStepCount;
-}
-
 export function addBody(world: World, def: BodyDef): Body {
   const body = createBody(def);
   world.bodies.push(body);
   world.islands.push(createIsland([body]));
   detectContacts(body, world.terrain, 0);
-  linearizeContacts(world.bodies, world.activeContacts, getSubStepDurationS(world));
+  updateContacts(world, 0, 0);
   return body;
 }
 
@@ -84,5 +80,5 @@ export function addAngularMotor(world: World, def: AngularMotorDef): AngularMoto
 
 /** The motor's torque on bodyB at the end of the last step: N·m, or N for a prismatic joint. */
 export function getMotorTorque(world: World, joint: Joint): number {
-  return joint.axis.motorImpulse / getSubStepDurationS(world);
+  return (joint.axis.motorImpulse * world.subStepCount) / TIME_STEP_S;
 }
