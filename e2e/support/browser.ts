@@ -34,7 +34,13 @@ function findChromiumPath(): string {
 export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromiumPath(),
-    // Software WebGL, so that Skia draws on a machine without a GPU.
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    args: [
+      // Software WebGL, so that Skia draws on a machine without a GPU.
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      // The rest of the page is cheaper to draw directly than through the emulated GPU.
+      '--disable-gpu-rasterization',
+      '--disable-gpu-compositing',
+    ],
   };
 }
