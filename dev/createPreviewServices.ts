@@ -8,6 +8,8 @@ import type { PreviewQuery } from './previewQuery';
 import { createPreviewChannel } from './services/createPreviewChannel';
 import { createPreviewFileStore } from './services/createPreviewFileStore';
 import { createPreviewMicrophone } from './services/createPreviewMicrophone';
+import { createPreviewStickerCapture } from './services/createPreviewStickerCapture';
+import { previewShareSheet } from './services/previewShareSheet';
 
 /** The device services that have a web implementation, and stand-ins for the others. */
 export async function createPreviewServices(query: PreviewQuery): Promise<Services> {
@@ -15,13 +17,16 @@ export async function createPreviewServices(query: PreviewQuery): Promise<Servic
   const audioPlayback = createAudioPlayback(createPreviewChannel, fileStore);
   return {
     audioPlayback,
+    cacheFileStore: await createPreviewFileStore('phone-cache'),
     fileStore,
     // Chromium logs an error for a vibration that starts before the first completed tap.
     haptics: { playPattern() {} },
     idGenerator: deviceIdGenerator,
     languageTags: navigator.languages,
     microphone: createPreviewMicrophone(audioPlayback, query.microphone),
+    shareSheet: previewShareSheet,
     speech: createDeviceSpeech(),
+    stickerCapture: createPreviewStickerCapture(query.capture),
     storage: deviceStorage,
   };
 }

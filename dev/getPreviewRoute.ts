@@ -12,6 +12,8 @@ export function getPreviewRoute(query: PreviewQuery): AppRoute {
     focusSlot: robot?.showroomSlot,
     arenaId: query.arena,
     shouldStart: query.start,
+    chapterId: query.chapter,
+    pageId: query.page,
   };
   // The name is unchecked text: the navigator drops a route whose name it does not know.
   return { name: query.screen ?? 'ProfilePicker', params } as AppRoute;

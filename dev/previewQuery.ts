@@ -15,6 +15,8 @@ const previewQuerySchema = z
     storage: z.enum(['unreadable', 'full']),
     /** Makes the microphone refuse permission, hear nothing or be interrupted. */
     microphone: z.enum(['denied', 'blocked', 'silent', 'interrupted']),
+    /** Makes the capture of a sticker fail or never end. */
+    capture: z.enum(['failed', 'pending']),
     /** Nickname of the sample profile to select. */
     profile: z.string(),
     /** Name of the route to open. */
@@ -22,6 +24,9 @@ const previewQuerySchema = z
     /** Name of the sample robot to pass as `robotId`. */
     robot: z.string(),
     arena: z.enum(ARENA_IDS),
+    /** Id of a chapter or a page of the manual. */
+    chapter: z.string(),
+    page: z.string(),
     /** Passed to the Arena as `shouldStart`. */
     start: flagSchema,
   })

@@ -5,6 +5,9 @@ import { CHILD_COLORS, useWindowLayout } from '@/design-system';
 import { ArenaScreen } from '@/features/arena/screens/ArenaScreen';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { DanceScreen } from '@/features/dance/screens/DanceScreen';
+import { ManualChapterScreen } from '@/features/manual/screens/ManualChapterScreen';
+import { ManualContentsScreen } from '@/features/manual/screens/ManualContentsScreen';
+import { ManualPageScreen } from '@/features/manual/screens/ManualPageScreen';
 import { ParentAreaScreen } from '@/features/parent/screens/ParentAreaScreen';
 import { PrivacyNoticeScreen } from '@/features/parent/screens/PrivacyNoticeScreen';
 import { ProfileEditorScreen } from '@/features/profiles/screens/ProfileEditorScreen';
@@ -12,6 +15,7 @@ import { ProfilePickerScreen } from '@/features/profiles/screens/ProfilePickerSc
 import { RecorderScreen } from '@/features/recorder/screens/RecorderScreen';
 import { RobotDetailScreen } from '@/features/robot-detail/screens/RobotDetailScreen';
 import { ShowroomScreen } from '@/features/showroom/screens/ShowroomScreen';
+import { StickerMakerScreen } from '@/features/stickers/screens/StickerMakerScreen';
 
 import type { RouteParams } from './routes';
 
@@ -45,6 +49,10 @@ export function AppStack() {
       <Stack.Screen name="Arena" component={ArenaScreen} />
       <Stack.Screen name="Dance" component={DanceScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Recorder" component={RecorderScreen} options={NO_BACK_SWIPE} />
+      <Stack.Screen name="StickerMaker" component={StickerMakerScreen} />
+      <Stack.Screen name="ManualContents" component={ManualContentsScreen} />
+      <Stack.Screen name="ManualChapter" component={ManualChapterScreen} />
+      <Stack.Screen name="ManualPage" component={ManualPageScreen} options={NO_BACK_SWIPE} />
     </Stack.Navigator>
   );
 }

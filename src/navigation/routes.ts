@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ChapterId } from '@/domain/manual';
 import type { ArenaId } from '@/domain/records';
 
 export type RouteParams = {
@@ -17,6 +18,11 @@ export type RouteParams = {
   Dance: { robotId: string };
   /** Changes the sound of the robot's draft. `robotId` may be that of a new robot. */
   Recorder: { robotId: string };
+  StickerMaker: { robotId: string };
+  ManualContents: undefined;
+  ManualChapter: { chapterId: ChapterId };
+  /** The `pageId` of a part's page is the part's id. */
+  ManualPage: { pageId: string };
 };
 
 export type RouteName = keyof RouteParams;

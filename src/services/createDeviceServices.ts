@@ -6,6 +6,8 @@ import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceIdGenerator } from './ids/deviceIdGenerator';
 import type { Services } from './Services';
+import { createDeviceShareSheet } from './sharing/createDeviceShareSheet';
+import { createDeviceStickerCapture } from './sharing/createDeviceStickerCapture';
 import { createDeviceSpeech } from './speech/createDeviceSpeech';
 import { deviceStorage } from './storage/deviceStorage';
 
@@ -14,12 +16,15 @@ export function createDeviceServices(): Services {
   const audioPlayback = createDeviceAudioPlayback(fileStore);
   return {
     audioPlayback,
+    cacheFileStore: createDeviceFileStore('cache'),
     fileStore,
     haptics: deviceHaptics,
     idGenerator: deviceIdGenerator,
     languageTags: getLocales().map((locale) => locale.languageTag),
     microphone: createDeviceMicrophone(audioPlayback),
+    shareSheet: createDeviceShareSheet(),
     speech: createDeviceSpeech(),
+    stickerCapture: createDeviceStickerCapture(),
     storage: deviceStorage,
   };
 }

@@ -19,6 +19,8 @@ export type Deletion = z.infer<typeof deletionSchema>;
 export const robotStickerSchema = stickerSchema.extend({
   /** True when the robot's appearance changed after the image was drawn. */
   isStale: z.boolean(),
+  /** True when the image shows the robot's name. */
+  hasNameBanner: z.boolean().optional(),
 });
 export type RobotSticker = z.infer<typeof robotStickerSchema>;
 

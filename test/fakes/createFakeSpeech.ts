@@ -4,17 +4,22 @@ export type FakeSpeech = Speech & {
   spokenTexts: string[];
   /** The latest text, or null once it has been stopped. */
   getActiveText(): string | null;
+  finishUtterance(): void;
 };
 
 export function createFakeSpeech(): FakeSpeech {
   const spokenTexts: string[] = [];
-  let activeUtterance: { text: string } | null = null;
+  let activeUtterance: { text: string; onEnd?: () => void } | null = null;
 
   return {
     spokenTexts,
     getActiveText: () => activeUtterance?.text ?? null,
-    speakText(text) {
-      const utterance = { text };
+    finishUtterance() {
+      activeUtterance?.onEnd?.();
+      activeUtterance = null;
+    },
+    speakText(text, _languageCode, onEnd) {
+      const utterance = { text, onEnd };
       spokenTexts.push(text);
       activeUtterance = utterance;
       return () => {

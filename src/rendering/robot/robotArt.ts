@@ -44,7 +44,7 @@ const SLOT_LAYERS: Record<PlacementSlot, number> = {
 /** Bounded by the catalog: one entry per piece of art, color scheme and lighting. */
 const recordedShapesCache = new Map<string, RecordedShapes>();
 
-function recordShapes(
+export function recordShapes(
   graphics: Graphics,
   shapes: readonly Shape[],
   colorSchemeIndex: number,

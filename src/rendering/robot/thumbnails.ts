@@ -1,5 +1,6 @@
 import type { Skeleton } from '@/domain/skeleton';
 
+import { convertToDataUri } from '../convertToDataUri';
 import type { Graphics } from '../graphics';
 import { computeMountedPose } from '../poses/computePose';
 import type { Posture } from '../poses/posture';
@@ -30,9 +31,7 @@ function renderThumbnailUri(graphics: Graphics, options: ThumbnailOptions): stri
   const image = rasterizeImage(graphics, sizePx, sizePx, (canvas) =>
     drawFittedRobot(canvas, art, pose, frame, sizePx / MIN_SPAN_CM),
   );
-  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-  image.dispose();
-  return uri;
+  return convertToDataUri(image);
 }
 
 /** Returns a square transparent PNG of a robot or a part as a data URI. */

@@ -13,13 +13,29 @@ export function createDeviceSpeech(): Speech {
   let latestUtteranceId = 0;
 
   return {
-    speakText(text, languageCode) {
+    speakText(text, languageCode, onEnd) {
       latestUtteranceId += 1;
       const utteranceId = latestUtteranceId;
+      let isStopped = false;
+      const handleEnd = () => {
+        if (!isStopped) {
+          onEnd?.();
+        }
+      };
       // expo-speech queues utterances, so the previous one must be stopped first.
       stop().catch(logSpeechError);
-      speak(text, { language: languageCode, rate: SPEECH_RATE, onError: logSpeechError });
+      speak(text, {
+        language: languageCode,
+        rate: SPEECH_RATE,
+        onDone: handleEnd,
+        onStopped: handleEnd,
+        onError(error) {
+          logSpeechError(error);
+          handleEnd();
+        },
+      });
       return () => {
+        isStopped = true;
         if (utteranceId === latestUtteranceId) {
           stop().catch(logSpeechError);
         }

@@ -1,4 +1,4 @@
-import type { Robot, Sticker, StickerPose } from '@/domain/records';
+import type { Robot, StickerPose } from '@/domain/records';
 import { hasSameAppearance } from '@/domain/robotRules';
 
 import { getStickerPath } from '../mediaFiles';
@@ -11,7 +11,10 @@ export type SaveStickerResult = { status: 'saved'; sticker: RobotSticker } | Fil
 export function createStickerActions(context: ActionContext) {
   const { fileStore, idGenerator } = context;
 
-  function insertSticker(drawnRobot: Robot, record: Sticker): SaveStickerResult {
+  function insertSticker(
+    drawnRobot: Robot,
+    record: Omit<RobotSticker, 'isStale'>,
+  ): SaveStickerResult {
     const data = context.getOwner(drawnRobot.id);
     const isStale = !hasSameAppearance(drawnRobot, context.getRobot(drawnRobot.id));
     const sticker = { ...record, isStale };
@@ -31,10 +34,11 @@ export function createStickerActions(context: ActionContext) {
       drawnRobot: Robot,
       pose: StickerPose,
       pngBytes: Uint8Array,
+      hasNameBanner = false,
     ): Promise<SaveStickerResult> {
       const id = idGenerator.generateId();
       const imagePath = getStickerPath(drawnRobot.profileId, id);
-      const record = { id, robotId: drawnRobot.id, pose, imagePath };
+      const record = { id, robotId: drawnRobot.id, pose, imagePath, hasNameBanner };
       return commitWithFile(fileStore, {
         path: imagePath,
         writeFile: () => fileStore.writeBytes(imagePath, pngBytes),

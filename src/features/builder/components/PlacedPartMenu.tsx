@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
@@ -20,10 +21,16 @@ import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
 
 const START_SCALE = 0.6;
 
-type Props = { part: PartDef; colorScheme: number; onFlip: () => void; onRemove: () => void };
+type Props = {
+  part: PartDef;
+  colorScheme: number;
+  onOpenManual: () => void;
+  onFlip: () => void;
+  onRemove: () => void;
+};
 
-export function PlacedPartMenu({ part, colorScheme, onFlip, onRemove }: Props) {
-  const { t } = useTranslation('builder');
+export function PlacedPartMenu({ part, colorScheme, onOpenManual, onFlip, onRemove }: Props) {
+  const { t } = useTranslation(['builder', 'manual']);
   const { sizes, isTablet } = useWindowLayout();
   const { name } = usePartText()(part.id);
   const scale = useSharedValue(START_SCALE);
@@ -39,6 +46,12 @@ export function PlacedPartMenu({ part, colorScheme, onFlip, onRemove }: Props) {
       <View style={styles.thumbnail}>
         <PartThumbnail part={part} colorScheme={colorScheme} size={sizes.control - SPACING.xs} />
       </View>
+      <IconButton
+        icon={BookOpen}
+        tone="selected"
+        accessibilityLabel={t('manual:openPart', { name })}
+        onPress={onOpenManual}
+      />
       <IconButton
         icon={FlipHorizontal}
         tone="info"

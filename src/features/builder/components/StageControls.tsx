@@ -21,6 +21,7 @@ type Props = Pick<ViewProps, 'onLayout'> & {
   trayState: TrayState;
   canRandomize: boolean;
   onRecord: () => void;
+  onOpenManual: (partId: string) => void;
 };
 
 /** Fills the stage. The camera keeps the robot clear of two buttons in each column. */
@@ -30,6 +31,7 @@ export function StageControls({
   trayState,
   canRandomize,
   onRecord,
+  onOpenManual,
   onLayout,
 }: Props) {
   const { t } = useTranslation(['builder', 'recorder']);
@@ -75,6 +77,7 @@ export function StageControls({
           key={selectedPart.slot}
           part={selectedPart.definition}
           colorScheme={design.colorScheme}
+          onOpenManual={() => onOpenManual(selectedPart.definition.id)}
           onFlip={() => editor.flipSlot(selectedPart.slot)}
           onRemove={() => editor.clearSlot(selectedPart.slot)}
         />

@@ -129,6 +129,7 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
         trayState={trayState}
         canRandomize={isNewRobot}
         onRecord={() => screenProps.navigation.navigate('Recorder', { robotId })}
+        onOpenManual={(pageId) => screenProps.navigation.navigate('ManualPage', { pageId })}
         onLayout={layout.measureStage}
       />
       {isTablet && (

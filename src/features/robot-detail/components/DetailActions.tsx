@@ -1,6 +1,7 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
+import Sticker from 'lucide-react-native/icons/sticker';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +15,19 @@ type Props = {
   onTest: () => void;
   onEdit: () => void;
   onDance: () => void;
+  onMakeSticker: () => void;
   onDuplicate: () => void;
 };
 
-export function DetailActions({ isTestHighlighted, onTest, onEdit, onDance, onDuplicate }: Props) {
-  const { t } = useTranslation(['robotDetail', 'dance']);
+export function DetailActions({
+  isTestHighlighted,
+  onTest,
+  onEdit,
+  onDance,
+  onMakeSticker,
+  onDuplicate,
+}: Props) {
+  const { t } = useTranslation(['robotDetail', 'dance', 'stickers']);
   const isShowroomFull = useIsShowroomFull();
 
   return (
@@ -32,6 +41,7 @@ export function DetailActions({ isTestHighlighted, onTest, onEdit, onDance, onDu
       <View style={styles.tiles}>
         <ActionTile icon={Wrench} tone="selected" label={t('edit')} onPress={onEdit} />
         <ActionTile icon={Music} tone="success" label={t('dance:open')} onPress={onDance} />
+        <ActionTile icon={Sticker} tone="info" label={t('stickers:open')} onPress={onMakeSticker} />
         <ActionTile
           icon={isShowroomFull ? ShowroomFullIcon : CopyPlus}
           tone="infoSoft"

@@ -32,6 +32,7 @@ export function useDetailNavigation(
     goBack: () => navigation.popTo('Showroom', { focusSlot }),
     openBuilder: () => navigation.navigate('Builder', { robotId, arenaId }),
     openDance: () => navigation.navigate('Dance', { robotId }),
+    openStickerMaker: () => navigation.navigate('StickerMaker', { robotId }),
     openArena() {
       navigation.setParams({ arenaId: undefined });
       navigation.navigate('Arena', { robotId, arenaId, shouldStart: arenaId !== undefined });

@@ -99,6 +99,7 @@ function RobotDetail({ navigation, route, robot, detailNavigation }: Props) {
           onTest={detailNavigation.openArena}
           onEdit={detailNavigation.openBuilder}
           onDance={detailNavigation.openDance}
+          onMakeSticker={detailNavigation.openStickerMaker}
           onDuplicate={duplicateRobot}
         />
       </View>

@@ -4,6 +4,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { OverlayHeader } from '@/components/OverlayHeader';
 import { getAvatarBackgroundColor, ProfileAvatar } from '@/components/ProfileAvatar';
 import {
   AppText,
@@ -19,7 +20,6 @@ import {
 import type { Profile } from '@/domain/records';
 import { useActiveProfile, useProfiles } from '@/state/hooks';
 
-import { OverlayHeader } from './OverlayHeader';
 import { SideDrawer } from './SideDrawer';
 
 type Props = {

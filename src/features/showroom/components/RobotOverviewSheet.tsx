@@ -2,6 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { OverlayHeader } from '@/components/OverlayHeader';
 import { getAvatarBackgroundColor } from '@/components/ProfileAvatar';
 import {
   AppText,
@@ -15,8 +16,6 @@ import {
 } from '@/design-system';
 import type { Robot } from '@/domain/records';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
-
-import { OverlayHeader } from './OverlayHeader';
 
 const MAX_ROW_COUNT = 3;
 /** The columns that fit on the narrowest phone. Each thumbnail is rasterized when it mounts. */

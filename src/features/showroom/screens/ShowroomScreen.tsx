@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +27,7 @@ import { useShowroom } from '../hooks/useShowroom';
 const MIN_FAR_SLOT = 3;
 
 export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
-  const { t } = useTranslation('showroom');
+  const { t } = useTranslation(['showroom', 'manual']);
   const { sizes, isTablet } = useWindowLayout();
   const lighting = useLighting();
   const { profile, robots, overlayName, closeOverlay, ...showroom } = useShowroom(navigation);
@@ -90,6 +91,12 @@ export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
         }
       />
       <View style={[styles.footer, { padding: sizes.gutter }]}>
+        <IconButton
+          icon={BookOpen}
+          size="mainAction"
+          accessibilityLabel={t('manual:open')}
+          onPress={() => navigation.navigate('ManualContents')}
+        />
         <NewRobotButton
           isFull={showroom.isFull}
           isHighlighted={showroom.isEmptyHintVisible}

@@ -4,21 +4,25 @@ import arena from './arena.json';
 import builder from './builder.json';
 import common from './common.json';
 import dance from './dance.json';
+import manual from './manual.json';
 import parent from './parent.json';
 import profiles from './profiles.json';
 import recorder from './recorder.json';
 import robotDetail from './robotDetail.json';
 import showroom from './showroom.json';
+import stickers from './stickers.json';
 
 export const EN_RESOURCES = {
   arena,
   builder,
   common,
   dance,
+  manual,
   manualContent,
   parent,
   profiles,
   recorder,
   robotDetail,
   showroom,
+  stickers,
 };

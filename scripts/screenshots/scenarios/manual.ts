@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import { tapButton } from '../../../e2e/support/touch';
+import type { Scenario } from '../Scenario';
+
+const QUERY = { sample: true, profile: 'Mia' } as const;
+const PAGE_QUERY = { ...QUERY, screen: 'ManualPage' };
+const SCROLL_DURATION_MS = 500;
+
+async function scrollText(page: Page, distance: number) {
+  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
+  await page.mouse.move(0.75 * width, 0.6 * height);
+  await page.mouse.wheel(0, distance);
+  await page.waitForTimeout(SCROLL_DURATION_MS);
+}
+
+export const SCENARIOS: Scenario[] = [
+  {
+    name: 'contents',
+    query: { ...QUERY, screen: 'ManualContents' },
+    async runSteps(page, captureFrame) {
+      await scrollText(page, 1000);
+      await captureFrame('end');
+      await scrollText(page, -1000);
+    },
+  },
+  { name: 'chapter-legs', query: { ...QUERY, screen: 'ManualChapter', chapter: 'legs' } },
+  { name: 'chapter-gizmos', query: { ...QUERY, screen: 'ManualChapter', chapter: 'gizmos' } },
+  { name: 'part', query: { ...PAGE_QUERY, page: 'back-butterfly' } },
+  {
+    name: 'reading',
+    query: { ...PAGE_QUERY, page: 'head-fishbowl' },
+    // A headless browser has no voice, so a real utterance would end at once.
+    preparePage: (page) => page.addInitScript('speechSynthesis.speak = () => {};'),
+    runSteps: (page) => tapButton(page, 'Read this page to me'),
+  },
+  {
+    name: 'gizmo',
+    query: { ...PAGE_QUERY, page: 'gizmo-tentacle' },
+    async runSteps(page, captureFrame) {
+      await scrollText(page, 540);
+      await captureFrame('experiment');
+      await scrollText(page, 640);
+      await captureFrame('family');
+      await scrollText(page, -2000);
+    },
+  },
+  { name: 'tools', query: { ...PAGE_QUERY, page: 'tools-builder' } },
+  { name: 'ethics', query: { ...PAGE_QUERY, page: 'ethics-kindness' } },
+];

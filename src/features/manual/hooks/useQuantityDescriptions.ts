@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { computeLiftKg } from '@/domain/manual';
+import type { PartDef } from '@/domain/partDef';
+
+/** Returns a lookup of the sentences that replace a part's pictograms for a listener. */
+export function useQuantityDescriptions(): (part: PartDef) => { weight: string; lift: string } {
+  const { t } = useTranslation('manual');
+
+  return (part) => ({
+    weight: t('spokenWeight', { massKg: part.mass }),
+    lift: part.thrust > 0 ? t('spokenLift', { massKg: computeLiftKg(part) }) : t('spokenNoLift'),
+  });
+}

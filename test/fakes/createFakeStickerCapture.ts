@@ -1,0 +1,53 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+
+import type { StickerCapture } from '@/services/sharing/StickerCapture';
+
+type CaptureFault = 'failed' | 'blank';
+
+export type FakeStickerCapture = StickerCapture & {
+  /** `blank` resolves with a transparent image, as iOS can. `null` ends the fault. */
+  setFault(fault: CaptureFault | null): void;
+  /** Delays every capture until the returned function is called. */
+  pause(): () => void;
+};
+
+const TRANSPARENT_PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAQAAAC1HAwCAAAAC0lEQVR42mNkYAAAAAYAAjCB0C8AAAAASUVORK5CYII=';
+
+/** Jest's `View` is a class component, so its ref exposes the props. */
+function getChildImageBase64(view: unknown): string {
+  const { children } = (view as { props: { children: ReactNode } }).props;
+  for (const child of Children.toArray(children)) {
+    if (isValidElement<{ source?: { uri: string } }>(child) && child.props.source) {
+      return child.props.source.uri.replace('data:image/png;base64,', '');
+    }
+  }
+  throw new Error('The captured view has no image');
+}
+
+/** Returns the PNG that the captured view displays, without its other children. */
+export function createFakeStickerCapture(): FakeStickerCapture {
+  let captureFault: CaptureFault | null = null;
+  let resumption = Promise.resolve();
+
+  return {
+    async capturePng(view) {
+      await resumption;
+      if (captureFault === 'failed') {
+        throw new Error('The view cannot be captured');
+      }
+      const base64 = captureFault === 'blank' ? TRANSPARENT_PNG_BASE64 : getChildImageBase64(view);
+      return new Uint8Array(Buffer.from(base64, 'base64'));
+    },
+    setFault(fault) {
+      captureFault = fault;
+    },
+    pause() {
+      let resume = () => {};
+      resumption = new Promise((resolve) => {
+        resume = resolve;
+      });
+      return resume;
+    },
+  };
+}
