@@ -25,6 +25,14 @@ test.each(PART_CATEGORIES)('has at least 6 parts in the category %s', (category)
   );
 });
 
+test('gives every part outside the decor category a mechanism or thrust', () => {
+  const inertParts = PART_CATALOG.filter(
+    (part) => part.category !== 'decor' && part.mechanisms.length === 0 && part.thrust === 0,
+  );
+
+  expect(inertParts.map((part) => part.id)).toEqual([]);
+});
+
 test('uses every type of mechanism', () => {
   const types = new Set(PART_CATALOG.flatMap((part) => part.mechanisms.map(({ type }) => type)));
 

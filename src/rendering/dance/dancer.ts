@@ -12,9 +12,9 @@ import { computeEyeOpenness } from '../poses/idleAnimation';
 import { drawRobot } from '../robot/drawRobot';
 import { recordRobotArt } from '../robot/robotArt';
 import { computeArtBounds } from '../robot/robotBounds';
-import { applyArmRanges, measureArmRanges } from './armRange';
 import type { DancePosture } from './dancePosture';
 import { computeDancerPlacement, type DancerGeometry, type DanceSpace } from './dancerPlacement';
+import { addMissingShoulders, hasJointFor } from './missingJoints';
 import { poseArms } from './moves/danceMove';
 
 export type Dancer = DancerGeometry & { shadowWidthCm: number; shadowPaint: SkPaint };
@@ -38,9 +38,8 @@ export function recordDancer(
   { parts, colorScheme }: Pick<Robot, 'parts' | 'colorScheme'>,
   space: DanceSpace,
 ): Dancer {
-  const art = recordRobotArt(graphics, buildSkeleton(parts), colorScheme);
-  const armRanges = measureArmRanges(art);
-  const pose = computePose(art.rig, applyArmRanges(poseArms('out'), armRanges));
+  const art = addMissingShoulders(recordRobotArt(graphics, buildSkeleton(parts), colorScheme));
+  const pose = computePose(art.rig, poseArms('out'));
   const { left, top, right } = computeArtBounds(art.bodies, pose);
   const scale = Math.min(
     MAX_SCALE,
@@ -51,7 +50,15 @@ export function recordDancer(
   const baseBounds = computeArtBounds(baseBodies, pose);
   const shadowWidthCm = scale * (baseBounds.right - baseBounds.left + 2 * SHADOW_MARGIN_CM);
   const shadowPaint = createFillPaint(graphics, NIGHT_COLORS.surface, SHADOW_OPACITY);
-  return { art, armRanges, space, scale, centerHeightCm: -top / 2, shadowWidthCm, shadowPaint };
+  return {
+    art,
+    canCrouch: hasJointFor(art.rig, 'crouch'),
+    space,
+    scale,
+    centerHeightCm: -top / 2,
+    shadowWidthCm,
+    shadowPaint,
+  };
 }
 
 function computeArtState(posture: DancePosture, jumpFraction: number, timeS: number): ArtState {

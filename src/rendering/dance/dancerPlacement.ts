@@ -5,15 +5,15 @@ import type { Bounds, ViewTransform } from '../bounds';
 import { computePose } from '../poses/computePose';
 import { composeTransform, getBodyTransform, type Pose } from '../poses/pose';
 import type { RobotArt } from '../robot/robotArt';
-import { applyArmRanges, type ArmRanges } from './armRange';
 import type { DancePosture } from './dancePosture';
+import { imitateLegMotion } from './missingJoints';
 
 /** The room on each side of the origin and above it, in scene coordinates. */
 export type DanceSpace = { radiusCm: number; heightCm: number };
 
 export type DancerGeometry = {
   art: RobotArt;
-  armRanges: ArmRanges;
+  canCrouch: boolean;
   space: DanceSpace;
   scale: number;
   /** The pivot of a somersault, before `scale`. */
@@ -110,16 +110,16 @@ function confineToSpace(
 /** Poses a robot and applies the whole-body channels, above the floor and inside its space. */
 export function computeDancerPlacement(
   dancer: DancerGeometry,
-  posture: DancePosture,
+  dancePosture: DancePosture,
 ): DancerPlacement {
   'worklet';
   const { art, centerHeightCm } = dancer;
+  const posture = dancer.canCrouch ? dancePosture : imitateLegMotion(dancePosture);
   const { offsetX = 0, jumpHeight = 0, bodyTilt = 0, somersault = 0, stretch = 0 } = posture;
   const facing = 1 - 2 * (posture.mirroring ?? 0);
   // The pose travels in the robot's own direction, which turns its wheels the right way.
   const travelM = facing * offsetX;
-  const jointPosture = applyArmRanges(posture, dancer.armRanges);
-  const pose = computePose(art.rig, { ...jointPosture, offsetX: travelM, jumpHeight: 0 });
+  const pose = computePose(art.rig, { ...posture, offsetX: travelM, jumpHeight: 0 });
 
   const standingMap = createLinearMap(stretch, bodyTilt, facing);
   const map = createLinearMap(stretch, bodyTilt + somersault, facing);

@@ -7,6 +7,7 @@ import {
 } from '@/domain/colliders';
 import { NO_PARENT, type Skeleton, type SkeletonBody } from '@/domain/skeleton';
 
+import { computeArmGain } from './armRange';
 import type { PostureChannel } from './posture';
 
 type ChannelGain = [channel: PostureChannel, gain: number];
@@ -56,18 +57,18 @@ function listLegGains(skeleton: Skeleton, body: SkeletonBody, role: string): Cha
   ];
 }
 
-function listArmGains(isLeftArm: boolean, role: string): ChannelGain[] {
+function listArmGains(isLeftArm: boolean, role: string, armGain: number): ChannelGain[] {
   const raise = isLeftArm ? 'leftArmRaise' : 'rightArmRaise';
   const bend = isLeftArm ? 'leftArmBend' : 'rightArmBend';
-  const direction = isLeftArm ? -1 : 1;
+  const gain = isLeftArm ? -armGain : armGain;
   switch (role) {
     case 'shoulder':
     case 'wing':
-      return [[raise, direction]];
+      return [[raise, gain]];
     case 'elbow':
-      return [[bend, direction]];
+      return [[bend, gain]];
     default:
-      return [[bend, 0.25 * direction]];
+      return [[bend, 0.25 * gain]];
   }
 }
 
@@ -77,7 +78,7 @@ function listMotorGains(skeleton: Skeleton, body: SkeletonBody, role: string): C
     return listLegGains(skeleton, body, role);
   }
   if (slot === 'armL' || slot === 'armR') {
-    return listArmGains(slot === 'armL', role);
+    return listArmGains(slot === 'armL', role, computeArmGain(skeleton, body.partIndex));
   }
   switch (role) {
     case 'neck':

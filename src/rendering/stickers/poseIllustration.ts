@@ -4,7 +4,6 @@ import { buildSkeleton, convertAngle } from '@/domain/skeleton';
 import type { PlacementSlot } from '@/domain/slots';
 
 import type { Bounds } from '../bounds';
-import { applyArmRanges, measureArmRanges } from '../dance/armRange';
 import type { Graphics } from '../graphics';
 import { computeRotatedPose } from '../illustrations/drawIllustration';
 import { recordRobotArt, type RobotArt } from '../robot/robotArt';
@@ -91,7 +90,6 @@ export function createPoseIllustration(
   const createRobotLayer = (gesture: Gesture): RobotLayer => ({
     ...baseLayer,
     ...gesture,
-    posture: applyArmRanges(gesture.posture, measureArmRanges(art)),
     parts: [...parts],
     attachments: [],
   });

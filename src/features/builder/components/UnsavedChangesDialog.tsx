@@ -9,21 +9,18 @@ import type { RobotDesign } from '@/domain/robotRules';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 
-import { limitArmMotion } from '../scene/armMobility';
 import { SHRUG_POSTURE } from '../scene/reactions';
-import type { RobotModel } from '../scene/robotModel';
 
 const ROBOT_HEIGHT_FRACTION = 0.3;
 
 type Props = {
   design: RobotDesign;
-  model: RobotModel;
   onKeep: () => void;
   onDiscard: () => void;
   onClose: () => void;
 };
 
-export function UnsavedChangesDialog({ design, model, onKeep, onDiscard, onClose }: Props) {
+export function UnsavedChangesDialog({ design, onKeep, onDiscard, onClose }: Props) {
   const { t } = useTranslation(['builder', 'common']);
   const size = Math.round(ROBOT_HEIGHT_FRACTION * useWindowLayout().height);
   useSpokenPrompt(t('unsavedChanges.prompt'));
@@ -33,7 +30,7 @@ export function UnsavedChangesDialog({ design, model, onKeep, onDiscard, onClose
       <RobotThumbnail
         parts={design.parts}
         colorScheme={design.colorScheme}
-        posture={limitArmMotion(model, SHRUG_POSTURE)}
+        posture={SHRUG_POSTURE}
         size={size}
       />
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>

@@ -10,7 +10,6 @@ import {
 import type { Pose } from '@/rendering/poses/pose';
 import type { PostureChannel } from '@/rendering/poses/posture';
 
-import { limitArmMotion } from './armMobility';
 import { subtractPoints } from './geometry';
 import { sampleReaction, type Reaction } from './reactions';
 import { getMarkerPoint, type RobotModel } from './robotModel';
@@ -91,5 +90,5 @@ export function animateRobot(model: RobotModel, input: AnimationInput): RobotFra
   }
 
   const heightScale = 1 - MAX_SQUASH * weight * (sample.squash ?? 0);
-  return { pose: computePose(model.rig, limitArmMotion(model, posture)), artState, heightScale };
+  return { pose: computePose(model.rig, posture), artState, heightScale };
 }

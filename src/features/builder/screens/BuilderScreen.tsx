@@ -97,7 +97,6 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
       {exit.isShowroomFullDialogOpen && <ShowroomFullDialog onClose={exit.closeDialog} />}
       {exit.isUnsavedChangesDialogOpen && (
         <UnsavedChangesDialog
-          model={view.model}
           design={design}
           onKeep={exit.keepChanges}
           onDiscard={exit.discardChanges}

@@ -21,7 +21,11 @@ import {
 
 import { LOW_PEDESTAL_SIZE, ROBOT_SPACE } from './stageLayout';
 
-export type StageArt = { rays: Drawing; pedestal: Drawing; robot: StandingRobot };
+export type StageArt = {
+  rays: Drawing;
+  pedestal: Drawing;
+  robot: StandingRobot;
+};
 
 const RAY_COUNT = 12;
 const RAY_TURNS_PER_S = 0.006;
@@ -50,6 +54,7 @@ export function recordStageArt(
 ): StageArt {
   const { primary, primaryShade } = getColorScheme(robot.colorScheme);
   const { surface } = CHILD_COLORS;
+  const standingRobot = recordStandingRobot(graphics, robot, ROBOT_SPACE, 'day');
   return {
     rays: recordDrawing(graphics, RAY_SHAPES, { surface }),
     pedestal: recordPedestal(graphics, LOW_PEDESTAL_SIZE, {
@@ -59,7 +64,7 @@ export function recordStageArt(
       pedestalShade: mixColors(surface, primary, 0.16),
       shadow: primaryShade,
     }),
-    robot: recordStandingRobot(graphics, robot, ROBOT_SPACE, 'day'),
+    robot: standingRobot,
   };
 }
 

@@ -1,7 +1,7 @@
+import { MAX_ARM_RAISE_RAD } from '../../poses/armRange';
 import type { DancePosture } from '../dancePosture';
 
 export const BEATS_PER_MOVE = 8;
-export const MAX_ARM_RAISE_RAD = 2;
 
 export type DanceMove = {
   /** Repeated for `BEATS_PER_MOVE`. The robot arrives at each keyframe exactly on its beat. */
