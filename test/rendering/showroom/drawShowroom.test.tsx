@@ -26,11 +26,15 @@ jest.mock('@/rendering/showroom/standingRobot', () => {
 });
 
 const ROBOTS = createTestRobots(60, { parts: SAMPLE_BUILDS.walker });
-const PHONE_LAYOUT = computeShowroomLayout({ width: 390, top: 127, bottom: 722 });
+const PHONE_LAYOUT = computeLayout(390, 844);
+
+function computeLayout(width: number, height: number) {
+  return computeShowroomLayout({ width, top: 0.15 * height, bottom: 0.85 * height });
+}
 
 /** Returns each pixel of a frame around slot 30 as `#RRGGBBAA`. */
 function renderColors(lighting: Lighting, width = 390, height = 844): string[] {
-  const layout = computeShowroomLayout({ width, top: 0.15 * height, bottom: 0.85 * height });
+  const layout = computeLayout(width, height);
   const art = {
     backdrop: recordBackdrop(SKIA_GRAPHICS, layout, lighting),
     exhibits: recordExhibits(SKIA_GRAPHICS, ROBOTS, { layout, centerSlot: 30, lighting }),
@@ -81,7 +85,7 @@ test('dims the paint at night', () => {
 
 test('keeps the dark hip of a robot distinct from the night wall beside it', () => {
   const { width, originY, scale } = PHONE_LAYOUT;
-  const hipIndex = Math.round(originY - 46 * scale) * width + width / 2;
+  const hipIndex = Math.round(originY - 57 * scale) * width + width / 2;
 
   const colors = renderColors('night');
 
