@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import manualContent from '@assets/manual/en.json';
+
+import { getTile } from '../../../e2e/support/builder';
 import { tapButton } from '../../../e2e/support/touch';
 import type { Scenario } from '../Scenario';
 
 const TEXT_QUERY = { sample: true, screen: 'Recorder', profile: 'Mia', robot: 'Clanky' } as const;
 const ICONS_QUERY = { ...TEXT_QUERY, profile: 'Theo', robot: 'Pip' };
+const TORSO_NAME = manualContent.parts['torso-boiler'].name;
 /** Long enough for the level bars to fill. */
 const MID_CAPTURE_DELAY_MS = 1200;
 
@@ -43,6 +47,15 @@ export const SCENARIOS: Scenario[] = [
       await page.waitForTimeout(MID_CAPTURE_DELAY_MS);
       await captureFrame('review');
       await tapButton(page, 'Back');
+    },
+  },
+  {
+    name: 'headless',
+    query: { sample: true, screen: 'Builder', profile: 'Theo' },
+    async runSteps(page) {
+      await getTile(page, TORSO_NAME).tap();
+      await tapButton(page, 'Record a sound');
+      await tapButton(page, 'Continue');
     },
   },
   {

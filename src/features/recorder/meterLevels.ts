@@ -1,11 +1,13 @@
 import { getItem } from '@/domain/arrays';
-import { measurePeak, type PcmClip } from '@/services/audio/processing/pcm';
+import { measureRmsDb, type PcmClip } from '@/services/audio/processing/pcm';
 
 export const CENTER_BAR_INDEX = 10;
 export const BAR_COUNT = 2 * CENTER_BAR_INDEX + 1;
 
 /** Each step outwards keeps this fraction of a level. */
 const OUTWARD_DECAY = 0.92;
+/** Keeps a silent clip flat. */
+const MIN_FULL_SCALE_DB = -60;
 
 export function createSilentLevels(): number[] {
   return new Array<number>(BAR_COUNT).fill(0);
@@ -19,10 +21,12 @@ export function appendInputLevel(barLevels: readonly number[], level: number): n
   });
 }
 
-/** Returns the peak of each of `BAR_COUNT` equal intervals. */
+/** Returns the RMS amplitude of each of `BAR_COUNT` equal intervals, relative to the loudest. */
 export function computeWaveformLevels({ samples }: PcmClip): number[] {
   const getStartIndex = (barIndex: number) => Math.floor((samples.length * barIndex) / BAR_COUNT);
-  return Array.from({ length: BAR_COUNT }, (_, barIndex) =>
-    measurePeak(samples.subarray(getStartIndex(barIndex), getStartIndex(barIndex + 1))),
+  const levelsDb = Array.from({ length: BAR_COUNT }, (_, barIndex) =>
+    measureRmsDb(samples.subarray(getStartIndex(barIndex), getStartIndex(barIndex + 1))),
   );
+  const loudestDb = Math.max(MIN_FULL_SCALE_DB, ...levelsDb);
+  return levelsDb.map((levelDb) => 10 ** ((levelDb - loudestDb) / 20));
 }

@@ -39,11 +39,7 @@ export function useDance(musicId: MusicId, voice: RobotVoice) {
 
   useFocusEffect(
     useCallback(() => {
-      const clock = createMusicClock(musicId, timeS.get());
-      const isDancing = clock.anchorTimeS > 0;
-      setTimeline(
-        isDancing ? replaceClock(timelineRef.current, clock) : createDanceTimeline(clock),
-      );
+      setTimeline(replaceClock(timelineRef.current, createMusicClock(musicId, timeS.get())));
       audioPlayback.startMusic(musicId, (positionMs) => {
         const positionS = positionMs / MS_PER_SECOND;
         setTimeline(applyMusicPosition(timelineRef.current, positionS, timeS.get()));

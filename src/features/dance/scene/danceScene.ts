@@ -68,10 +68,11 @@ export function drawDanceScene(
   canvas.scale(layout.view.scale, layout.view.scale);
   drawClockRoom(timeline.clock);
   const crossfadeFraction = computeCrossfadeFraction(timeline, timeS);
-  if (crossfadeFraction < 1) {
+  const { previousClock } = timeline.crossfade;
+  if (crossfadeFraction < 1 && previousClock.choreographyId !== timeline.clock.choreographyId) {
     crossfadePaint.setAlphaf(1 - crossfadeFraction);
     canvas.saveLayer(crossfadePaint);
-    drawClockRoom(timeline.crossfade.previousClock);
+    drawClockRoom(previousClock);
     canvas.restore();
   }
 

@@ -76,7 +76,7 @@ function createBeam(
     type: 'path',
     d: `M-3 0L${-x - radiusCm} ${40 - y}h${2 * radiusCm}L3 0Z`,
     fill,
-    opacity: 0.15,
+    opacity: 0.18,
   });
   return translateShapes(
     [x, y],

@@ -13,8 +13,8 @@ export type Light = { corners: Point[]; color: string; beat: number };
 export type LightGroup = { path: SkPath; paint: SkPaint; beat: number };
 
 const ATTACK_BEATS = 0.15;
-const DECAY_START_BEATS = 1.1;
-const DECAY_END_BEATS = 2.1;
+const DECAY_START_BEATS = 1.5;
+const DECAY_END_BEATS = 2;
 
 function wrapToBar(beat: number): number {
   'worklet';

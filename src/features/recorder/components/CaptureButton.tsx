@@ -23,7 +23,8 @@ type Props = { isRecording: boolean; onStart: () => void; onStop: () => void };
 
 export function CaptureButton({ isRecording, onStart, onStop }: Props) {
   const { t } = useTranslation('recorder');
-  const diameter = 2 * useWindowLayout().sizes.largeControl;
+  const { sizes, isLandscape, isTablet } = useWindowLayout();
+  const diameter = (isLandscape && isTablet ? 3 : 2) * sizes.largeControl;
 
   return (
     <View style={[styles.ring, { width: RING_SCALE * diameter, height: RING_SCALE * diameter }]}>

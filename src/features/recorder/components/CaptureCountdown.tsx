@@ -1,17 +1,16 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { CHILD_COLORS } from '@/design-system';
 import { MAX_SOUND_DURATION_MS } from '@/domain/records';
-import { useSceneClock } from '@/hooks/useSceneClock';
-import { MS_PER_SECOND } from '@/services/audio/processing/pcm';
 
+import { LINEAR_TIMING } from '../hooks/useMeter';
 import { RECORDER_COLORS } from '../scene/recorderColors';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const DURATION_S = MAX_SOUND_DURATION_MS / MS_PER_SECOND;
 const RING_RADIUS = 46;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 /** Starts at the top and runs counterclockwise, so that its end recedes clockwise. */
@@ -19,10 +18,14 @@ const RING_PATH = `M0 ${-RING_RADIUS}A${RING_RADIUS} ${RING_RADIUS} 0 0 0 0 ${RI
 
 /** A ring that fills its parent and empties over the longest capture, also under Reduce Motion. */
 export function CaptureCountdown() {
-  const elapsedS = useSceneClock();
+  const elapsedFraction = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: RING_LENGTH * Math.min(1, elapsedS.get() / DURATION_S),
+    strokeDashoffset: RING_LENGTH * elapsedFraction.get(),
   }));
+
+  useEffect(() => {
+    elapsedFraction.set(withTiming(1, { ...LINEAR_TIMING, duration: MAX_SOUND_DURATION_MS }));
+  }, [elapsedFraction]);
 
   return (
     <Svg

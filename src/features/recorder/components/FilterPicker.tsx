@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     backgroundColor: CHILD_COLORS.background,
   },
-  gridTile: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.xl },
+  gridTile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.xs, paddingVertical: SPACING.xl },
   selectedTile: { borderColor: CHILD_COLORS.text, backgroundColor: CHILD_COLORS.selected },
 });

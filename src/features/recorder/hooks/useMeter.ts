@@ -3,8 +3,8 @@ import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-r
 
 import { createSilentLevels } from '../meterLevels';
 
-/** The bars convey the sound, so Reduce Motion does not stop them. */
-const LINEAR_TIMING = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+/** For motion that conveys a level or a time, which Reduce Motion must not stop. */
+export const LINEAR_TIMING = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 /** The interval between two levels from the microphone. */
 const LEVEL_INTERVAL_MS = 100;
 

@@ -40,12 +40,12 @@ type RecorderFrame = {
   isMotionReduced: boolean;
 };
 
-const BOTTOM_MARGIN = 14;
+const BOTTOM_MARGIN = 10;
 
 /** The area that must stay visible. The origin is the center of the portrait, and y points down. */
 export const SCENE_BOUNDS: Bounds = {
   left: -116,
-  top: -88,
+  top: -94,
   right: 116,
   bottom: METER_CENTER_Y + MAX_BAR_RADIUS + BOTTOM_MARGIN,
 };

@@ -56,7 +56,7 @@ function createMarkPair(mark: SymbolShape): SymbolShape[] {
     animation: { type: 'oscillate', driver: 'time', rate: 0.5, translate: [0, 2.5], phase: scale },
     shapes: [mark],
   });
-  return [createCopy([68, -64], 1.1, 12), createCopy([90, -42], 0.7, 30)];
+  return [createCopy([73, -66], 1.1, 12), createCopy([94, -44], 0.7, 30)];
 }
 
 export function recordSymbols(graphics: Graphics): Record<SymbolId, Drawing> {

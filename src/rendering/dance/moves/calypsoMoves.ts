@@ -55,8 +55,8 @@ const HULA: DanceMove = {
   ]),
   beatsPerKeyframe: 1,
   holdFraction: 0,
-  dipDepth: 0.35,
-  hopHeightM: 0,
+  dipDepth: 0.65,
+  hopHeightM: 0.02,
 };
 
 /** `depth` is 0 upright and 1 under the bar. */

@@ -90,7 +90,7 @@ const ZERO_GRAVITY: DanceMove = {
   ]),
   beatsPerKeyframe: 2,
   holdFraction: 0,
-  dipDepth: 0.2,
+  dipDepth: 0.5,
   hopHeightM: 0,
 };
 

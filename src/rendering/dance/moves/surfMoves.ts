@@ -24,8 +24,8 @@ const TWIST: DanceMove = {
   ),
   beatsPerKeyframe: 1,
   holdFraction: 0.15,
-  dipDepth: 0.3,
-  hopHeightM: 0,
+  dipDepth: 0.5,
+  hopHeightM: 0.02,
 };
 
 const CRAWL_STROKE: DancePosture = {

@@ -14,7 +14,7 @@ import {
 
 const SUN_RAY: DanceShape = {
   type: 'path',
-  d: 'M-8-83L0-97L8-83Z',
+  d: 'M-6-82L0-91L6-82Z',
   fill: 'light1',
   stroke: 'light1',
   strokeWidth: 4,

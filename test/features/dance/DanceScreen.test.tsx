@@ -1,0 +1,266 @@
+import { Picture } from '@shopify/react-native-skia';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { ReadingMode } from '@/domain/records';
+import { DanceCanvas } from '@/features/dance/components/DanceCanvas';
+import { HINT_DELAY_MS, HINT_DURATION_MS } from '@/features/dance/hooks/useTapHint';
+import { DanceScreen } from '@/features/dance/screens/DanceScreen';
+import { computeBeat } from '@/rendering/dance/beatClock';
+import { computeTimelinePosture } from '@/rendering/dance/danceTimeline';
+import { SceneCanvas } from '@/rendering/SceneCanvas';
+
+import { generateTestId } from '../../fakes/createFakeIdGenerator';
+import { DANCE_BUILDS } from '../../support/danceBuilds';
+import {
+  advanceTime,
+  installFakeFrameClock,
+  uninstallFakeFrameClock,
+} from '../../support/fakeFrameClock';
+import { findWorkletViolations } from '../../support/findWorkletViolations';
+import { countDifferentPixels } from '../../support/pixels';
+import { createTestProfile, createTestRobot, createTestSound } from '../../support/recordFactories';
+import { renderApp } from '../../support/renderApp';
+import { renderScenePixels } from '../../support/renderScenePixels';
+import { pressButton, setWindowSize } from '../../support/userActions';
+
+const mockHandleCommit = jest.fn();
+
+jest.mock('@/features/dance/screens/DanceScreen', () => {
+  const { Profiler } = jest.requireActual('react');
+  const actualModule = jest.requireActual('@/features/dance/screens/DanceScreen');
+  return {
+    DanceScreen: (props: object) => (
+      <Profiler id="dance" onRender={mockHandleCommit}>
+        <actualModule.DanceScreen {...props} />
+      </Profiler>
+    ),
+  };
+});
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+const ROBOT_LABEL = 'Sprocket is dancing';
+
+async function renderDance(readingMode: ReadingMode = 'text') {
+  const profile = createTestProfile({ readingMode });
+  const robot = createTestRobot({
+    profileId: profile.id,
+    parts: DANCE_BUILDS.biped,
+    soundId: generateTestId(),
+  });
+  const sound = createTestSound(robot);
+  const app = await renderApp({
+    profiles: [profile],
+    robots: [robot],
+    sounds: [sound],
+    route: { name: 'Dance', params: { robotId: robot.id } },
+  });
+  const layout = { x: 0, y: 72, width: 390, height: 570 };
+  await fireEventAsync(screen.getByTestId('dance-stage'), 'layout', { nativeEvent: { layout } });
+  const { timeline, timeS } = screen.UNSAFE_getByType(DanceCanvas).props;
+  return {
+    ...app,
+    robot,
+    sound,
+    playback: app.services.audioPlayback,
+    getBeat: () => computeBeat(timeline.get().clock, timeS.get()),
+    getPosture: () => computeTimelinePosture(timeline.get(), timeS.get()),
+  };
+}
+
+beforeEach(() => {
+  installFakeFrameClock();
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
+
+afterEach(uninstallFakeFrameClock);
+
+describe('music', () => {
+  test('starts the first loop on opening', async () => {
+    const { playback } = await renderDance();
+
+    expect(playback.state.activeMusicId).toBe('drum');
+    expect(screen.getByRole('radio', { name: 'Calypso' })).toBeChecked();
+  });
+
+  test.each([
+    { name: 'Boogie', musicId: 'piano' },
+    { name: 'Surf', musicId: 'guitar' },
+    { name: 'Disco', musicId: 'rocket' },
+  ])('plays $musicId for the $name button', async ({ name, musicId }) => {
+    const { playback } = await renderDance();
+
+    await pressButton(name, 'radio');
+
+    expect(playback.state.activeMusicId).toBe(musicId);
+  });
+
+  test('dances a new loop from its first beat at its own tempo', async () => {
+    const { getBeat } = await renderDance();
+    await advanceTime(1000);
+
+    await pressButton('Surf', 'radio');
+    await advanceTime(1000);
+
+    expect(getBeat()).toBeCloseTo(2.4);
+  });
+
+  test('follows the position that the music reports', async () => {
+    const { playback, getBeat } = await renderDance();
+    await advanceTime(1000);
+
+    playback.emitMusicPosition(600);
+    await advanceTime(3000);
+
+    expect(getBeat()).toBeCloseTo(6);
+  });
+
+  test('dances with the sound off', async () => {
+    const { stores, getBeat } = await renderDance();
+    await act(async () => stores.settings.updateSettings({ isSoundEnabled: false }));
+
+    await advanceTime(1500);
+
+    expect(getBeat()).toBeGreaterThan(1.5);
+  });
+
+  test('stops on Back', async () => {
+    const { playback } = await renderDance();
+
+    await pressButton('Back');
+
+    expect(playback.state.activeMusicId).toBeNull();
+  });
+
+  test('stops with the animation while another screen covers it', async () => {
+    const { playback, getBeat } = await renderDance();
+    const { navigation } = screen.UNSAFE_getByType(DanceScreen).props;
+    await advanceTime(500);
+
+    await act(async () => navigation.navigate('PrivacyNotice'));
+    await advanceTime(500);
+    const beatAfterBlur = getBeat();
+    await advanceTime(1000);
+
+    expect(playback.state.activeMusicId).toBeNull();
+    expect(getBeat()).toBe(beatAfterBlur);
+  });
+});
+
+describe('the robot', () => {
+  test('plays its recording once on opening, and not when the loop changes', async () => {
+    const { playback, sound } = await renderDance();
+
+    await pressButton('Disco', 'radio');
+
+    expect(playback.state.playedVoices).toMatchObject([{ recordingPath: sound.filePath }]);
+  });
+
+  test('plays its recording on a tap', async () => {
+    const { playback, sound } = await renderDance();
+
+    await pressButton(ROBOT_LABEL);
+
+    expect(playback.state.playedVoices[1]?.recordingPath).toBe(sound.filePath);
+  });
+
+  test('turns a backflip on the first tap', async () => {
+    const { getPosture } = await renderDance();
+    await advanceTime(500);
+
+    await pressButton(ROBOT_LABEL);
+    await advanceTime(625);
+
+    expect(getPosture().somersault).toBeCloseTo(-Math.PI, 0);
+  });
+
+  test('asks for a tap for a few seconds when it has had none', async () => {
+    await renderDance();
+
+    await advanceTime(HINT_DELAY_MS);
+    expect(screen.getByText('Tap me!')).toBeOnTheScreen();
+    await advanceTime(HINT_DURATION_MS);
+
+    expect(screen.queryByText('Tap me!')).toBeNull();
+  });
+
+  test('does not ask for a tap after one', async () => {
+    await renderDance();
+
+    await pressButton(ROBOT_LABEL);
+    await advanceTime(HINT_DELAY_MS);
+
+    expect(screen.queryByText('Tap me!')).toBeNull();
+  });
+
+  test('closes the screen when it is deleted', async () => {
+    const { stores, robot } = await renderDance();
+
+    await act(async () => stores.robots.deleteRobot(robot.id));
+
+    expect(screen.queryByTestId('DanceScreen')).toBeNull();
+  });
+});
+
+describe('rendering', () => {
+  test('draws new frames and takes position reports without a React commit', async () => {
+    const { playback } = await renderDance();
+    await advanceTime(500);
+    const { picture } = within(screen.getByTestId('DanceScreen')).UNSAFE_getByType(Picture).props;
+    const initialPicture: unknown = picture.get();
+    mockHandleCommit.mockClear();
+
+    playback.emitMusicPosition(300);
+    await advanceTime(3000);
+
+    expect(picture.get() === initialPicture).toBe(false);
+    expect(mockHandleCommit).not.toHaveBeenCalled();
+  });
+
+  test('shares only worklets and plain data with the UI thread', async () => {
+    await renderDance();
+    const { drawScene } = within(screen.getByTestId('DanceScreen')).UNSAFE_getByType(
+      SceneCanvas,
+    ).props;
+    const { timeline } = screen.UNSAFE_getByType(DanceCanvas).props;
+
+    expect(findWorkletViolations([drawScene, timeline.get()])).toEqual([]);
+  });
+
+  test.each([
+    { behavior: 'keeps the floor still', top: 640, bottom: 840, isMoving: false },
+    { behavior: 'keeps the mirror ball still', top: 0, bottom: 200, isMoving: false },
+    { behavior: 'still moves the robot', top: 250, bottom: 600, isMoving: true },
+  ])('Reduce Motion $behavior', async ({ top, bottom, isMoving }) => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+    await renderDance();
+    const initialPixels = renderScenePixels('DanceScreen', top, bottom);
+
+    await advanceTime(1500);
+
+    const pixels = renderScenePixels('DanceScreen', top, bottom);
+    expect(countDifferentPixels(initialPixels, pixels) > 0).toBe(isMoving);
+  });
+
+  test('labels the loops only for a screen reader in icons mode', async () => {
+    await renderDance('icons');
+
+    expect(screen.getByRole('radio', { name: 'Disco' })).toBeOnTheScreen();
+    expect(screen.queryByText('Disco')).toBeNull();
+  });
+
+  test('keeps the selected loop when a tablet rotates', async () => {
+    setWindowSize({ width: 820, height: 1180 });
+    await renderDance();
+    await pressButton('Surf', 'radio');
+
+    setWindowSize({ width: 1180, height: 820 });
+
+    expect(screen.getByRole('radio', { name: 'Surf' })).toBeChecked();
+  });
+});
