@@ -33,6 +33,13 @@ const IMPORT_ZONES = [
     message: `src/${directory} may import only from: ${[directory, ...allowedPaths].join(', ')}.`,
   })),
   {
+    target: 'server',
+    from: 'src',
+    except: ['domain', 'design-system/tokens'],
+    message: 'The server may import only src/domain and the design tokens.',
+  },
+  { target: ['index.ts', 'src', 'tv'], from: 'server', message: 'The server runs only in Node.' },
+  {
     target: ['index.ts', 'src', 'server', 'tv'],
     from: ['bench', 'dev', 'e2e', 'scripts', 'test'],
     message: 'Shipped code must not import development code.',

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 
+import { API_URL } from './ports';
+
 /** Runs `expo start` without network access, telemetry or a desktop, and exits with its status. */
 export function startExpo(expoArguments: readonly string[]): void {
   const expoProcess = spawn(
@@ -14,6 +16,7 @@ export function startExpo(expoArguments: readonly string[]): void {
         BROWSER: 'none',
         EXPO_NO_METRO_LAZY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
+        EXPO_PUBLIC_API_URL: API_URL,
         ...process.env,
       },
     },

@@ -1,0 +1,51 @@
+import {
+  getChapterCoverPage,
+  listChapterPages,
+  TOPIC_CHAPTER_IDS,
+  type ChapterId,
+} from '@/domain/manual';
+import { PART_SLOTS } from '@/domain/slots';
+
+import { html, type Markup } from '../html';
+import { MANUAL_TEXTS, TEXTS, type Language } from '../locales/languages';
+import { COVER_PICTURE_ID, renderImage, renderPagePicture } from './pictures';
+import { renderDocument } from './renderDocument';
+import { renderManualCard } from './renderManualCard';
+
+const CHAPTER_IDS = [...PART_SLOTS, ...TOPIC_CHAPTER_IDS];
+
+function renderChapterLink(chapterId: ChapterId, language: Language): Markup {
+  return html`<a href="#${chapterId}">
+    ${renderPagePicture(getChapterCoverPage(chapterId))}
+    <span>${MANUAL_TEXTS[language].chapters[chapterId].title}</span>
+  </a>`;
+}
+
+function renderChapter(chapterId: ChapterId, language: Language): Markup {
+  const { title, summary } = MANUAL_TEXTS[language].chapters[chapterId];
+  const cards = listChapterPages(chapterId).map((page) => renderManualCard(page, language));
+  return html`<section class="chapter" id="${chapterId}">
+    <header>
+      <h2>${title}</h2>
+      <a class="button" href="#contents">${TEXTS[language].manual.contents}</a>
+    </header>
+    <p class="summary">${summary}</p>
+    <div class="cards">${cards}</div>
+  </section>`;
+}
+
+export function renderManualPage(language: Language): string {
+  const { title } = MANUAL_TEXTS[language];
+  const { contents, summary } = TEXTS[language].manual;
+  const content = html`<header class="cover">
+      ${renderImage(COVER_PICTURE_ID)}
+      <p class="brand">Boltlings</p>
+      <h1>${title}</h1>
+      <p class="summary">${summary}</p>
+    </header>
+    <nav id="contents" aria-label="${contents}">
+      ${CHAPTER_IDS.map((chapterId) => renderChapterLink(chapterId, language))}
+    </nav>
+    ${CHAPTER_IDS.map((chapterId) => renderChapter(chapterId, language))}`;
+  return renderDocument({ language, theme: 'child', title, content });
+}
