@@ -1,10 +1,16 @@
+import type { SpeechOptions } from 'expo-speech';
+
 import { createDeviceSpeech } from '@/services/speech/createDeviceSpeech';
 
 let mockQueuedTexts: string[] = [];
+let mockOptions: SpeechOptions = {};
 
 // Like the native module: `speak` appends to a queue and `stop` clears it.
 jest.mock('expo-speech', () => ({
-  speak: (text: string) => mockQueuedTexts.push(text),
+  speak(text: string, options: SpeechOptions) {
+    mockQueuedTexts.push(text);
+    mockOptions = options;
+  },
   stop: async () => {
     mockQueuedTexts = [];
   },
@@ -35,4 +41,23 @@ test('keeps speaking when an already replaced utterance is stopped', () => {
   stopFirstUtterance();
 
   expect(mockQueuedTexts).toEqual(['Second']);
+});
+
+test.each(['onDone', 'onStopped'] as const)('reports the native %s event as the end', (event) => {
+  const handleEnd = jest.fn();
+  createDeviceSpeech().speakText('First', 'en', handleEnd);
+
+  mockOptions[event]?.();
+
+  expect(handleEnd).toHaveBeenCalledTimes(1);
+});
+
+test('does not report the end of an utterance that its caller stopped', () => {
+  const handleEnd = jest.fn();
+  const stopUtterance = createDeviceSpeech().speakText('First', 'en', handleEnd);
+
+  stopUtterance();
+  mockOptions.onStopped?.();
+
+  expect(handleEnd).not.toHaveBeenCalled();
 });

@@ -25,7 +25,7 @@ export function PictureTile({ page, title, onPress }: Props) {
     >
       <PageThumbnail page={page} size={size} />
       <View style={styles.title}>
-        <AppText variant="label" isCentered>
+        <AppText variant="label" isCentered numberOfLines={2} adjustsFontSizeToFit>
           {title}
         </AppText>
       </View>

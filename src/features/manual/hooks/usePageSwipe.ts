@@ -2,7 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 
 import { MANUAL_PAGES, type ManualPage } from '@/domain/manual';
 
-const MIN_SWIPE_DISTANCE = 40;
+const MIN_SWIPE_DISTANCE = 24;
 /** A drag that travels this far vertically first is left to the scroll view. */
 const MAX_VERTICAL_DISTANCE = 20;
 

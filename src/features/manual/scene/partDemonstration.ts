@@ -40,8 +40,8 @@ function computeJointPosture(timeS: number): Posture {
   const swing = computeOscillation(timeS, DEMONSTRATION_PERIOD_S);
   return {
     headTilt: 0.1 * swing,
-    rightArmRaise: 0.2 + 0.22 * swing,
-    rightArmBend: 0.3 + 0.35 * computeOscillation(timeS - 0.25, DEMONSTRATION_PERIOD_S),
+    rightArmRaise: 0.25 + 0.12 * swing,
+    rightArmBend: 0.3 + 0.25 * computeOscillation(timeS - 0.25, DEMONSTRATION_PERIOD_S),
     wingLift: 0.28 * computeOscillation(timeS, STEP_PERIOD_S),
     sway: 0.12 * computeOscillation(timeS, WAVE_PERIOD_S),
     waveAmplitude: 0.2,
@@ -58,7 +58,7 @@ function computeMotionPosture(motion: PartMotion, timeS: number): Posture {
       return { leftLegLift: Math.max(0, step), rightLegLift: Math.max(0, -step) };
     }
     case 'hop':
-      return { crouch: Math.max(0, -computeOscillation(timeS, HOP_PERIOD_S)) };
+      return { crouch: 0.7 * Math.max(0, -computeOscillation(timeS, HOP_PERIOD_S)) };
     case 'roll':
       return { offsetX: ROLL_DISTANCE_M * swing };
     default:

@@ -29,7 +29,7 @@ export type PictureArt = {
 
 const BOUNDS_SAMPLE_COUNT = 24;
 const SHADOW_GAP_CM = 7;
-/** Art bounds omit exhaust flames, which extend about this far below their part. */
+/** Art bounds omit exhaust, which extends about this far beyond its part. */
 const EXHAUST_LENGTH_CM = 24;
 /** Makes the shadow prop, which is 100 cm wide, span 70% of the part. */
 const SHADOW_SCALE_PER_CM = 0.007;
@@ -52,9 +52,14 @@ function measureDemonstration(part: PartDef, art: RobotArt, motion: PartMotion):
     return listCorners({ ...bounds, top: bounds.top - heightCm });
   });
   const bounds = computeBounds(corners.flat());
-  const isJet = motion === 'hover' && Object.values(part.art).some(hasExhaust);
-  const gapCm = isJet ? EXHAUST_LENGTH_CM : SHADOW_GAP_CM;
-  return { ...bounds, bottom: isGroundedMotion(motion) ? 0 : bounds.bottom + gapCm };
+  if (isGroundedMotion(motion)) {
+    return { ...bounds, bottom: 0 };
+  }
+  const exhaustCm = Object.values(part.art).some(hasExhaust) ? EXHAUST_LENGTH_CM : 0;
+  // A part that lifts blows downwards, and any other sideways.
+  return motion === 'hover'
+    ? { ...bounds, bottom: bounds.bottom + Math.max(SHADOW_GAP_CM, exhaustCm) }
+    : { ...bounds, bottom: bounds.bottom + SHADOW_GAP_CM, right: bounds.right + exhaustCm };
 }
 
 /** A contact shadow, and a breeze for a part that the wind drives. */

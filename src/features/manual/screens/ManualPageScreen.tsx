@@ -28,7 +28,7 @@ import { usePagePicture } from '../hooks/usePagePicture';
 import { usePageSwipe } from '../hooks/usePageSwipe';
 import { usePageTitle } from '../hooks/usePageTitle';
 
-const PICTURE_FRACTION = 0.3;
+const PICTURE_FRACTIONS = { part: 0.3, gizmo: 0.35, toolset: 0.28, principle: 0.35 };
 /** A new page's picture slides in over this many points, from the side where that page lies. */
 const SLIDE_DISTANCE = 60;
 
@@ -66,7 +66,7 @@ export function ManualPageScreen({ navigation, route }: ScreenProps<'ManualPage'
               <AnimatedPicture art={pictureArt} />
             </Animated.View>
           }
-          pictureFraction={PICTURE_FRACTION}
+          pictureFraction={PICTURE_FRACTIONS[page.type]}
           footer={<PageControls page={page} onOpenPage={openPage} />}
           contentKey={page.id}
         >

@@ -30,7 +30,7 @@ export function NameBannerSwitch({ name, isChecked, onPress }: Props) {
       style={[styles.pill, { minHeight: sizes.control, backgroundColor }]}
     >
       <Icon icon={isChecked ? Check : Tag} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+      <AppText variant="bodyStrong" numberOfLines={2} adjustsFontSizeToFit style={styles.name}>
         {name}
       </AppText>
     </TapTarget>
@@ -43,8 +43,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
     boxShadow: SHADOWS.control,
   },

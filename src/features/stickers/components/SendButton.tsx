@@ -11,7 +11,7 @@ import type { ShareAnchor } from '@/services/sharing/ShareSheet';
 import type { SharingStatus } from '../hooks/useStickerSharing';
 
 function ProgressIcon({ color }: { color: string }) {
-  return <ActivityIndicator color={color} />;
+  return <ActivityIndicator size="large" color={color} />;
 }
 
 const APPEARANCES = {

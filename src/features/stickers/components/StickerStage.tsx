@@ -41,7 +41,7 @@ export function StickerStage({ image, accessibilityLabel, hasFailed, ...stickerP
         style={[styles.fill, { margin: isTablet ? SPACING.xl : SPACING.xxs }]}
       >
         {image.status === 'drawn' ? (
-          <AnimatedSticker uri={image.uri} {...stickerProps} />
+          <AnimatedSticker key={accessibilityLabel} uri={image.uri} {...stickerProps} />
         ) : (
           <StickerPlaceholder status={image.status} diameter={1.5 * sizes.trayTile} />
         )}
@@ -50,6 +50,7 @@ export function StickerStage({ image, accessibilityLabel, hasFailed, ...stickerP
         <HintCallout
           message={t('failure')}
           pictogram={<IconBadge icon={TriangleAlert} tone="selected" diameter={SPACING.xxl} />}
+          tailEdge="top"
           style={styles.callout}
         />
       )}
@@ -76,5 +77,5 @@ function AnimatedSticker(props: StickerProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  callout: { position: 'absolute', bottom: SPACING.lg },
+  callout: { position: 'absolute', bottom: SPACING.xs },
 });
