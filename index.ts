@@ -5,11 +5,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { App } from '@/app/App';
 import { createDeviceServices } from '@/services/createDeviceServices';
+import { parseApiUrl } from '@/services/parseApiUrl';
 import { createStores } from '@/state/createStores';
 
 void preventAutoHideAsync();
 
-const services = createDeviceServices();
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__ ? 'development' : 'release');
+const services = createDeviceServices(apiUrl);
 const stores = createStores(services);
 
 function DeviceRoot() {

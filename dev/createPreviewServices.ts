@@ -9,6 +9,9 @@ import { createPreviewChannel } from './services/createPreviewChannel';
 import { createPreviewFileStore } from './services/createPreviewFileStore';
 import { createPreviewMicrophone } from './services/createPreviewMicrophone';
 import { createPreviewStickerCapture } from './services/createPreviewStickerCapture';
+import { createPreviewTokenStore } from './services/createPreviewTokenStore';
+import { previewCloudApi } from './services/previewCloudApi';
+import { previewNetworkMonitor } from './services/previewNetworkMonitor';
 import { previewShareSheet } from './services/previewShareSheet';
 
 /** The device services that have a web implementation, and stand-ins for the others. */
@@ -18,15 +21,18 @@ export async function createPreviewServices(query: PreviewQuery): Promise<Servic
   return {
     audioPlayback,
     cacheFileStore: await createPreviewFileStore('phone-cache'),
+    cloudApi: previewCloudApi,
     fileStore,
     // Chromium logs an error for a vibration that starts before the first completed tap.
     haptics: { playPattern() {} },
     idGenerator: deviceIdGenerator,
     languageTags: navigator.languages,
     microphone: createPreviewMicrophone(audioPlayback, query.microphone),
+    networkMonitor: previewNetworkMonitor,
     shareSheet: previewShareSheet,
     speech: createDeviceSpeech(),
     stickerCapture: createPreviewStickerCapture(query.capture),
     storage: deviceStorage,
+    tokenStore: createPreviewTokenStore('phone-credentials'),
   };
 }

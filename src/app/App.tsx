@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AccountQueryProvider } from '@/components/AccountQueryProvider';
 import { createI18n } from '@/services/i18n/createI18n';
 import type { Services } from '@/services/Services';
 import { ServicesContext } from '@/services/ServicesContext';
@@ -31,7 +32,9 @@ export function App({ services, stores, initialNavigationState }: Props) {
           <I18nextProvider i18n={i18n}>
             <DesignSystemProvider>
               <StartupGate>
-                <AppContent initialNavigationState={initialNavigationState} />
+                <AccountQueryProvider>
+                  <AppContent initialNavigationState={initialNavigationState} />
+                </AccountQueryProvider>
               </StartupGate>
             </DesignSystemProvider>
           </I18nextProvider>

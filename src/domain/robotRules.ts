@@ -1,3 +1,4 @@
+import { assignDisplaySlots } from './displaySlots';
 import type { Robot, TestResult } from './records';
 import type { PartPlacement, PlacementSlot } from './slots';
 import { addMilliseconds, getNextUpdatedAt, getRemainingMs, type Timestamp } from './timestamps';
@@ -76,14 +77,19 @@ export function applyTestResult(robot: Robot, lastTest: TestResult): Robot {
   return { ...robot, lastTest, updatedAt: addMilliseconds(robot.updatedAt, 1) };
 }
 
+/** Returns the record that tells other devices of a deletion that was confirmed at `updatedAt`. */
+export function createTombstone(robot: Robot, updatedAt: Timestamp): Robot {
+  return { ...robot, parts: [], soundId: null, lastTest: null, updatedAt, deleted: true };
+}
+
 /** `robots` are those of one profile, including soft-deleted ones. */
 export function isShowroomFull(robots: readonly Robot[]): boolean {
   return robots.length >= MAX_ROBOTS_PER_PROFILE;
 }
 
-/** Returns the lowest `showroomSlot` that none of `robots`, soft-deleted or not, occupies. */
+/** Returns the lowest slot on which none of `robots`, soft-deleted or not, is displayed. */
 export function findFreeShowroomSlot(robots: readonly Robot[]): number {
-  const occupiedSlots = new Set(robots.map((robot) => robot.showroomSlot));
+  const occupiedSlots = new Set(assignDisplaySlots(robots).map((robot) => robot.showroomSlot));
   let slotIndex = 0;
   while (occupiedSlots.has(slotIndex)) {
     slotIndex += 1;

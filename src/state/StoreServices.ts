@@ -1,9 +1,6 @@
-import type { FileStore } from '@/services/files/FileStore';
-import type { IdGenerator } from '@/services/ids/IdGenerator';
-import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import type { Services } from '@/services/Services';
 
-export type StoreServices = {
-  storage: KeyValueStorage;
-  fileStore: FileStore;
-  idGenerator: IdGenerator;
-};
+export type StoreServices = Pick<
+  Services,
+  'cloudApi' | 'fileStore' | 'idGenerator' | 'networkMonitor' | 'storage' | 'tokenStore'
+>;

@@ -1,3 +1,4 @@
+import { createAccountActions } from './actions/accountActions';
 import { createActionContext } from './actions/actionContext';
 import { createDeletionActions } from './actions/deletionActions';
 import { createGateActions, createSettingsActions } from './actions/deviceActions';
@@ -11,6 +12,9 @@ import { createPersistence } from './persistence/createPersistence';
 import { createRecordStore } from './recordStore';
 import { createSessionStore } from './sessionStore';
 import type { StoreServices } from './StoreServices';
+import { createSyncCoordinator } from './sync/createSyncCoordinator';
+import { startSyncTriggers } from './sync/startSyncTriggers';
+import { createSyncStore, type SyncMode } from './sync/syncStore';
 
 export type Stores = ReturnType<typeof createStores>;
 
@@ -18,15 +22,20 @@ export type Stores = ReturnType<typeof createStores>;
  * Builds the state of one device. An action changes memory at once and the write follows; a failed
  * write sets `SessionState.saveError`. Actions on records throw until `hydrate` has succeeded.
  */
-export function createStores(services: StoreServices) {
-  const recordStore = createRecordStore();
-  const sessionStore = createSessionStore();
-  const context = createActionContext(services, recordStore, sessionStore);
+export function createStores(services: StoreServices, syncMode: SyncMode = 'twoWay') {
+  const stateStores = {
+    recordStore: createRecordStore(),
+    sessionStore: createSessionStore(),
+    syncStore: createSyncStore(),
+  };
+  const { hydrate, flushWrites } = createPersistence(services, stateStores);
+  const context = createActionContext({ ...services, ...stateStores, syncMode, flushWrites });
+  const coordinator = createSyncCoordinator(context);
 
   return {
-    recordStore,
-    sessionStore,
-    ...createPersistence(services, recordStore, sessionStore),
+    ...stateStores,
+    hydrate,
+    flushWrites,
     profiles: createProfileActions(context),
     robots: { ...createRobotActions(context), ...createDeletionActions(context) },
     drafts: createDraftActions(context),
@@ -34,6 +43,8 @@ export function createStores(services: StoreServices) {
     stickers: createStickerActions(context),
     gate: createGateActions(context),
     settings: createSettingsActions(context),
-    session: createSessionActions(sessionStore),
+    session: createSessionActions(stateStores.sessionStore),
+    account: createAccountActions(context, coordinator),
+    sync: { ...coordinator, startTriggers: () => startSyncTriggers(context, coordinator) },
   };
 }

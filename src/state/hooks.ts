@@ -1,17 +1,17 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { assignDisplaySlots } from '@/domain/displaySlots';
 import type { GateState, Profile, Robot, Sound } from '@/domain/records';
 import { isShowroomFull, type RobotDesign } from '@/domain/robotRules';
 
-import type { Settings } from './deviceData';
+import type { CloudState, Settings } from './deviceData';
 import {
   EMPTY_DESIGN,
   findDraft,
   findOwner,
   findProfileData,
-  findRobot,
   getDraftDesign,
   type Deletion,
   type ProfileData,
@@ -20,6 +20,8 @@ import {
 import type { RecordState } from './recordStore';
 import type { Hydration, Lighting, SessionState } from './sessionStore';
 import { useStores } from './StoresProvider';
+import { getSyncMeta, type SyncMeta } from './sync/syncMeta';
+import type { SyncState } from './sync/syncStore';
 
 function useSessionState<Value>(selector: (state: SessionState) => Value): Value {
   return useStore(useStores().sessionStore, selector);
@@ -62,6 +64,22 @@ export function useSettings(): Settings {
   return useRecordState((state) => state.device.settings);
 }
 
+export function useSyncState(): SyncState {
+  return useStore(
+    useStores().syncStore,
+    useShallow((state) => state),
+  );
+}
+
+export function useCloudState(): CloudState {
+  return useRecordState((state) => state.device.cloud);
+}
+
+export function useSyncMeta(profileId: string): SyncMeta {
+  const syncState = useSyncState();
+  return useRecordState((state) => getSyncMeta(state, syncState, profileId));
+}
+
 /** Returns the profiles, oldest first. */
 export function useProfiles(): readonly Profile[] {
   return useRecordState((state) => state.profiles.map((data) => data.profile));
@@ -79,11 +97,10 @@ export function useRobotCount(profileId: string): number {
   });
 }
 
-/** Returns the active profile's robots by ascending slot, including soft-deleted ones. */
+/** Returns the active profile's robots, soft-deleted ones included, on their display slots. */
 export function useShowroomRobots(): readonly Robot[] {
-  return useActiveProfileData((data) =>
-    [...(data?.robots ?? [])].sort((first, second) => first.showroomSlot - second.showroomSlot),
-  );
+  const robots = useActiveProfileData((data) => data?.robots ?? []);
+  return useMemo(() => assignDisplaySlots(robots), [robots]);
 }
 
 export function useIsShowroomFull(): boolean {
@@ -95,9 +112,11 @@ export function useDeletions(): readonly Deletion[] {
   return useActiveProfileData((data) => data?.deletions ?? []);
 }
 
-/** Returns a soft-deleted robot too, and undefined after its purge. */
+/** Returns the robot on its display slot, also while soft-deleted, and undefined after its purge. */
 export function useRobot(robotId: string): Robot | undefined {
-  return useOwnerData(robotId, (data) => data && findRobot(data, robotId));
+  return useOwnerData(robotId, (data) =>
+    assignDisplaySlots(data?.robots ?? []).find((robot) => robot.id === robotId),
+  );
 }
 
 /**

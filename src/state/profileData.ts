@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
-import { robotSchema, stickerSchema, type Profile, type Robot, type Sound } from '@/domain/records';
+import {
+  robotSchema,
+  soundSchema,
+  stickerSchema,
+  type Profile,
+  type Robot,
+  type Sound,
+} from '@/domain/records';
 import { hasSameAppearance, type RobotDesign } from '@/domain/robotRules';
-import { timestampSchema } from '@/domain/timestamps';
+import { getDifferenceMs, timestampSchema } from '@/domain/timestamps';
 
 export const draftSchema = z.object({
   robotId: z.uuid(),
@@ -12,9 +19,22 @@ export const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const deletionSchema = z.object({ robotId: z.uuid(), purgeAt: timestampSchema });
+export const deletionSchema = z.object({
+  robotId: z.uuid(),
+  purgeAt: timestampSchema,
+  /** The `updatedAt` of the tombstone, fixed at the confirmation. */
+  updatedAt: timestampSchema,
+});
 /** The undo period of a soft-deleted robot. */
 export type Deletion = z.infer<typeof deletionSchema>;
+
+export const storedSoundSchema = soundSchema.extend({
+  /** When the robot stopped using the recording. Absent while the robot or its draft uses it. */
+  replacedAt: timestampSchema.optional(),
+});
+export type StoredSound = z.infer<typeof storedSoundSchema>;
+
+export const cloudVersionsSchema = z.record(z.uuid(), timestampSchema);
 
 export const robotStickerSchema = stickerSchema.extend({
   /** True when the robot's appearance changed after the image was drawn. */
@@ -30,8 +50,12 @@ export type ProfileData = {
   robots: readonly Robot[];
   deletions: readonly Deletion[];
   drafts: readonly Draft[];
-  sounds: readonly Sound[];
+  sounds: readonly StoredSound[];
   stickers: readonly RobotSticker[];
+  /** The queued deletions of robots whose undo period has ended. */
+  tombstones: readonly Robot[];
+  /** The last `updatedAt` that the cloud confirmed for the profile and for each robot, by id. */
+  cloudVersions: Readonly<z.infer<typeof cloudVersionsSchema>>;
   /** Reserved for the next new robot, so that its draft and recording can refer to it. */
   newRobotId: string;
 };
@@ -39,7 +63,22 @@ export type ProfileData = {
 export const EMPTY_DESIGN: RobotDesign = { parts: [], colorScheme: 0, soundId: null };
 
 export function createProfileData(profile: Profile, newRobotId: string): ProfileData {
-  return { profile, robots: [], deletions: [], drafts: [], sounds: [], stickers: [], newRobotId };
+  return {
+    profile,
+    robots: [],
+    deletions: [],
+    drafts: [],
+    sounds: [],
+    stickers: [],
+    tombstones: [],
+    cloudVersions: {},
+    newRobotId,
+  };
+}
+
+/** Orders by ascending `createdAt`. */
+export function compareProfileData(first: ProfileData, second: ProfileData): number {
+  return getDifferenceMs(first.profile.createdAt, second.profile.createdAt);
 }
 
 /** Returns the profile data that holds or has reserved `robotId`. */
@@ -104,14 +143,13 @@ export function replaceRobot(data: ProfileData, previous: Robot, robot: Robot): 
   return { ...data, robots, stickers };
 }
 
-/** Removes the robot and every record that belongs to it. */
+/** Removes the robot and its records, except its sounds: see `updateSoundRetention`. */
 export function removeRobot(data: ProfileData, robotId: string): ProfileData {
   return {
     ...data,
     robots: data.robots.filter((robot) => robot.id !== robotId),
     deletions: omitByRobotId(data.deletions, robotId),
     drafts: omitByRobotId(data.drafts, robotId),
-    sounds: omitByRobotId(data.sounds, robotId),
     stickers: omitByRobotId(data.stickers, robotId),
   };
 }

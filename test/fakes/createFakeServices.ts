@@ -3,28 +3,25 @@ import type { Services } from '@/services/Services';
 import { createFakeAudioPlayback } from './createFakeAudioPlayback';
 import { createFakeFileStore } from './createFakeFileStore';
 import { createFakeHaptics } from './createFakeHaptics';
-import { createFakeIdGenerator } from './createFakeIdGenerator';
 import { createFakeMicrophone } from './createFakeMicrophone';
 import { createFakeShareSheet } from './createFakeShareSheet';
 import { createFakeSpeech } from './createFakeSpeech';
 import { createFakeStickerCapture } from './createFakeStickerCapture';
-import { createFakeStorage } from './createFakeStorage';
+import { createFakeStoreServices } from './createFakeStoreServices';
 
 export type FakeServices = ReturnType<typeof createDefaultFakes>;
 
 function createDefaultFakes() {
   return {
+    ...createFakeStoreServices(),
     audioPlayback: createFakeAudioPlayback(),
     cacheFileStore: createFakeFileStore(),
-    fileStore: createFakeFileStore(),
     haptics: createFakeHaptics(),
-    idGenerator: createFakeIdGenerator(),
     languageTags: ['en-GB'],
     microphone: createFakeMicrophone(),
     shareSheet: createFakeShareSheet(),
     speech: createFakeSpeech(),
     stickerCapture: createFakeStickerCapture(),
-    storage: createFakeStorage(),
   } satisfies Services;
 }
 

@@ -29,19 +29,22 @@ test('opens every record of the version 1 fixture unchanged', async () => {
 
   const { stores } = await launchDevice({ ...createSeededServices(), storage });
 
-  const [gate, settings] = parseRecords(deviceRow);
-  const [profile, robot, deletedRobot, deletion, editDraft, newDraft, sound, sticker] =
+  const [gate, settings, cloud] = parseRecords(deviceRow);
+  const [profile, robot, deletedRobot, deletion, editDraft, newDraft, ...otherRecords] =
     parseRecords(profileRow);
+  const [sound, replacedSound, sticker, tombstone, cloudVersions] = otherRecords;
   expect(stores.recordStore.getState()).toEqual({
-    device: { gate, settings },
+    device: { gate, settings, cloud },
     profiles: [
       {
         profile,
         robots: [robot, deletedRobot],
         deletions: [deletion],
         drafts: [editDraft, newDraft],
-        sounds: [sound],
+        sounds: [sound, replacedSound],
         stickers: [sticker],
+        tombstones: [tombstone],
+        cloudVersions,
         newRobotId: FIXTURE_NEW_ROBOT_ID,
       },
     ],

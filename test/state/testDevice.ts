@@ -3,9 +3,7 @@ import type { Recording } from '@/state/actions/soundActions';
 import { createStores, type Stores } from '@/state/createStores';
 import { findProfileData, type ProfileData } from '@/state/profileData';
 
-import { createFakeFileStore } from '../fakes/createFakeFileStore';
-import { createFakeIdGenerator } from '../fakes/createFakeIdGenerator';
-import { createFakeStorage } from '../fakes/createFakeStorage';
+import { createFakeStoreServices } from '../fakes/createFakeStoreServices';
 import { createTestProfile, createTestRobot, MINIMAL_PARTS } from '../support/recordFactories';
 import { seedProfile } from '../support/seedStorage';
 
@@ -24,9 +22,9 @@ type TestServices = ReturnType<typeof createSeededServices>;
 
 /** Returns services whose storage holds `PROFILE` and `robots`. */
 export function createSeededServices(robots: Robot[] = [ROBOT]) {
-  const storage = createFakeStorage();
-  seedProfile(storage, { profile: PROFILE, robots });
-  return { storage, fileStore: createFakeFileStore(), idGenerator: createFakeIdGenerator() };
+  const services = createFakeStoreServices();
+  seedProfile(services.storage, { profile: PROFILE, robots });
+  return services;
 }
 
 /** Creates and hydrates stores, as a launch of the app does. */

@@ -1,18 +1,20 @@
 import type { Robot } from '@/domain/records';
 
+import type { CloudState } from '../deviceData';
+import type { StateStores } from '../persistence/createPersistence';
 import { findOwner, findProfileData, findRobot, type ProfileData } from '../profileData';
-import type { RecordState, RecordStore } from '../recordStore';
-import type { SessionStore } from '../sessionStore';
+import type { RecordState } from '../recordStore';
 import type { StoreServices } from '../StoreServices';
+import type { SyncMode } from '../sync/syncStore';
+
+type Dependencies = StoreServices &
+  StateStores & { syncMode: SyncMode; flushWrites(): Promise<boolean> };
 
 export type ActionContext = ReturnType<typeof createActionContext>;
 
 /** The reads and writes that actions share. Each getter throws a `RangeError` for an unknown id. */
-export function createActionContext(
-  { fileStore, idGenerator }: StoreServices,
-  recordStore: RecordStore,
-  sessionStore: SessionStore,
-) {
+export function createActionContext(dependencies: Dependencies) {
+  const { recordStore, sessionStore, syncStore } = dependencies;
   const getRecords = recordStore.getState;
 
   function setRecords(changes: Partial<RecordState>): void {
@@ -38,6 +40,18 @@ export function createActionContext(
     setRecords({ profiles });
   }
 
+  function removeProfile(profileId: string): void {
+    setRecords({ profiles: getRecords().profiles.filter((data) => data.profile.id !== profileId) });
+    if (sessionStore.getState().activeProfileId === profileId) {
+      sessionStore.setState({ activeProfileId: null });
+    }
+  }
+
+  function updateCloudState(changes: Partial<CloudState>): void {
+    const { device } = getRecords();
+    setRecords({ device: { ...device, cloud: { ...device.cloud, ...changes } } });
+  }
+
   function getOwner(robotId: string): ProfileData {
     const data = findOwner(getRecords().profiles, robotId);
     if (!data) {
@@ -55,14 +69,17 @@ export function createActionContext(
   }
 
   return {
-    fileStore,
-    idGenerator,
-    sessionStore,
+    ...dependencies,
     getRecords,
     setRecords,
+    findProfileData: (profileId: string) => findProfileData(getRecords().profiles, profileId),
     getProfileData,
     setProfileData,
+    removeProfile,
     getOwner,
     getRobot,
+    getCloudState: () => getRecords().device.cloud,
+    updateCloudState,
+    isSignedIn: () => syncStore.getState().credentials !== null,
   };
 }

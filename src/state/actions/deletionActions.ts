@@ -1,15 +1,13 @@
-import { getUndoRemainingMs, UNDO_DURATION_MS } from '@/domain/robotRules';
-import { addMilliseconds, getCurrentTimestamp } from '@/domain/timestamps';
+import { createTombstone, getUndoRemainingMs, UNDO_DURATION_MS } from '@/domain/robotRules';
+import { addMilliseconds, getCurrentTimestamp, getNextUpdatedAt } from '@/domain/timestamps';
 
 import { findOwner, omitByRobotId, removeRobot, replaceRobot } from '../profileData';
+import { updateSoundRetention } from '../soundRetention';
 import type { ActionContext } from './actionContext';
 
 type UndoPeriod = { robotId: string; remainingMs: number };
 
-/**
- * Deleting and undoing leave `updatedAt` unchanged, so an undone deletion is not an edit. The time
- * of the confirmation is `purgeAt - UNDO_DURATION_MS`.
- */
+/** Deleting and undoing keep the robot's `updatedAt`, so an undone deletion is not an edit. */
 export function createDeletionActions(context: ActionContext) {
   /** A soft-deleted robot whose Deletion record is unreadable has no time left. */
   function getUndoPeriods(): UndoPeriod[] {
@@ -24,6 +22,21 @@ export function createDeletionActions(context: ActionContext) {
     );
   }
 
+  function purgeRobot(robotId: string): void {
+    const data = context.getOwner(robotId);
+    const robot = context.getRobot(robotId);
+    const isSignedIn = context.isSignedIn();
+    const tombstones = [...data.tombstones];
+    // A device that stays signed out must not collect a tombstone for every robot it ever had.
+    if (isSignedIn || robotId in data.cloudVersions) {
+      const deletion = data.deletions.find((entry) => entry.robotId === robotId);
+      const earliestUpdatedAt = getNextUpdatedAt(robot.updatedAt, robot.updatedAt);
+      tombstones.push(createTombstone(robot, deletion?.updatedAt ?? earliestUpdatedAt));
+    }
+    const purgedData = { ...removeRobot(data, robotId), tombstones };
+    context.setProfileData(updateSoundRetention(purgedData, robotId, { isSignedIn }));
+  }
+
   return {
     getUndoPeriods,
 
@@ -34,8 +47,13 @@ export function createDeletionActions(context: ActionContext) {
         return;
       }
       const data = replaceRobot(context.getOwner(robotId), robot, { ...robot, deleted: true });
-      const purgeAt = addMilliseconds(getCurrentTimestamp(), UNDO_DURATION_MS);
-      context.setProfileData({ ...data, deletions: [...data.deletions, { robotId, purgeAt }] });
+      const now = getCurrentTimestamp();
+      const deletion = {
+        robotId,
+        purgeAt: addMilliseconds(now, UNDO_DURATION_MS),
+        updatedAt: getNextUpdatedAt(robot.updatedAt, now),
+      };
+      context.setProfileData({ ...data, deletions: [...data.deletions, deletion] });
     },
 
     /** Returns false when the robot has already been purged. */
@@ -53,7 +71,7 @@ export function createDeletionActions(context: ActionContext) {
     purgeExpiredRobots(): void {
       for (const { robotId, remainingMs } of getUndoPeriods()) {
         if (remainingMs === 0) {
-          context.setProfileData(removeRobot(context.getOwner(robotId), robotId));
+          purgeRobot(robotId);
         }
       }
     },

@@ -20,6 +20,7 @@ import {
   replaceRobot,
   type ProfileData,
 } from '../profileData';
+import { updateSoundRetention } from '../soundRetention';
 import type { ActionContext } from './actionContext';
 
 export type SaveDraftResult =
@@ -67,8 +68,8 @@ export function createDraftActions(context: ActionContext) {
   function saveEdit(data: ProfileData, design: RobotDesign, previous: Robot): SaveDraftResult {
     const robot = applyRobotEdit(previous, design, getCurrentTimestamp());
     const editedData = replaceRobot(data, previous, robot);
-    const hasSameSound = robot.soundId === previous.soundId;
-    context.setProfileData(hasSameSound ? editedData : removeSound(editedData, previous.soundId));
+    const isSignedIn = context.isSignedIn();
+    context.setProfileData(updateSoundRetention(editedData, robot.id, { isSignedIn }));
     return { status: 'saved', robot };
   }
 

@@ -8,7 +8,7 @@ import type { ActionContext } from './actionContext';
 export type ProfileFields = Pick<Profile, 'nickname' | 'avatarColor' | 'readingMode'>;
 
 export function createProfileActions(context: ActionContext) {
-  const { idGenerator, sessionStore } = context;
+  const { idGenerator } = context;
 
   return {
     createProfile(fields: ProfileFields): Profile {
@@ -29,11 +29,11 @@ export function createProfileActions(context: ActionContext) {
 
     /** Also removes the profile's robots, drafts, sounds, stickers, backups and files. */
     deleteProfile(profileId: string): void {
-      const { profiles } = context.getRecords();
-      context.setRecords({ profiles: profiles.filter((data) => data.profile.id !== profileId) });
-      if (sessionStore.getState().activeProfileId === profileId) {
-        sessionStore.setState({ activeProfileId: null });
+      const { accountId, deletedProfileIds } = context.getCloudState();
+      if (accountId !== null) {
+        context.updateCloudState({ deletedProfileIds: [...deletedProfileIds, profileId] });
       }
+      context.removeProfile(profileId);
     },
   };
 }

@@ -1,6 +1,8 @@
 import { soundSchema, type Sound } from '@/domain/records';
+import { getCurrentTimestamp } from '@/domain/timestamps';
 
 import { getSoundPath } from '../mediaFiles';
+import { isSoundExpired } from '../soundRetention';
 import type { ActionContext } from './actionContext';
 import { commitWithFile, type FileFailure } from './commitWithFile';
 import { applyDraftEdit } from './draftActions';
@@ -8,7 +10,7 @@ import { applyDraftEdit } from './draftActions';
 export type Recording = Pick<Sound, 'durationMs' | 'filter'> & { wavBytes: Uint8Array };
 export type SaveRecordingResult = { status: 'saved'; sound: Sound } | FileFailure;
 
-/** Both actions change the robot's draft. The robot itself changes when that is saved. */
+/** Saving and removing change the robot's draft. The robot itself changes when that is saved. */
 export function createSoundActions(context: ActionContext) {
   const { fileStore, idGenerator } = context;
 
@@ -35,6 +37,17 @@ export function createSoundActions(context: ActionContext) {
     /** Returns the robot to its default sound. */
     removeRecording(robotId: string): void {
       context.setProfileData(applyDraftEdit(context.getOwner(robotId), robotId, { soundId: null }));
+    },
+
+    /** Removes the replaced recordings whose retention period has ended. */
+    purgeExpiredRecordings(): void {
+      const now = getCurrentTimestamp();
+      for (const data of context.getRecords().profiles) {
+        const sounds = data.sounds.filter((sound) => !isSoundExpired(sound, now));
+        if (sounds.length < data.sounds.length) {
+          context.setProfileData({ ...data, sounds });
+        }
+      }
     },
   };
 }

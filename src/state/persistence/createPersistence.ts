@@ -1,21 +1,36 @@
 import type { RecordStore } from '../recordStore';
 import type { Hydration, SessionStore } from '../sessionStore';
 import type { StoreServices } from '../StoreServices';
+import type { SyncStore } from '../sync/syncStore';
 import { readStoredData } from './readStoredData';
 import { createRowWriter } from './rowWriter';
 import { createWriteQueue } from './writeQueue';
 
+export type StateStores = {
+  recordStore: RecordStore;
+  sessionStore: SessionStore;
+  syncStore: SyncStore;
+};
+
 /** Loads `recordStore` from storage and, only after that succeeds, writes each change back. */
 export function createPersistence(
   services: StoreServices,
-  recordStore: RecordStore,
-  sessionStore: SessionStore,
+  { recordStore, sessionStore, syncStore }: StateStores,
 ) {
   const queue = createWriteQueue((saveError) => sessionStore.setState({ saveError }));
   let hydrationAttempt: Promise<void> | undefined;
 
+  /** A failure leaves the device signed out, because it must not prevent play. */
+  async function loadCredentials(): Promise<void> {
+    try {
+      syncStore.setState({ credentials: await services.tokenStore.readCredentials() });
+    } catch (error) {
+      console.warn('Reading the stored credentials failed', error);
+    }
+  }
+
   async function loadRecords(): Promise<Hydration> {
-    const storedData = await readStoredData(services);
+    const [storedData] = await Promise.all([readStoredData(services), loadCredentials()]);
     if (storedData === 'newerVersion') {
       return { status: 'newerVersion' };
     }

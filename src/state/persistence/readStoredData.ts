@@ -1,17 +1,17 @@
 import type { Profile } from '@/domain/records';
-import { getDifferenceMs } from '@/domain/timestamps';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { INITIAL_DEVICE_DATA, type DeviceData } from '../deviceData';
 import { listMediaPaths } from '../mediaFiles';
-import type { ProfileData } from '../profileData';
+import { compareProfileData, type ProfileData } from '../profileData';
 import type { RecordState } from '../recordStore';
 import type { StoreServices } from '../StoreServices';
-import { decodeRow, type Entry } from './rowFormat';
+import { decodeRow, type DecodedRow, type Entry } from './rowFormat';
 import {
   BACKUP_KEY_PREFIX,
   DEVICE_KEY,
   getBackupKeyPrefix,
+  getProfileKey,
   PROFILE_KEY_PREFIX,
 } from './storageKeys';
 
@@ -25,6 +25,8 @@ export type StoredData = {
   pendingBackups: Map<string, Backup>;
   /** Every file in `MEDIA_DIRECTORY`. */
   filePaths: string[];
+  /** True when `state` omits the stored cursor, so that the next pull restores lost records. */
+  isCursorReset: boolean;
 };
 
 const RECOVERED_NICKNAME = 'Boltling';
@@ -53,16 +55,26 @@ function buildProfileData(profileId: string, entries: Entry[], unusedId: string)
     drafts,
     sounds: entries.flatMap((entry) => (entry.type === 'sound' ? entry.record : [])),
     stickers: entries.flatMap((entry) => (entry.type === 'sticker' ? entry.record : [])),
+    tombstones: entries.flatMap((entry) => (entry.type === 'tombstone' ? entry.record : [])),
+    cloudVersions: entries.find((entry) => entry.type === 'cloudVersions')?.record ?? {},
     newRobotId: drafts.find((draft) => draft.isNewRobot)?.robotId ?? unusedId,
   };
 }
 
 function buildDeviceData(entries: Entry[]): DeviceData {
-  const { gate, settings } = INITIAL_DEVICE_DATA;
+  const { gate, settings, cloud } = INITIAL_DEVICE_DATA;
   return {
     gate: entries.find((entry) => entry.type === 'gate')?.record ?? gate,
     settings: entries.find((entry) => entry.type === 'settings')?.record ?? settings,
+    cloud: entries.find((entry) => entry.type === 'cloud')?.record ?? cloud,
   };
+}
+
+/** `cloudVersions` is the last line of a profile's row, so a truncated row lacks it. */
+function isProfileRowIntact(row: DecodedRow | undefined): boolean {
+  return (
+    row?.unreadableLines.length === 0 && row.entries.some((entry) => entry.type === 'cloudVersions')
+  );
 }
 
 function readRows(storage: KeyValueStorage, keys: string[]) {
@@ -98,12 +110,17 @@ export async function readStoredData({
       pendingBackups.set(key, { key: backupKey, value: unreadableLines.join('\n') });
     }
   }
-  profiles.sort((first, second) =>
-    getDifferenceMs(first.profile.createdAt, second.profile.createdAt),
+  profiles.sort(compareProfileData);
+
+  const isCursorReset = (device.cloud.cursor?.profileIds ?? []).some(
+    (profileId) => !isProfileRowIntact(rows.find(({ key }) => key === getProfileKey(profileId))),
   );
+  if (isCursorReset) {
+    device = { ...device, cloud: { ...device.cloud, cursor: null } };
+  }
 
   const backupKeys = keys.filter((key) => key.startsWith(BACKUP_KEY_PREFIX));
   const storedBackups = await readRows(storage, backupKeys);
   const filePaths = listMediaPaths(fileStore);
-  return { state: { profiles, device }, storedBackups, pendingBackups, filePaths };
+  return { state: { profiles, device }, storedBackups, pendingBackups, filePaths, isCursorReset };
 }

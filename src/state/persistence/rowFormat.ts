@@ -1,9 +1,16 @@
 import { z } from 'zod';
 
-import { gateStateSchema, profileSchema, robotSchema, soundSchema } from '@/domain/records';
+import { gateStateSchema, profileSchema, robotSchema } from '@/domain/records';
 
-import { settingsSchema, type DeviceData } from '../deviceData';
-import { deletionSchema, draftSchema, robotStickerSchema, type ProfileData } from '../profileData';
+import { cloudStateSchema, settingsSchema, type DeviceData } from '../deviceData';
+import {
+  cloudVersionsSchema,
+  deletionSchema,
+  draftSchema,
+  robotStickerSchema,
+  storedSoundSchema,
+  type ProfileData,
+} from '../profileData';
 
 // A row is JSON Lines, one record a line, so that corrupt JSON affects only its own record.
 // docs/storage.md describes the format and how to change it.
@@ -17,10 +24,13 @@ const entrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('robot'), record: robotSchema }),
   z.object({ type: z.literal('deletion'), record: deletionSchema }),
   z.object({ type: z.literal('draft'), record: draftSchema }),
-  z.object({ type: z.literal('sound'), record: soundSchema }),
+  z.object({ type: z.literal('sound'), record: storedSoundSchema }),
   z.object({ type: z.literal('sticker'), record: robotStickerSchema }),
+  z.object({ type: z.literal('tombstone'), record: robotSchema }),
+  z.object({ type: z.literal('cloudVersions'), record: cloudVersionsSchema }),
   z.object({ type: z.literal('gate'), record: gateStateSchema }),
   z.object({ type: z.literal('settings'), record: settingsSchema }),
+  z.object({ type: z.literal('cloud'), record: cloudStateSchema }),
 ]);
 export type Entry = z.infer<typeof entrySchema>;
 
@@ -44,6 +54,8 @@ export function encodeProfileRow(data: ProfileData): string {
     ...data.drafts.map((record) => encodeLine({ type: 'draft', record })),
     ...data.sounds.map((record) => encodeLine({ type: 'sound', record })),
     ...data.stickers.map((record) => encodeLine({ type: 'sticker', record })),
+    ...data.tombstones.map((record) => encodeLine({ type: 'tombstone', record })),
+    encodeLine({ type: 'cloudVersions', record: data.cloudVersions }),
   ].join('\n');
 }
 
@@ -51,6 +63,7 @@ export function encodeDeviceRow(device: DeviceData): string {
   return [
     encodeLine({ type: 'gate', record: device.gate }),
     encodeLine({ type: 'settings', record: device.settings }),
+    encodeLine({ type: 'cloud', record: device.cloud }),
   ].join('\n');
 }
 

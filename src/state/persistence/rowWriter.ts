@@ -104,7 +104,7 @@ export function createRowWriter(
 
   /** Moves unreadable lines to their backups, and deletes the files that a crash left behind. */
   function enqueueRepairs(): void {
-    if (pendingBackups.has(DEVICE_KEY)) {
+    if (pendingBackups.has(DEVICE_KEY) || storedData.isCursorReset) {
       enqueueDeviceWrite(storedData.state.device);
     }
     for (const data of storedData.state.profiles) {

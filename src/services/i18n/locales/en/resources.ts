@@ -1,5 +1,6 @@
 import manualContent from '@assets/manual/en.json';
 
+import account from './account.json';
 import arena from './arena.json';
 import builder from './builder.json';
 import common from './common.json';
@@ -13,6 +14,7 @@ import showroom from './showroom.json';
 import stickers from './stickers.json';
 
 export const EN_RESOURCES = {
+  account,
   arena,
   builder,
   common,

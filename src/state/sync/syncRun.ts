@@ -1,0 +1,67 @@
+import type { CloudApi, CloudFailureReason, CloudResult } from '@/services/api/CloudApi';
+import type { Credentials } from '@/services/token/TokenStore';
+
+import type { ActionContext } from '../actions/actionContext';
+import type { SyncFailureReason } from './syncStore';
+
+/** These would fail every later request too. Any other reason concerns only one record. */
+const FATAL_REASONS: CloudFailureReason[] = ['network', 'timeout', 'unauthorized', 'rateLimited'];
+
+/** These only report a change that another device made. */
+const BENIGN_REASONS: CloudFailureReason[] = ['profileDeleted', 'unknownSound'];
+
+/** Ends a run early. The run has already recorded its failure, if it has one. */
+export class RunAbortedError extends Error {}
+
+export type SyncRun = ReturnType<typeof createSyncRun>;
+
+/** The context of one run, which belongs to one sign-in and is aborted when that ends. */
+export function createSyncRun(context: ActionContext, credentials: Credentials) {
+  let failure: SyncFailureReason | null = null;
+
+  function abortIfSignInEnded(): void {
+    if (context.syncStore.getState().credentials !== credentials) {
+      throw new RunAbortedError('The sign-in of this run has ended');
+    }
+  }
+
+  function abort(reason: SyncFailureReason): never {
+    failure = reason;
+    throw new RunAbortedError(`The run failed with reason "${reason}"`);
+  }
+
+  /** Lets the run continue. The first reason is the one that the parent area explains. */
+  function recordFailure(reason: SyncFailureReason): void {
+    failure ??= reason;
+  }
+
+  return {
+    ...context,
+    accountId: credentials.accountId,
+    recordFailure,
+    getFailure: () => failure,
+
+    async sendRequest<Value>(
+      request: (api: CloudApi, token: string) => Promise<CloudResult<Value>>,
+    ): Promise<CloudResult<Value>> {
+      abortIfSignInEnded();
+      const result = await request(context.cloudApi, credentials.token);
+      abortIfSignInEnded();
+      if (result.status === 'failed' && FATAL_REASONS.includes(result.reason)) {
+        abort(result.reason);
+      }
+      if (result.status === 'failed' && !BENIGN_REASONS.includes(result.reason)) {
+        recordFailure(result.reason);
+      }
+      return result;
+    },
+
+    /** Returns only when every change so far is stored. */
+    async awaitWrites(): Promise<void> {
+      if (!(await context.flushWrites())) {
+        abort('storage');
+      }
+      abortIfSignInEnded();
+    },
+  };
+}
