@@ -107,10 +107,9 @@ footer a {
 }
 
 .cover img {
-  height: clamp(190px, 30vw, 300px);
+  height: clamp(210px, 30vw, 320px);
 }
 
-.brand,
 .button,
 .number {
   border-radius: var(--radius-pill);
@@ -120,7 +119,11 @@ footer a {
 }
 
 .brand {
-  padding: var(--space-xxs) var(--space-md);
+  color: var(--color-textSubtle);
+  font-size: 0.9375rem;
+  font-weight: 800;
+  letter-spacing: 0.12em;
+  text-transform: uppercase;
 }
 
 .button {
@@ -321,7 +324,13 @@ h4 small {
   }
 
   .wide .picture {
-    height: 290px;
+    display: flex;
+    align-items: center;
+    height: auto;
+  }
+
+  .wide .picture img {
+    height: 300px;
   }
 }
 

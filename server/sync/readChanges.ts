@@ -1,8 +1,9 @@
+import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { CloudChanges } from '@/domain/syncProtocol';
 
-import type { Database } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
 import { createDeletedAccountError } from './accountLock';
 
 /** One statement reads one snapshot, so `serverTime` covers exactly the records returned. */
@@ -11,53 +12,39 @@ export async function readChanges(
   accountId: string,
   since: Date,
 ): Promise<CloudChanges> {
-  const profiles = database
-    .selectFrom('profiles')
-    .select('record')
-    .where('account_id', '=', accountId)
-    .where('changed_at', '>', since)
-    .orderBy('changed_at');
-  const robots = database
-    .selectFrom('robots')
-    .select('record')
-    .where('account_id', '=', accountId)
-    .where('changed_at', '>', since)
-    .orderBy('changed_at');
-  const deletedProfiles = database
-    .selectFrom('deleted_profiles')
-    .select('id')
-    .where('account_id', '=', accountId)
-    .where('changed_at', '>', since)
-    .orderBy('changed_at');
-  const allSounds = database
+  const row = expressionBuilder<Tables, 'profiles' | 'robots' | 'sounds' | 'deleted_profiles'>();
+  const isOwned = row('account_id', '=', accountId);
+  const isChanged = isOwned.and('changed_at', '>', since);
+
+  const profiles = database.selectFrom('profiles').select('record').where(isChanged);
+  const robots = database.selectFrom('robots').select('record').where(isChanged);
+  const deletedProfiles = database.selectFrom('deleted_profiles').select('id').where(isChanged);
+  const allSounds = database.selectFrom('sounds').select('id').where(isOwned);
+  const sounds = database
     .selectFrom('sounds')
-    .select('id')
-    .where('account_id', '=', accountId)
-    .orderBy('changed_at');
-  const sounds = allSounds
-    .select(['robot_id as robotId', 'duration_ms as durationMs', 'filter'])
-    .where('changed_at', '>', since);
+    .select(['id', 'robot_id as robotId', 'duration_ms as durationMs', 'filter'])
+    .where(isChanged);
 
   const snapshot = await database
     .selectFrom('accounts')
     .select([
       'last_changed_at',
       'sounds_removed_at',
-      jsonArrayFrom(profiles).as('profiles'),
-      jsonArrayFrom(robots).as('robots'),
-      jsonArrayFrom(sounds).as('sounds'),
-      jsonArrayFrom(deletedProfiles).as('deleted_profiles'),
-      jsonArrayFrom(allSounds).as('all_sounds'),
+      jsonArrayFrom(profiles.orderBy('changed_at')).as('profiles'),
+      jsonArrayFrom(robots.orderBy('changed_at')).as('robots'),
+      jsonArrayFrom(sounds.orderBy('changed_at')).as('sounds'),
+      jsonArrayFrom(deletedProfiles.orderBy('changed_at')).as('deleted_profiles'),
+      jsonArrayFrom(allSounds.orderBy('changed_at')).as('all_sounds'),
     ])
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow(createDeletedAccountError);
 
   return {
-    profiles: snapshot.profiles.map((row) => row.record),
-    robots: snapshot.robots.map((row) => row.record),
+    profiles: snapshot.profiles.map(({ record }) => record),
+    robots: snapshot.robots.map(({ record }) => record),
     sounds: snapshot.sounds,
-    deletedProfileIds: snapshot.deleted_profiles.map((row) => row.id),
-    soundIds: snapshot.all_sounds.map((row) => row.id),
+    deletedProfileIds: snapshot.deleted_profiles.map(({ id }) => id),
+    soundIds: snapshot.all_sounds.map(({ id }) => id),
     soundsRemovedAt: snapshot.sounds_removed_at?.toISOString() ?? null,
     serverTime: snapshot.last_changed_at.toISOString(),
   };

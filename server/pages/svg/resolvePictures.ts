@@ -54,6 +54,12 @@ function resolveProp(layer: PropLayer): ResolvedShape[] {
   return resolveShapes([createPropShape(layer)], getColorScheme(layer.colorScheme));
 }
 
+/** A robot stands on its legs, or sits on its torso when it has none. */
+function estimateGroundYCm({ parts, colorScheme }: RobotLayer): number {
+  const supportingParts = parts.filter(({ slot }) => slot === 'torso' || slot === 'legs');
+  return estimateBounds(resolveSkeleton(buildSkeleton(supportingParts), colorScheme)).y.max;
+}
+
 /** Ignores `posture` and `expression`, which only the app's renderer can apply. */
 function resolveRobot(layer: RobotLayer): ResolvedShape[] {
   const { parts, colorScheme, attachments, translate, rotate, scale, mirrored } = layer;
@@ -68,7 +74,7 @@ function resolveRobot(layer: RobotLayer): ResolvedShape[] {
       }),
   );
   const groundedShapes = transformShapes([...robotShapes, ...attachedShapes], {
-    translate: [0, -estimateBounds(robotShapes).y.max],
+    translate: [0, -estimateGroundYCm(layer)],
   });
   return transformShapes(groundedShapes, {
     translate,
