@@ -4,7 +4,7 @@ import { clamp, type Vector } from './math';
 import { cos, sin } from './trigonometry';
 
 /** Keeps a sub-step's rotation within 0.5 rad, where the series in integratePositions holds. */
-const MAX_ANGULAR_SPEED_RAD_PER_S = 120;
+const MAX_ANGULAR_SPEED_RAD_PER_S = 90;
 
 export type BodyDef = {
   /** Centre of mass, m. */

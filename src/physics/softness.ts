@@ -12,7 +12,7 @@ export type Softness = {
 };
 
 /**
- * ω h: constraints resonate at a quarter of the sub-step rate, 60 Hz at 240 sub-steps a second.
+ * ω h: constraints resonate at a quarter of the sub-step rate, 45 Hz at 180 sub-steps a second.
  * A third of the rate jitters at rest.
  */
 const PHASE_PER_SUB_STEP_RAD = Math.PI / 2;

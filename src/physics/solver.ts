@@ -62,7 +62,7 @@ function linearizeConstraints(world: World, subStepS: number, lookaheadS: number
 /** Advances `world` by TIME_STEP_S. */
 export function stepWorld(world: World): void {
   const { bodies, islands, activeContacts } = world;
-  const subStepCount = selectSubStepCount(islands, world.subStepCount);
+  const subStepCount = selectSubStepCount(world);
   const subStepS = TIME_STEP_S / subStepCount;
   prepareConstraints(world, subStepCount);
 

@@ -1,18 +1,23 @@
 import { updateIslandMotion, type Island } from './island';
 import { clamp } from './math';
+import type { RevoluteJoint } from './revoluteJoint';
 import { TIME_STEP_S } from './timeStep';
+import type { World } from './world';
 
 /** Enough for standing, walking and rolling. */
-export const MIN_SUB_STEP_COUNT = 4;
+export const MIN_SUB_STEP_COUNT = 3;
 
 /** Bounds the cost of one step. */
 const MAX_SUB_STEP_COUNT = 64;
 
 /** The count falls gradually after an impact, so constraints unload before they soften. */
-const MIN_COUNT_RATIO = 0.8;
+const MIN_COUNT_RATIO = 0.75;
 
 /** Bound on v h √(M/m). An impact's joint gaps are typically about half of it. */
 const MAX_IMPACT_DEFLECTION_M = 0.04;
+
+/** A wider gap means that a sustained load needs stiffer joints. */
+const MAX_LOADED_JOINT_GAP_M = 0.022;
 
 /** The fastest that the island's rigid motion approaches terrain at any of its contacts, m/s. */
 function computeImpactSpeed(island: Island): number {
@@ -32,13 +37,23 @@ function computeImpactSpeed(island: Island): number {
   return impactSpeed;
 }
 
+/** A loaded joint's gap is proportional to h², so this ratio of sub-step counts bounds it. */
+function computeLoadCountRatio(joints: readonly RevoluteJoint[]): number {
+  let maxSquaredGap = 0;
+  for (const { gapX, gapY } of joints) {
+    const squaredGap = gapX * gapX + gapY * gapY;
+    if (squaredGap > maxSquaredGap) maxSquaredGap = squaredGap;
+  }
+  return Math.sqrt(Math.sqrt(maxSquaredGap) / MAX_LOADED_JOINT_GAP_M);
+}
+
 /**
  * An island of mass M that lands at speed v is stopped through a body as light as m. That body's
  * constraints have a stiffness proportional to m/h², so they deflect in proportion to v h √(M/m).
  * This returns the sub-step count whose duration h bounds that deflection.
  */
-export function selectSubStepCount(islands: readonly Island[], previousCount: number): number {
-  let count = previousCount * MIN_COUNT_RATIO;
+export function selectSubStepCount({ islands, revoluteJoints, subStepCount }: World): number {
+  let count = subStepCount * Math.max(MIN_COUNT_RATIO, computeLoadCountRatio(revoluteJoints));
   for (const island of islands) {
     const massFactor = Math.sqrt(island.totalMass / island.minBodyMass);
     const stepDeflectionM = computeImpactSpeed(island) * TIME_STEP_S * massFactor;

@@ -3,7 +3,7 @@ import { runScript } from '../../scripts/hermes/runScript';
 import { hashScene } from './hashScene';
 
 /** Any change to the engine's arithmetic changes these, and may change a saved robot's result. */
-const STORED_HASHES = ['biped 647c16e5', 'quadruped 95b00333', 'tentacles a2c60ac2'];
+const STORED_HASHES = ['biped 441e1bb', 'quadruped a2d1fab3', 'tentacles f47c195a'];
 
 test('the benchmark scenes reproduce their stored hashes', () => {
   expect(SCENES.map(hashScene)).toEqual(STORED_HASHES);

@@ -8,7 +8,7 @@ import { mixColors } from '../mixColors';
 import type { Lighting } from './drawing';
 
 const NIGHT_TINT_COLOR = '#17103A';
-const NIGHT_TINT_FRACTION = 0.4;
+const NIGHT_TINT_FRACTION = 0.32;
 const HALO_BLUR_SIGMA = 3.2;
 
 export function parsePath({ Skia }: Graphics, pathData: string): SkPath {

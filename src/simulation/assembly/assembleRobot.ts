@@ -19,7 +19,7 @@ export type RobotAssembly = {
 };
 
 /** Small links overshoot their joint limits with less inertia than this, kg·m². */
-const MIN_INERTIA = 0.02;
+const MIN_INERTIA = 0.03;
 
 /** Returns the body at `rootIndex` and the descendants that are reached through `isIncluded`. */
 function listSubtree(

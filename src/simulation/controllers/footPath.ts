@@ -39,7 +39,7 @@ const MAX_TERRAIN_OFFSET = 0.4;
 const TERRAIN_SMOOTHING = 0.2;
 /** After this long in the air, the feet ignore the terrain below. */
 const MAX_TERRAIN_FOLLOWING_AIRBORNE_STEP_COUNT = 30;
-const STEP_SENSOR_RANGE_M = 0.45;
+const STEP_SENSOR_RANGE_M = 0.7;
 const MIN_SENSED_RISE_M = 0.03;
 /** The feet shift back by this many meters per unit of slope, measured over the span. */
 const CLIMB_FOOT_SHIFT_M = 0.4;

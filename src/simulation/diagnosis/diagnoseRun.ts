@@ -35,7 +35,7 @@ const FOOT_REACH_M = 0.55;
 const MIN_LOPSIDED_OFFSET_M = 0.06;
 const MIN_TOP_HEAVY_MASS_KG = 4;
 const MIN_TOP_HEAVY_TORSO_MASS_KG = 7;
-const MIN_SLIP_SPEED_MPS = 0.2;
+const MIN_SLIP_SPEED_MPS = 0.1;
 const MIN_OVERLOADED_MOTOR_LOAD = 0.7;
 
 export function hasRunFailed({ outcome, hasReachedFinish }: ArenaRun): boolean {

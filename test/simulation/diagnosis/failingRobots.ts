@@ -24,7 +24,7 @@ export const FAILING_ROBOTS: (Diagnosis & { arenaId: ArenaId; parts: PartPlaceme
     cause: 'feetSlipping',
     slot: 'legs',
     arenaId: 'ramp',
-    parts: createPlacements({ ...UPPER_BODY, legs: 'legs-noodles' }),
+    parts: createPlacements({ ...UPPER_BODY, legs: 'legs-beetle' }),
   },
   {
     cause: 'stoppedByStep',
