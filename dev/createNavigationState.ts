@@ -11,6 +11,13 @@ function getPreviousRoute(route: AppRoute): AppRoute | undefined {
     case 'PrivacyNotice':
     case 'Showroom':
       return { name: 'ProfilePicker' };
+    case 'CloudAccount':
+    case 'CloudConsent':
+    case 'CloudSignIn':
+    case 'TvGuide':
+      return { name: 'ParentArea' };
+    case 'CloudRestore':
+      return { name: 'ProfileEditor', params: {} };
     case 'Recorder':
       return { name: 'Builder', params: { robotId: route.params.robotId } };
     default: {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { PREVIEW_URL } from '../../dev/ports';
+import { API_URL, PREVIEW_URL } from '../../dev/ports';
 import type { PreviewQuery } from '../../dev/previewQuery';
 
 /** The first request waits for Metro to build the bundle. */
@@ -22,7 +22,8 @@ export function collectPageErrors(page: Page): string[] {
   const errorMessages: string[] = [];
   page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error') {
+    // Chromium logs every refused request, such as a wrong code, although the app handles it.
+    if (message.type() === 'error' && !message.location().url.startsWith(API_URL)) {
       errorMessages.push(message.text());
     }
   });

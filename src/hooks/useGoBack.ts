@@ -1,4 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
+
+/** The header's and Android's back buttons dispatch `GO_BACK`; the iOS back swipe dispatches `POP`. */
+export function isBackAction({ type }: NavigationAction): boolean {
+  return type === 'GO_BACK' || type === 'POP';
+}
 
 /** Returns a function that leaves the screen once, also under a double tap. */
 export function useGoBack(): () => void {

@@ -2,6 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CHILD_COLORS, useWindowLayout } from '@/design-system';
+import { CloudAccountScreen } from '@/features/account/screens/CloudAccountScreen';
+import { CloudConsentScreen } from '@/features/account/screens/CloudConsentScreen';
+import { CloudRestoreScreen } from '@/features/account/screens/CloudRestoreScreen';
+import { CloudSignInScreen } from '@/features/account/screens/CloudSignInScreen';
+import { TvGuideScreen } from '@/features/account/screens/TvGuideScreen';
 import { ArenaScreen } from '@/features/arena/screens/ArenaScreen';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { DanceScreen } from '@/features/dance/screens/DanceScreen';
@@ -43,10 +48,15 @@ export function AppStack() {
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="ParentArea" component={ParentAreaScreen} />
       <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+      <Stack.Screen name="CloudAccount" component={CloudAccountScreen} />
+      <Stack.Screen name="CloudConsent" component={CloudConsentScreen} />
+      <Stack.Screen name="CloudRestore" component={CloudRestoreScreen} />
+      <Stack.Screen name="CloudSignIn" component={CloudSignInScreen} />
+      <Stack.Screen name="TvGuide" component={TvGuideScreen} />
       <Stack.Screen name="Showroom" component={ShowroomScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="RobotDetail" component={RobotDetailScreen} />
       <Stack.Screen name="Builder" component={BuilderScreen} options={NO_BACK_SWIPE} />
-      <Stack.Screen name="Arena" component={ArenaScreen} />
+      <Stack.Screen name="Arena" component={ArenaScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Dance" component={DanceScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Recorder" component={RecorderScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="StickerMaker" component={StickerMakerScreen} />

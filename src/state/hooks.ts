@@ -133,6 +133,11 @@ export function useDraftRobotId(savedRobotId?: string | null): string {
   return robotId;
 }
 
+/** True once the robot, saved or new, or its profile no longer exists on this device. */
+export function useIsRobotRemoved(robotId: string): boolean {
+  return useOwnerData(robotId, (data) => data === undefined);
+}
+
 /** Returns the saved design with the draft's changes applied. */
 export function useDraftDesign(robotId: string): RobotDesign {
   return useOwnerData(robotId, (data) => (data ? getDraftDesign(data, robotId) : EMPTY_DESIGN));

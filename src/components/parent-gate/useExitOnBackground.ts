@@ -1,13 +1,17 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useIsFocused,
+  useNavigation,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-/**
- * Every screen behind the gate calls this. It returns to the Profile Picker when the app enters
- * the background, so that a child who reopens the app does not inherit the pass. Set `isEnabled`
- * to false while that would lose typed text or interrupt a sign-in.
- */
-export function useExitOnBackground(isEnabled = true): void {
+type ActionCreator = (state: NavigationState) => NavigationAction;
+
+function useDispatchOnBackground(createAction: ActionCreator, isEnabled: boolean): void {
   const navigation = useNavigation();
   const isActive = useIsFocused() && isEnabled;
 
@@ -18,9 +22,31 @@ export function useExitOnBackground(isEnabled = true): void {
     const subscription = AppState.addEventListener('change', (appState) => {
       // iOS reports `inactive` for Control Center and system prompts, which do not leave the app.
       if (appState === 'background') {
-        navigation.dispatch(StackActions.popToTop());
+        navigation.dispatch(createAction);
       }
     });
     return () => subscription.remove();
-  }, [isActive, navigation]);
+  }, [createAction, isActive, navigation]);
+}
+
+/**
+ * Every screen behind the gate calls this. It returns to the Profile Picker when the app enters
+ * the background, so that a child who reopens the app does not inherit the pass. Set `isEnabled`
+ * to false while that would lose typed text.
+ */
+export function useExitOnBackground(isEnabled = true): void {
+  useDispatchOnBackground(StackActions.popToTop, isEnabled);
+}
+
+function removeIntermediateRoutes(state: NavigationState): NavigationAction {
+  const routes = state.routes.filter((_, index) => index === 0 || index === state.index);
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+}
+
+/**
+ * For a screen that must stay open while the parent uses another app. It closes only the gated
+ * screens below, so that Back then leads to the Profile Picker.
+ */
+export function useClearHistoryOnBackground(): void {
+  useDispatchOnBackground(removeIntermediateRoutes, true);
 }

@@ -15,11 +15,13 @@ type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   /** The accessibility label, also displayed while labels are visible. */
   label: string;
   errorMessage?: string;
+  /** Displays the text large, spaced and centered. */
+  isCode?: boolean;
   /** A control on the right of the input. */
   trailing?: ReactNode;
 };
 
-export function TextField({ label, errorMessage, trailing, ...inputProps }: Props) {
+export function TextField({ label, errorMessage, isCode, trailing, ...inputProps }: Props) {
   const colors = useThemeColors();
   const hasLabels = useLabelVisibility();
   const { maxScale, ...font } = TEXT_VARIANTS[useThemeName() === 'parent' ? 'body' : 'heading'];
@@ -52,7 +54,7 @@ export function TextField({ label, errorMessage, trailing, ...inputProps }: Prop
           placeholderTextColor={colors.textSubtle}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, font, inputColors]}
+          style={[styles.input, font, isCode && styles.code, inputColors]}
           {...inputProps}
         />
         {trailing}
@@ -80,6 +82,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderWidth: 2,
     borderRadius: RADII.group,
+  },
+  code: {
+    fontFamily: TEXT_VARIANTS.title.fontFamily,
+    fontSize: TEXT_VARIANTS.title.fontSize,
+    letterSpacing: SPACING.xs,
+    textAlign: 'center',
   },
   errorRow: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   errorText: { flex: 1 },

@@ -1,9 +1,9 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useRobotNameGenerator } from '@/hooks/useRobotNameGenerator';
 import type { ScreenProps } from '@/navigation/routes';
-import { useHasUnsavedChanges } from '@/state/hooks';
+import { useHasUnsavedChanges, useIsRobotRemoved } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
 
 import { createSaveRefusal, type SaveRefusal } from '../saveRefusal';
@@ -16,10 +16,19 @@ export function useBuilderExit(
   onRefusal: (refusal: SaveRefusal) => void,
 ) {
   const { drafts } = useStores();
+  const savedRobot = useRobot(robotId);
   const generateRobotName = useRobotNameGenerator();
   const playFeedback = useBuilderFeedback();
   const [pendingBackAction, setPendingBackAction] = useState<NavigationAction | null>(null);
   const [isShowroomFullDialogOpen, setIsShowroomFullDialogOpen] = useState(false);
+  const isRobotRemoved = useIsRobotRemoved(robotId);
+
+  useEffect(() => {
+    // Another device deleted the robot or its profile. This also closes the Recorder.
+    if (isRobotRemoved) {
+      navigation.popTo('Showroom', {});
+    }
+  }, [isRobotRemoved, navigation]);
 
   // Only going back asks. Any other removal, such as the one after a save, loses no draft.
   usePreventRemove(useHasUnsavedChanges(robotId), ({ data: { action } }) => {
@@ -44,8 +53,10 @@ export function useBuilderExit(
     const { status } = drafts.saveDraft(robotId, generateRobotName());
     if (status === 'saved') {
       playFeedback('saved');
+      const { arenaId, previousParts } = route.params;
+      const testedParts = savedRobot?.lastTest ? savedRobot.parts : previousParts;
       // Without a Detail screen in the stack, `popTo` replaces this screen with one.
-      navigation.popTo('RobotDetail', { robotId, arenaId: route.params.arenaId });
+      navigation.popTo('RobotDetail', { robotId, arenaId, previousParts: testedParts });
     }
     return status;
   }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CloudStatusIcon } from '@/components/CloudStatusIcon';
 import {
   BottomPanel,
   HintCallout,
@@ -58,7 +59,10 @@ export function DanceFloor({ robot, onBack }: Props) {
       }
       panel={!isLandscape && <BottomPanel>{musicPicker}</BottomPanel>}
     >
-      <ScreenHeader back={{ label: t('common:back'), onPress: onBack }} />
+      <ScreenHeader
+        back={{ label: t('common:back'), onPress: onBack }}
+        leading={<CloudStatusIcon profileId={robot.profileId} />}
+      />
       <View
         testID="dance-stage"
         onLayout={onStageLayout}

@@ -18,6 +18,7 @@ import { BookLayout } from '../components/BookLayout';
 import { ChapterCard } from '../components/ChapterCard';
 import { PART_COLUMN_COUNT } from '../components/PageGrid';
 import { PictureTile } from '../components/PictureTile';
+import { WebCopyButton } from '../components/WebCopyButton';
 import { recordIllustrationPicture } from '../scene/pictureArt';
 
 const PICTURE_FRACTION = 0.25;
@@ -34,6 +35,7 @@ export function ManualContentsScreen({ navigation }: ScreenProps<'ManualContents
       testID="ManualContentsScreen"
       title={t('title')}
       backgroundColor={CHILD_COLORS.backgroundStrong}
+      headerButton={<WebCopyButton />}
       picture={<AnimatedPicture art={coverArt} />}
       pictureFraction={PICTURE_FRACTION}
     >

@@ -5,6 +5,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 
 import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
+import { ProfileRow } from '@/components/ProfileRow';
 import {
   ScreenHeader,
   ScreenLayout,
@@ -16,7 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useProfiles, useSettings } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
 
-import { ProfileRow } from '../components/ProfileRow';
+import { CloudGroup } from '../components/CloudGroup';
 
 export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>) {
   const { t } = useTranslation(['parent', 'common']);
@@ -46,6 +47,11 @@ export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>) {
             onPress={() => navigation.navigate('ProfileEditor', {})}
           />
         </SettingsGroup>
+        <CloudGroup
+          onSignIn={() => navigation.navigate('CloudConsent', {})}
+          onOpenAccount={() => navigation.navigate('CloudAccount')}
+          onOpenTvGuide={() => navigation.navigate('TvGuide')}
+        />
         <SettingsGroup title={t('device.title')} footer={t('device.footer')}>
           <SettingsRow
             icon={Volume2}

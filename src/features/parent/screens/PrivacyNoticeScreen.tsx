@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Cloud from 'lucide-react-native/icons/cloud';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
@@ -5,33 +6,33 @@ import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Speech from 'lucide-react-native/icons/speech';
+import Sticker from 'lucide-react-native/icons/sticker';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
+import { TopicRow } from '@/components/TopicRow';
 import {
-  AppText,
   IconBadge,
   ScreenHeader,
   ScreenLayout,
   ScrollContent,
   SettingsGroup,
-  SPACING,
 } from '@/design-system';
 import type { ScreenProps } from '@/navigation/routes';
-
-import { PrivacyTopic } from '../components/PrivacyTopic';
 
 const BADGE_DIAMETER = 64;
 
 const TOPICS = [
   { topicId: 'storage', icon: Smartphone },
+  { topicId: 'cloud', icon: Cloud },
+  { topicId: 'sharing', icon: Sticker },
   { topicId: 'advertising', icon: MegaphoneOff },
   { topicId: 'camera', icon: CameraOff },
   { topicId: 'microphone', icon: Mic },
   { topicId: 'speech', icon: Speech },
-  { topicId: 'backup', icon: Cloud },
+  { topicId: 'backup', icon: Archive },
   { topicId: 'deletion', icon: Trash },
 ] as const;
 
@@ -46,18 +47,14 @@ export function PrivacyNoticeScreen({ navigation }: ScreenProps<'PrivacyNotice'>
         title={t('privacy.title')}
       />
       <ScrollContent>
-        <View style={styles.introduction}>
-          <IconBadge icon={ShieldCheck} tone="primary" diameter={BADGE_DIAMETER} />
-          <AppText variant="heading" isCentered>
-            {t('privacy.headline')}
-          </AppText>
-          <AppText color="textSubtle" isCentered>
-            {t('privacy.summary')}
-          </AppText>
-        </View>
+        <PageIntroduction
+          illustration={<IconBadge icon={ShieldCheck} tone="primary" diameter={BADGE_DIAMETER} />}
+          headline={t('privacy.headline')}
+          summary={t('privacy.summary')}
+        />
         <SettingsGroup>
           {TOPICS.map(({ topicId, icon }) => (
-            <PrivacyTopic
+            <TopicRow
               key={topicId}
               icon={icon}
               title={t(`privacy.topics.${topicId}.title`)}
@@ -69,7 +66,3 @@ export function PrivacyNoticeScreen({ navigation }: ScreenProps<'PrivacyNotice'>
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: SPACING.xs },
-});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/design-system';
 import type { Profile } from '@/domain/records';
-import { useRobotCount } from '@/state/hooks';
+import { useCloudState, useRobotCount, useSyncState } from '@/state/hooks';
 
 import { AvatarPortrait } from './AvatarPortrait';
 
@@ -20,13 +20,19 @@ function getMessageKey(robotCount: number) {
 }
 
 export function DeleteProfileDialog({ profile, onDelete, onClose }: Props) {
-  const { t } = useTranslation(['profiles', 'common']);
+  const { t } = useTranslation(['profiles', 'account', 'common']);
   const robotCount = useRobotCount(profile.id);
+  const { accountId } = useCloudState();
+  const signInStatus = useSyncState().credentials ? 'signedIn' : 'signedOut';
+  const sentences = [t(getMessageKey(robotCount), { robotCount })];
+  if (accountId !== null) {
+    sentences.push(t(`account:profileDeletion.${signInStatus}`));
+  }
 
   return (
     <ConfirmDialog
       title={t('deleteDialog.title', { nickname: profile.nickname })}
-      message={t(getMessageKey(robotCount), { robotCount })}
+      message={sentences.join(' ')}
       illustration={<AvatarPortrait avatarColor={profile.avatarColor} width={PORTRAIT_SIZE} />}
       secondaryAnswer={{ icon: Undo, label: t('deleteDialog.cancel'), onPress: onClose }}
       primaryAnswer={{

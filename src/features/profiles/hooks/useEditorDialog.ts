@@ -2,8 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** The header's and Android's back buttons dispatch `GO_BACK`; the iOS back swipe dispatches `POP`. */
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+import { isBackAction } from '@/hooks/useGoBack';
 
 type EditorDialog = { type: 'delete' } | { type: 'discard'; backAction: NavigationAction };
 
@@ -18,7 +17,7 @@ export function useEditorDialog(hasChanges: boolean) {
   };
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) {
+    if (isBackAction(action)) {
       openDialog({ type: 'discard', backAction: action });
     } else {
       navigation.dispatch(action);

@@ -20,6 +20,7 @@ import { DeleteProfileDialog } from '../components/DeleteProfileDialog';
 import { DiscardEditsDialog } from '../components/DiscardEditsDialog';
 import { NicknameField } from '../components/NicknameField';
 import { ReadingModeField } from '../components/ReadingModeField';
+import { RestoreOffer } from '../components/RestoreOffer';
 import { useEditorDialog } from '../hooks/useEditorDialog';
 import { useProfileForm } from '../hooks/useProfileForm';
 
@@ -68,6 +69,7 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileE
       />
       {/* A refused save remounts the form, which scrolls to the nickname and focuses it. */}
       <ScrollContent key={form.refusedSaveCount}>
+        {profiles.length === 0 && <RestoreOffer navigation={navigation} />}
         <NicknameField
           value={form.fields.nickname}
           error={form.nicknameError}

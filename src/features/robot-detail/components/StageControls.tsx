@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { AppText, TapTarget } from '@/design-system';
+import { CloudStatusIcon } from '@/components/CloudStatusIcon';
+import { AppText, SPACING, TapTarget, useWindowLayout } from '@/design-system';
 import type { Robot } from '@/domain/records';
 import type { ViewTransform } from '@/rendering/bounds';
 import { PEDESTAL_DEPTH_CM, PEDESTAL_RIM_HEIGHT_CM } from '@/rendering/showroom/recordPedestal';
@@ -20,6 +21,7 @@ type Props = Pick<ViewProps, 'onLayout' | 'style'> & {
 /** Reserves the stage's area, which `StageScene` draws, and adds the tap target and the number. */
 export function StageControls({ robot, view, onPressRobot, onLayout, style }: Props) {
   const { t } = useTranslation('robotDetail');
+  const { sizes } = useWindowLayout();
   const number = robot.showroomSlot + 1;
   const sideBounds = view && {
     top: view.y + (PEDESTAL_DEPTH_CM + PEDESTAL_RIM_HEIGHT_CM) * view.scale,
@@ -34,6 +36,10 @@ export function StageControls({ robot, view, onPressRobot, onLayout, style }: Pr
         onPress={onPressRobot}
         pressedScale={1}
         style={StyleSheet.absoluteFill}
+      />
+      <CloudStatusIcon
+        profileId={robot.profileId}
+        style={{ width: sizes.control, marginTop: SPACING.xs, marginLeft: sizes.gutter }}
       />
       {view && (
         <View style={[styles.pedestalSide, sideBounds]}>

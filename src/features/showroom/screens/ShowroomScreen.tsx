@@ -3,6 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CloudStatusIcon } from '@/components/CloudStatusIcon';
 import { ShowroomFullDialog } from '@/components/showroom-full/ShowroomFullDialog';
 import {
   IconButton,
@@ -73,7 +74,10 @@ export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
       <ScreenHeader
         leading={
           profile && (
-            <ProfileButton profile={profile} onPress={() => showroom.openOverlay('profiles')} />
+            <>
+              <ProfileButton profile={profile} onPress={() => showroom.openOverlay('profiles')} />
+              <CloudStatusIcon profileId={profile.id} />
+            </>
           )
         }
         title={isTablet ? profile?.nickname : undefined}
@@ -100,6 +104,7 @@ export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
         <NewRobotButton
           isFull={showroom.isFull}
           isHighlighted={showroom.isEmptyHintVisible}
+          hasTutorial={showroom.isEmptyHintVisible && overlayName === null}
           onPress={showroom.startNewRobot}
         />
       </View>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAvatarBackgroundColor, ProfileAvatar } from '@/components/ProfileAvatar';
 import { SettingsRow, SPACING, type IconComponent } from '@/design-system';
 import { getItem } from '@/domain/arrays';
 import { AVATAR_COLORS } from '@/domain/avatars';
 import type { Profile } from '@/domain/records';
 import { useRobotCount } from '@/state/hooks';
+
+import { getAvatarBackgroundColor, ProfileAvatar } from './ProfileAvatar';
 
 /** With its padding, the head covers the icon box of `SettingsRow`. */
 const HEAD_SIZE = 30;
@@ -24,7 +25,7 @@ function createAvatarIcon(avatarColor: number): IconComponent {
 
 const AVATAR_ICONS = AVATAR_COLORS.map(createAvatarIcon);
 
-type Props = { profile: Profile; onPress: () => void };
+type Props = { profile: Profile; onPress?: () => void };
 
 export function ProfileRow({ profile, onPress }: Props) {
   const { t } = useTranslation('parent');

@@ -7,7 +7,8 @@ const ICON_STROKE_WIDTH = 2;
 
 type Props = { icon: IconComponent; title: string; body: string };
 
-export function PrivacyTopic({ icon, title, body }: Props) {
+/** A row of a `SettingsGroup` that explains one topic. */
+export function TopicRow({ icon, title, body }: Props) {
   return (
     <View accessible style={styles.topic}>
       <Icon

@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+
+import { INITIAL_DEVICE_DATA } from '@/state/deviceData';
+import { encodeDeviceRow } from '@/state/persistence/rowFormat';
+import { DEVICE_KEY } from '@/state/persistence/storageKeys';
+
+import type { PreviewQuery } from '../../../dev/previewQuery';
+import { submitCode, submitEmail } from '../../../e2e/support/signIn';
+import { tapButton } from '../../../e2e/support/touch';
+import { generateTestId } from '../../../test/fakes/createFakeIdGenerator';
+import type { Scenario } from '../Scenario';
+import { STUB_CREDENTIALS, stubApi, type StubOptions } from '../stubApi';
+
+const SIGNED_IN = { isSignedIn: true };
+const CLANKY = { profile: 'Mia', robot: 'Clanky' };
+
+function createScenario(
+  name: string,
+  query: PreviewQuery,
+  stubOptions: StubOptions = {},
+  runSteps?: Scenario['runSteps'],
+): Scenario {
+  const preparePage = (page: Page) => stubApi(page, stubOptions);
+  return { name, query: { sample: true, ...query }, preparePage, runSteps };
+}
+
+function createRestoreScenario(name: string, stubOptions: StubOptions): Scenario {
+  const preparePage = (page: Page) => stubApi(page, { ...SIGNED_IN, ...stubOptions });
+  return { name, query: { screen: 'CloudRestore' }, preparePage };
+}
+
+async function enterEmailAndCode(page: Page) {
+  await submitEmail(page, STUB_CREDENTIALS.email);
+  await submitCode(page, '482913');
+}
+
+async function seedOtherAccount(page: Page) {
+  const cloud = { ...INITIAL_DEVICE_DATA.cloud, accountId: generateTestId() };
+  const entry = { key: DEVICE_KEY, row: encodeDeviceRow({ ...INITIAL_DEVICE_DATA, cloud }) };
+  await page.addInitScript(({ key, row }) => localStorage.setItem(key, row), entry);
+  await stubApi(page, {});
+}
+
+export const SCENARIOS: Scenario[] = [
+  createScenario('form-consent', { screen: 'CloudConsent' }, {}, async (page, captureFrame) => {
+    await captureFrame('initial');
+    await tapButton(page, 'Continue');
+    await captureFrame('unanswered');
+    await page.getByRole('radio').first().tap();
+  }),
+  createScenario(
+    'form-email',
+    { screen: 'CloudSignIn' },
+    { fault: 'pending' },
+    async (page, captureFrame) => {
+      await captureFrame('initial');
+      await submitEmail(page, 'sam@example');
+      await captureFrame('invalid');
+      await submitEmail(page, STUB_CREDENTIALS.email);
+    },
+  ),
+  createScenario(
+    'form-code',
+    { screen: 'CloudSignIn' },
+    { fault: 'wrongCode', faultyPath: '/auth/session' },
+    async (page, captureFrame) => {
+      await enterEmailAndCode(page);
+      await page.getByRole('alert').waitFor();
+      await captureFrame('wrong');
+      await tapButton(page, 'Send a new code');
+    },
+  ),
+  {
+    name: 'form-account-switch',
+    query: { sample: true, screen: 'CloudSignIn' },
+    preparePage: seedOtherAccount,
+    runSteps: enterEmailAndCode,
+  },
+
+  createScenario('group-signed-out', { screen: 'ParentArea' }),
+  createScenario(
+    'group-signed-in',
+    { screen: 'ParentArea' },
+    SIGNED_IN,
+    async (page, captureFrame) => {
+      await page.getByText('Just now').waitFor();
+      await page.context().setOffline(true);
+      await captureFrame('offline');
+      await page.context().setOffline(false);
+    },
+  ),
+  createScenario('group-copying', { screen: 'ParentArea' }, { ...SIGNED_IN, fault: 'pending' }),
+  createScenario('group-full', { screen: 'ParentArea' }, { ...SIGNED_IN, fault: 'tooManyRobots' }),
+  createScenario(
+    'expired',
+    { screen: 'ParentArea' },
+    { ...SIGNED_IN, fault: 'unauthorized' },
+    async (page, captureFrame) => {
+      await page.getByRole('alert').waitFor();
+      await captureFrame('group');
+      await tapButton(page, /^Account/);
+    },
+  ),
+  createScenario(
+    'account',
+    { screen: 'CloudAccount' },
+    { ...SIGNED_IN, fault: 'network', faultyPath: '/account' },
+    async (page, captureFrame) => {
+      await captureFrame('initial');
+      await tapButton(page, 'Remove cloud recordings');
+      await tapButton(page, 'Remove');
+      await page.getByRole('alert').waitFor();
+      await captureFrame('recordings-removed');
+      await tapButton(page, 'Delete cloud account');
+      await tapButton(page, 'Delete');
+    },
+  ),
+  createScenario('dialog-sign-out', { screen: 'CloudAccount' }, SIGNED_IN, (page) =>
+    tapButton(page, 'Sign out'),
+  ),
+  createScenario('dialog-recordings', { screen: 'CloudAccount' }, SIGNED_IN, (page) =>
+    tapButton(page, 'Remove cloud recordings'),
+  ),
+  createScenario('dialog-delete-account', { screen: 'CloudAccount' }, SIGNED_IN, (page) =>
+    tapButton(page, 'Delete cloud account'),
+  ),
+  createScenario(
+    'dialog-delete-profile',
+    { screen: 'ProfileEditor', profile: 'Mia' },
+    SIGNED_IN,
+    (page) => tapButton(page, 'Delete this builder'),
+  ),
+  createScenario('guide-signed-out', { screen: 'TvGuide' }),
+  createScenario('guide-signed-in', { screen: 'TvGuide' }, SIGNED_IN),
+
+  { name: 'restore-offer', query: { screen: 'ProfileEditor' } },
+  createRestoreScenario('restore-running', { fault: 'pending' }),
+  createRestoreScenario('restore-nothing-found', {}),
+  createRestoreScenario('restore-failed', { fault: 'network' }),
+  createScenario('restore-done', { screen: 'CloudRestore' }, SIGNED_IN),
+
+  createScenario('icon-idle', { screen: 'Showroom', profile: 'Mia' }, SIGNED_IN),
+  createScenario('icon-pending', { screen: 'RobotDetail', ...CLANKY }),
+  createScenario(
+    'icon-syncing',
+    { screen: 'Dance', ...CLANKY },
+    { ...SIGNED_IN, fault: 'pending' },
+  ),
+  createScenario(
+    'icon-error',
+    { screen: 'Showroom', profile: 'Theo' },
+    { ...SIGNED_IN, fault: 'serverError' },
+  ),
+];
