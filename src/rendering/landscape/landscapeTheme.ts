@@ -18,6 +18,8 @@ export type LandscapeTheme = {
   /** Scattered in the soil. The origin of each is its center. */
   buriedProps: LandscapeShape[];
   createSurface: (span: GroundSpan) => LandscapeShape[];
+  /** True for a span that gets no surface and no props, because equipment covers it. */
+  isBare?: (span: GroundSpan) => boolean;
   /** Draws the terrain above y = 0 as a structure on level ground. Without it, the soil rises. */
   createStructure?: (spans: readonly GroundSpan[]) => LandscapeShape[];
 };

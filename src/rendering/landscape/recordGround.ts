@@ -61,7 +61,7 @@ export function recordGround(
   ];
   const soilSpans = theme.createStructure ? levelSpans(spans) : spans;
   const chunks = soilSpans.flatMap((span) => splitSpan(span, CHUNK_WIDTH_CM));
-  const surfaceChunks = chunks.filter((chunk) => !chunk.isGap);
+  const surfaceChunks = chunks.filter((chunk) => !chunk.isGap && !theme.isBare?.(chunk));
   const buriedProps = recordSprites(theme.buriedProps);
 
   return [

@@ -85,3 +85,8 @@ export function recordLandscape(
     foreground: recordSprites(spans.filter((span) => span.isGap).flatMap(createCushions)),
   };
 }
+
+/** Fixes the backdrop in the view, for Reduce Motion. */
+export function removeParallax(landscape: Landscape): Landscape {
+  return { ...landscape, layers: landscape.layers.map((layer) => ({ ...layer, parallax: 0 })) };
+}

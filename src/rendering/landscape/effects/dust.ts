@@ -10,7 +10,7 @@ type Puff = { x: number; y: number; radiusCm: number; driftCm: number };
 
 export type DustPuff = Puff & { timeS: number };
 
-const PUFF_DURATION_S = 0.65;
+export const PUFF_DURATION_S = 0.65;
 
 /** `age` runs from 0 to 1. The puff swells quickly, rises and shrinks away. */
 function drawPuff(canvas: SkCanvas, art: EffectArt, puff: Puff, age: number): void {

@@ -9,7 +9,7 @@ import type { LandscapePalette, LandscapeShape } from '../palette';
 import { createCircle, createRect, createRoundedPath, createStroke } from '../shapes/primitives';
 
 /** Every particle is recorded about its origin with this radius. */
-const PARTICLE_RADIUS_CM = 10;
+export const PARTICLE_RADIUS_CM = 10;
 
 const CONFETTI_COLORS = ['coral', 'yellow', 'mint', 'blueShade', 'violet', 'pink'] as const;
 const STAR_PATH = 'M0-9L2.6-3.4L8.6-2.8L4.2 1.5L5.3 7.4L0 4.5L-5.3 7.4L-4.2 1.5L-8.6-2.8L-2.6-3.4Z';

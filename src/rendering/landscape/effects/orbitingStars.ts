@@ -1,5 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import type { Socket } from '@/domain/skeleton';
+
+import { composeTransform, getBodyTransform, type Pose } from '../../poses/pose';
 import { drawParticle, type EffectArt } from './effectArt';
 
 const STAR_COUNT = 4;
@@ -7,6 +11,18 @@ const STAR_RADIUS_CM = 7.5;
 const ORBIT_RADIUS_X_CM = 29;
 const ORBIT_RADIUS_Y_CM = 9;
 const ORBIT_PERIOD_S = 1.7;
+/** Above the middle of the head. */
+const ORBIT_HEIGHT_CM = 46;
+
+/** Returns a position in scene coordinates. The socket is the one on top of the head. */
+export function getOrbitCenter(pose: Pose, { bodyIndex, offset }: Socket) {
+  'worklet';
+  const head = composeTransform(getBodyTransform(pose, bodyIndex), offset.x / 2, offset.y / 2, 0);
+  return {
+    x: head.x * CENTIMETERS_PER_METER,
+    y: -head.y * CENTIMETERS_PER_METER - ORBIT_HEIGHT_CM,
+  };
+}
 
 /** (`x`, `y`) is the center of the orbit. `scale` is from 0 (hidden) to 1. */
 type Orbit = { x: number; y: number; scale: number; timeS: number };
