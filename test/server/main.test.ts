@@ -1,3 +1,4 @@
+import type { Robot } from '@/domain/records';
 import type { CloudApi } from '@/services/api/CloudApi';
 import { createHttpCloudApi } from '@/services/api/createHttpCloudApi';
 
@@ -30,12 +31,12 @@ function startMain(databaseUrl = server.database.url) {
   });
 }
 
-/** Sends a robot edit through `api` and returns when its transaction waits for a lock. */
-async function startBlockedWrite(api: CloudApi) {
+/** Sends a robot edit with `putRobot` and returns when its transaction waits for a lock. */
+async function startBlockedWrite<Result>(putRobot: (token: string, robot: Robot) => Result) {
   const { token, robot } = await seedAccount(server);
   const editedRobot = createNextVersion(robot);
   const { waitForBlockedTransactions, releaseLock } = await blockWrites(server.database, 'robots');
-  const write = api.putRobot(token, editedRobot);
+  const write = putRobot(token, editedRobot);
   await waitForBlockedTransactions(1);
   return { token, editedRobot, write, releaseLock };
 }
@@ -59,14 +60,21 @@ test('exits with the cause when the database cannot be opened', async () => {
 
 test('completes a request in progress after SIGTERM, then exits with status 0', async () => {
   const main = startMain();
-  const api = createHttpCloudApi(await main.waitForUrl(), TEST_REQUEST_TIMEOUT_MS);
-  const { editedRobot, write, releaseLock } = await startBlockedWrite(api);
+  const url = await main.waitForUrl();
+  // Like a proxy, fetch keeps its connection open for as long as the server allows.
+  const { editedRobot, write, releaseLock } = await startBlockedWrite((token, robot) =>
+    fetch(`${url}/sync/robots/${robot.id}`, {
+      method: 'PUT',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+      body: JSON.stringify(robot),
+    }).then((response) => response.json()),
+  );
 
   const exit = main.stopProcess();
   await main.waitForOutput(/server stopping/);
   await releaseLock();
 
-  expect(await write).toEqual(createSuccess(editedRobot));
+  expect(await write).toEqual(editedRobot);
   expect((await exit).exitCode).toBe(0);
 });
 
@@ -102,7 +110,7 @@ describe('while running', () => {
   });
 
   test('survives the loss of a connection inside a transaction', async () => {
-    const { token, editedRobot, write, releaseLock } = await startBlockedWrite(api);
+    const { token, editedRobot, write, releaseLock } = await startBlockedWrite(api.putRobot);
 
     await server.database.terminateConnections();
     await releaseLock();
