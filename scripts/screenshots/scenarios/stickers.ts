@@ -18,11 +18,8 @@ export const SCENARIOS: Scenario[] = [
     name: 'long-name',
     query: { sample: true, screen: 'Showroom', profile: 'Mia' },
     preparePage: (page) => seedFullShowroom(page, 'Mia'),
-    async runSteps(page, captureFrame) {
-      await captureFrame('showroom');
+    async runSteps(page) {
       await tapButton(page, `${LONGEST_ROBOT_NAME}, pedestal 1`);
-      await page.getByRole('button', { name: 'Sticker' }).waitFor();
-      await captureFrame('detail');
       await tapButton(page, 'Sticker');
       await page.getByRole('switch', { name: /^Show the name/ }).tap();
     },
@@ -45,6 +42,16 @@ export const SCENARIOS: Scenario[] = [
       await stockTile.tap({ trial: true });
       await captureFrame('list');
       await stockTile.tap();
+    },
+  },
+  {
+    name: 'drawing',
+    query: QUERY,
+    async runSteps(page) {
+      await page.getByTestId('sticker-image').waitFor();
+      // A sticker is drawn from a timer, so without timers its placeholder stays.
+      await page.evaluate('void (window.setTimeout = () => 0)');
+      await page.getByRole('radio', { name: 'Jumping' }).tap();
     },
   },
   { name: 'failed', query: { ...QUERY, capture: 'failed' }, runSteps: sendSticker },

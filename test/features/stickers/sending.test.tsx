@@ -6,7 +6,7 @@ import { loadStickerImage, sendSticker } from '../../support/stickers';
 import { pressButton } from '../../support/userActions';
 import { renderStickerMaker } from './renderStickerMaker';
 
-const FAILURE_MESSAGE = 'Oops, that didn’t stick! Try again.';
+const FAILURE_MESSAGE = 'Oops, that didn’t stick!';
 
 test('opens the share sheet once after a double tap', async () => {
   const { services } = await renderStickerMaker();

@@ -39,7 +39,7 @@ export function BookLayout({ picture, footer, contentKey, children, ...props }: 
   const { t } = useTranslation();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const { height, sizes, isLandscape } = useWindowLayout();
+  const { height, sizes, isLandscape, isTablet } = useWindowLayout();
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -56,7 +56,8 @@ export function BookLayout({ picture, footer, contentKey, children, ...props }: 
       </AppText>
     </ScreenHeader>
   );
-  const text = <View style={[styles.text, { padding: sizes.gutter }]}>{children}</View>;
+  const spacingStyle = { gap: isTablet ? SPACING.lg : SPACING.sm, padding: sizes.gutter };
+  const text = <View style={[styles.text, spacingStyle]}>{children}</View>;
 
   const landscapeContent = (
     <View style={styles.spread}>
@@ -65,7 +66,9 @@ export function BookLayout({ picture, footer, contentKey, children, ...props }: 
         <View style={[styles.fill, { margin: sizes.gutter }]}>{picture}</View>
       </View>
       <View style={[styles.sidePage, { marginVertical: sizes.gutter, marginRight: sizes.gutter }]}>
-        <ScrollView ref={scrollViewRef}>{text}</ScrollView>
+        <ScrollView ref={scrollViewRef} contentContainerStyle={styles.centered}>
+          {text}
+        </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
@@ -97,6 +100,7 @@ export function BookLayout({ picture, footer, contentKey, children, ...props }: 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   spread: { flex: 1, flexDirection: 'row' },
   sidePage: {
     flex: 1,
@@ -116,6 +120,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.card,
     backgroundColor: CHILD_COLORS.surface,
   },
-  text: { alignSelf: 'center', width: '100%', maxWidth: MAX_TEXT_WIDTH, gap: SPACING.sm },
+  text: { alignSelf: 'center', width: '100%', maxWidth: MAX_TEXT_WIDTH },
   footer: { backgroundColor: CHILD_COLORS.surface, boxShadow: SHADOWS.panel },
 });

@@ -22,23 +22,26 @@ type Props = {
   onSelect: (changes: Partial<StickerSelection>) => void;
 };
 
-/** The robot's own stickers, above the stock pack. */
+/** The robot's own stickers, once it has any, above the stock pack. */
 export function StickerList({ robot, selectedStockId, onSelect }: Props) {
   const { t } = useTranslation('stickers');
   const hasLabels = useLabelVisibility();
+  const hasOwnStickers = useStickers(robot.id).length > 0;
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.section}>
-        <AppText variant="bodyStrong" color="textSubtle" role="heading">
-          {robot.name}
-        </AppText>
-        <TileGrid columnCount={COLUMN_COUNT}>
-          {STICKER_POSES.map((pose) => (
-            <RobotStickerTile key={pose} robot={robot} pose={pose} onSelect={onSelect} />
-          ))}
-        </TileGrid>
-      </View>
+      {hasOwnStickers && (
+        <View style={styles.section}>
+          <AppText variant="bodyStrong" color="textSubtle" role="heading">
+            {hasLabels ? t('pack.ownTitle', { name: robot.name }) : robot.name}
+          </AppText>
+          <TileGrid columnCount={COLUMN_COUNT}>
+            {STICKER_POSES.map((pose) => (
+              <RobotStickerTile key={pose} robot={robot} pose={pose} onSelect={onSelect} />
+            ))}
+          </TileGrid>
+        </View>
+      )}
       <View role="radiogroup" accessibilityLabel={t('pack.stockTitle')} style={styles.section}>
         {hasLabels && (
           <AppText variant="bodyStrong" color="textSubtle" role="heading">
