@@ -9,6 +9,9 @@ import type { TerrainCorner, TerrainEdge } from './terrainEdge';
 /** Sine of the tilt by which a face may dip towards an edge and still rest on the edge's corner. */
 const FACE_TILT_TOLERANCE = 0.1;
 
+/** A corner that sinks into a sharp tip emerges from its far face, by less than this in a sub-step. */
+const MAX_TIP_PASSAGE_M = 0.02;
+
 /** Whether the normal lies between the normals of the corner's two faces. */
 function isInNormalCone(
   corner: TerrainCorner,
@@ -140,10 +143,10 @@ function collidePolygonWithCorner(contact: Contact, corner: TerrainCorner): numb
     }
   }
   if (nearestFace && trySetFaceNormal(contact, corner, nearestFace)) return separation;
-  if (separation > 0) return Infinity;
+  if (separation > MAX_TIP_PASSAGE_M) return Infinity;
 
-  // The corner is inside the polygon and cannot push on the nearest face. By the separating axis
-  // theorem, another face applies if it overlaps less than both of the corner's own faces do.
+  // The corner cannot push on the nearest face. By the separating axis theorem, another face
+  // applies if it overlaps less than both of the corner's own faces do.
   let bestSeparation = Math.max(
     computePolygonSeparation(contact, corner.incomingFace),
     computePolygonSeparation(contact, corner.outgoingFace),

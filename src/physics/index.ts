@@ -7,6 +7,7 @@ export {
   measureMaxPenetration,
 } from './constraintError';
 export { getContactForce, isTouchingTerrain, type ContactForce } from './contact';
+export { updateIslandMotion } from './island';
 export type { JointLimits, JointSpring } from './jointAxis';
 export { clamp, type Vector } from './math';
 export { createBoxVertices } from './polygon';
@@ -24,6 +25,7 @@ export {
   type RevoluteJoint,
 } from './revoluteJoint';
 export { stepWorld } from './solver';
+export { DEFAULT_SUB_STEP_COUNT } from './subStepCount';
 export type { TerrainPolygonDef } from './terrain';
 export { STEPS_PER_SECOND, TIME_STEP_S } from './timeStep';
 export { acos, atan2, cos, sin } from './trigonometry';

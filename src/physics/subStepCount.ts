@@ -1,11 +1,10 @@
 import { updateIslandMotion, type Island } from './island';
 import { clamp } from './math';
-import type { RevoluteJoint } from './revoluteJoint';
 import { TIME_STEP_S } from './timeStep';
 import type { World } from './world';
 
 /** Enough for standing, walking and rolling. */
-export const MIN_SUB_STEP_COUNT = 3;
+export const DEFAULT_SUB_STEP_COUNT = 3;
 
 /** Bounds the cost of one step. */
 const MAX_SUB_STEP_COUNT = 64;
@@ -15,9 +14,6 @@ const MIN_COUNT_RATIO = 0.75;
 
 /** Bound on v h √(M/m). An impact's joint gaps are typically about half of it. */
 const MAX_IMPACT_DEFLECTION_M = 0.04;
-
-/** A wider gap means that a sustained load needs stiffer joints. */
-const MAX_LOADED_JOINT_GAP_M = 0.022;
 
 /** The fastest that the island's rigid motion approaches terrain at any of its contacts, m/s. */
 function computeImpactSpeed(island: Island): number {
@@ -37,27 +33,17 @@ function computeImpactSpeed(island: Island): number {
   return impactSpeed;
 }
 
-/** A loaded joint's gap is proportional to h², so this ratio of sub-step counts bounds it. */
-function computeLoadCountRatio(joints: readonly RevoluteJoint[]): number {
-  let maxSquaredGap = 0;
-  for (const { gapX, gapY } of joints) {
-    const squaredGap = gapX * gapX + gapY * gapY;
-    if (squaredGap > maxSquaredGap) maxSquaredGap = squaredGap;
-  }
-  return Math.sqrt(Math.sqrt(maxSquaredGap) / MAX_LOADED_JOINT_GAP_M);
-}
-
 /**
  * An island of mass M that lands at speed v is stopped through a body as light as m. That body's
  * constraints have a stiffness proportional to m/h², so they deflect in proportion to v h √(M/m).
  * This returns the sub-step count whose duration h bounds that deflection.
  */
-export function selectSubStepCount({ islands, revoluteJoints, subStepCount }: World): number {
-  let count = subStepCount * Math.max(MIN_COUNT_RATIO, computeLoadCountRatio(revoluteJoints));
+export function selectSubStepCount({ islands, subStepCount, minSubStepCount }: World): number {
+  let count = subStepCount * MIN_COUNT_RATIO;
   for (const island of islands) {
     const massFactor = Math.sqrt(island.totalMass / island.minBodyMass);
     const stepDeflectionM = computeImpactSpeed(island) * TIME_STEP_S * massFactor;
     count = Math.max(count, stepDeflectionM / MAX_IMPACT_DEFLECTION_M);
   }
-  return clamp(Math.ceil(count), MIN_SUB_STEP_COUNT, MAX_SUB_STEP_COUNT);
+  return clamp(Math.ceil(count), minSubStepCount, MAX_SUB_STEP_COUNT);
 }

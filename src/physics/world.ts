@@ -11,7 +11,7 @@ import {
   type PrismaticJointDef,
 } from './prismaticJoint';
 import { createRevoluteJoint, type RevoluteJoint, type RevoluteJointDef } from './revoluteJoint';
-import { MIN_SUB_STEP_COUNT } from './subStepCount';
+import { DEFAULT_SUB_STEP_COUNT } from './subStepCount';
 import { createTerrain, type Terrain, type TerrainPolygonDef } from './terrain';
 import { TIME_STEP_S } from './timeStep';
 
@@ -33,6 +33,8 @@ export type World = {
   readonly activeContacts: Contact[];
   /** How many sub-steps the last step took. */
   subStepCount: number;
+  /** Raise this while light bodies carry a large force: a joint's gap is proportional to 1/count². */
+  minSubStepCount: number;
 };
 
 export function createWorld({ gravity, terrain }: WorldDef): World {
@@ -45,7 +47,8 @@ export function createWorld({ gravity, terrain }: WorldDef): World {
     angularMotors: [],
     islands: [],
     activeContacts: [],
-    subStepCount: MIN_SUB_STEP_COUNT,
+    subStepCount: DEFAULT_SUB_STEP_COUNT,
+    minSubStepCount: DEFAULT_SUB_STEP_COUNT,
   };
 }
 

@@ -1,6 +1,13 @@
 import { buildSkeleton } from '@/domain/skeleton';
 import type { PartPlacement } from '@/domain/slots';
-import { clamp, createWorld, isTouchingTerrain, stepWorld, TIME_STEP_S } from '@/physics';
+import {
+  clamp,
+  createWorld,
+  DEFAULT_SUB_STEP_COUNT,
+  isTouchingTerrain,
+  stepWorld,
+  TIME_STEP_S,
+} from '@/physics';
 
 import { assembleRobot } from './assembly/assembleRobot';
 import { getTorsoTilt, measureCenterOfMass } from './assembly/measureRobot';
@@ -17,9 +24,12 @@ const THROTTLE_RAMP_DURATION_S = 0.7;
 /** Balance is lost beyond the first tilt, or beyond the second while the robot is propped up. */
 const BALANCE_LOSS_TILT_RAD = 0.7;
 const BALANCE_RECOVERY_TILT_RAD = 0.3;
-/** Bounds stacked gearboxes and turbines. */
+/** Bounds stacked gearboxes, turbines and exoskeletons. */
 const MIN_LEG_SPEED_FACTOR = 0.5;
 const MAX_LEG_SPEED_FACTOR = 2;
+const MAX_LEG_TORQUE_FACTOR = 2.2;
+/** A jump, or a fall onto an arm, puts several times the robot's weight on its lightest links. */
+const HIGH_LOAD_SUB_STEP_COUNT = 5;
 
 function createZeroForces(): AppliedForces {
   return { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0, uprightTorque: 0 };
@@ -41,6 +51,7 @@ export function createSimulation(
     // A lift command that is constant from the first step requests no jump.
     input: { direction: 0, isLifting: true },
     throttle: 0,
+    thrusterFacing: null,
     legSpeedFactor: 1,
     legTorqueFactor: 1,
     windSpeedMps: 0,
@@ -65,7 +76,7 @@ function applyEnvironment(state: SimulationState): void {
   const { gearRatio, torqueBoost, turbineGain } = state.capabilities;
   state.world.gravity = -state.environment.gravityMps2;
   state.windSpeedMps = getWindSpeed(state.environment.windSpeedMps, state.stepIndex);
-  state.legTorqueFactor = torqueBoost / gearRatio;
+  state.legTorqueFactor = Math.min(MAX_LEG_TORQUE_FACTOR, torqueBoost / gearRatio);
   state.legSpeedFactor = clamp(
     gearRatio * (1 + turbineGain * Math.abs(state.windSpeedMps)),
     MIN_LEG_SPEED_FACTOR,
@@ -83,14 +94,23 @@ function updateMeasurements(state: SimulationState): void {
   state.hasLostBalance = Math.abs(getTorsoTilt(robot)) > maxTiltRad;
 }
 
-/** Advances the simulation by 1/60 s. */
-export function stepSimulation({ state, controllers }: Simulation, input: ControlInput): void {
+/** Advances the simulation by 1/60 s. A caller that adds forces can raise `minSubStepCount`. */
+export function stepSimulation(
+  { state, controllers }: Simulation,
+  input: ControlInput,
+  minSubStepCount = DEFAULT_SUB_STEP_COUNT,
+): void {
   applyControlInput(state, input);
   applyEnvironment(state);
   state.forces = createZeroForces();
   for (const runController of controllers) {
     runController();
   }
+  const isHighlyLoaded = state.isJumping || (state.hasLostBalance && state.airborneStepCount === 0);
+  state.world.minSubStepCount = Math.max(
+    minSubStepCount,
+    isHighlyLoaded ? HIGH_LOAD_SUB_STEP_COUNT : 0,
+  );
   stepWorld(state.world);
   state.stepIndex += 1;
   updateMeasurements(state);

@@ -1,6 +1,7 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
 import { getColorScheme } from '@/domain/colorSchemes';
+import { getBodyLayer } from '@/domain/drawOrder';
 import { resolveShapes } from '@/domain/resolveShapes';
 import type { Point, Shape } from '@/domain/shapes';
 import type { Skeleton, SkeletonBody } from '@/domain/skeleton';
@@ -29,17 +30,6 @@ export type BodyArt = RecordedShapes & {
 
 /** Everything that a worklet needs to pose and draw a skeleton. `bodies` are in draw order. */
 export type RobotArt = { rig: Rig; bodies: BodyArt[] };
-
-const SLOT_LAYERS: Record<PlacementSlot, number> = {
-  back: 0,
-  legs: 100,
-  head: 200,
-  extra1: 300,
-  torso: 400,
-  extra2: 500,
-  armL: 600,
-  armR: 700,
-};
 
 /** Bounded by the catalog: one entry per piece of art, color scheme and lighting. */
 const recordedShapesCache = new Map<string, RecordedShapes>();
@@ -88,8 +78,8 @@ export function recordRobotArt(
     recordedShapesCache.set(cacheKey, recordedShapes);
     return recordedShapes;
   };
-  const getLayer = ({ bodyIndex, slot }: BodyArt) =>
-    SLOT_LAYERS[slot] + getItem(skeleton.bodies, bodyIndex).definition.layer;
+  const getLayer = ({ bodyIndex }: BodyArt) =>
+    getBodyLayer(skeleton, getItem(skeleton.bodies, bodyIndex));
 
   const bodies = skeleton.bodies.map((body, bodyIndex) => ({
     ...getRecordedShapes(body),
