@@ -2,6 +2,7 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { useState } from 'react';
 
 import { ParentGateProvider } from '@/components/parent-gate/ParentGateProvider';
+import { TouchActivityProvider } from '@/components/tutorial/TouchActivityProvider';
 import { useReviewFileCleanup } from '@/features/recorder/hooks/useReviewFileCleanup';
 import { UndoDeletionToast } from '@/features/showroom/components/UndoDeletionToast';
 import { AppStack } from '@/navigation/AppStack';
@@ -23,7 +24,9 @@ export function AppContent({ initialNavigationState }: Props) {
     <AppErrorBoundary onReset={() => setInitialState(undefined)}>
       <NavigationContainer initialState={initialState}>
         <ParentGateProvider>
-          <AppStack />
+          <TouchActivityProvider>
+            <AppStack />
+          </TouchActivityProvider>
         </ParentGateProvider>
         <ToastHost />
         <UndoDeletionToast />

@@ -1,24 +1,31 @@
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 type Props = { size: number; color: string; strokeWidth: number };
 
-/** A tilted robot head under two stars, drawn on lucide's 24-unit grid. */
+/** The head is filled, with holes for its eyes. */
+const HEAD_PATH =
+  'M-3-8.6h6a2.6 2.6 0 0 1 2.6 2.6v2.4a2.6 2.6 0 0 1-2.6 2.6h-6a2.6 2.6 0 0 1-2.6-2.6v-2.4a2.6 2.6 0 0 1 2.6-2.6zM-3.8-4.8a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0zM.8-4.8a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0z';
+
+/** A robot that topples backwards above a ground line, drawn on lucide's 24-unit grid. */
 export function TippedRobotIcon({ size, color, strokeWidth }: Props) {
+  const lineProps = {
+    fill: 'none',
+    stroke: color,
+    strokeWidth,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
+
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
-      <G
-        transform="rotate(-52 13.5 14)"
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-      >
-        <Rect x={6} y={8} width={15} height={12} rx={3.5} />
-        <Path d="M13.5 8V3.5M10.7 11.6v1.2M16.3 11.6v1.2M12.2 16.4h2.6" />
-        <Path d="M13.5 2.6v.1" strokeWidth={strokeWidth * 1.7} />
+      <G transform="translate(11.4 10.8) rotate(-55)" fill={color}>
+        <Circle cy={-11.4} r={1.5} />
+        <Rect x={-0.6} y={-11} width={1.2} height={3} />
+        <Path d={HEAD_PATH} fillRule="evenodd" />
+        <Rect x={-3.6} y={0} width={7.2} height={6.4} rx={1.8} />
+        <Path d="M3 2l5-1.5M-3 2l-4.5 0M-2 6v4.4M2 6l2.4 4" {...lineProps} />
       </G>
-      <Path d="M7.5 0l1 2.5 2.5 1-2.5 1-1 2.5-1-2.5-2.5-1 2.5-1z" fill={color} />
-      <Path d="M20.5 1l.7 1.8 1.8.7-1.8.7-.7 1.8-.7-1.8-1.8-.7 1.8-.7z" fill={color} />
+      <Path d="M2 22.5h20" {...lineProps} />
     </Svg>
   );
 }

@@ -18,7 +18,7 @@ export function canSaveRobot(parts: readonly PartPlacement[]): boolean {
   return hasTorso && parts.some((part) => COMPLETING_SLOTS.includes(part.slot));
 }
 
-function isSamePlacement(first: PartPlacement, second: PartPlacement): boolean {
+export function isSamePlacement(first: PartPlacement, second: PartPlacement): boolean {
   return (
     first.slot === second.slot && first.partId === second.partId && first.flipped === second.flipped
   );

@@ -4,13 +4,8 @@ import { getPart } from '@/domain/partCatalog';
 import { createPlacements } from '@/domain/sampleBuilds';
 import { computeThrustToWeight } from '@/domain/thrustToWeight';
 
-import {
-  advanceTime,
-  COUNTDOWN_DURATION_MS,
-  renderArena,
-  RUN_DURATION_MS,
-  uninstallFakeFrameClock,
-} from '../support/arena';
+import { COUNTDOWN_DURATION_MS, renderArena, RUN_DURATION_MS } from '../support/arena';
+import { advanceTime, uninstallFakeFrameClock } from '../support/fakeFrameClock';
 import { pressButton } from '../support/userActions';
 
 afterEach(uninstallFakeFrameClock);

@@ -76,3 +76,24 @@ export function getTabCenter(tray: TrayLayout, slot: PartSlot): Point {
     ? [left + tabThickness / 2, top + fraction * (bounds.bottom - padding - top)]
     : [left + fraction * (bounds.right - padding - left), top + tabThickness / 2];
 }
+
+/** Assumes that the tray has not been scrolled. */
+export function getFirstTileCenter(tray: TrayLayout): Point {
+  const { bounds, padding, gap, tabThickness, tileLength, tileHeight } = tray;
+  const left = bounds.left + padding;
+  const top = bounds.top + padding;
+  return tray.isVertical
+    ? [(left + tabThickness + gap + bounds.right - padding) / 2, top + tileHeight / 2]
+    : [left + tileLength / 2, top + tabThickness + gap + tileHeight / 2];
+}
+
+/** Returns the index to scroll to, so that tile `tileIndex` of `tileCount` is near the middle. */
+export function getCenteringScrollIndex(
+  tray: TrayLayout,
+  tileIndex: number,
+  tileCount: number,
+): number {
+  const wholeTileCount = tray.visibleTileCount - 1;
+  const scrollIndex = tileIndex - Math.floor((wholeTileCount - 1) / 2);
+  return Math.max(0, Math.min(scrollIndex, tileCount - wholeTileCount));
+}

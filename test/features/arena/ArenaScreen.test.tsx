@@ -7,13 +7,12 @@ import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { runArenaTest } from '@/simulation/runArenaTest';
 
 import {
-  advanceTime,
   COUNTDOWN_DURATION_MS,
   renderArena,
   renderArenaRun,
   RUN_DURATION_MS,
-  uninstallFakeFrameClock,
 } from '../../support/arena';
+import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { pressButton, setWindowSize } from '../../support/userActions';
 
 const { walker, flyer, topHeavy } = SAMPLE_BUILDS;
@@ -174,7 +173,7 @@ describe('the result', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
-  test('passes the selected arena to the Builder on Swap part', async () => {
+  test('passes the arena and the responsible slot to the Builder on Swap part', async () => {
     const { robot } = await renderArena();
     await pressButton('Gap', 'radio');
     await pressButton('Go!');
@@ -185,6 +184,7 @@ describe('the result', () => {
     expect(screen.UNSAFE_getByType(BuilderScreen).props.route.params).toEqual({
       robotId: robot.id,
       arenaId: 'gap',
+      traySlot: 'legs',
     });
   });
 });

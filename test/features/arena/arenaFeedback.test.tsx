@@ -4,13 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 
 import {
-  advanceTime,
   COUNTDOWN_DURATION_MS,
   renderArena,
   renderArenaRun,
   RUN_DURATION_MS,
-  uninstallFakeFrameClock,
 } from '../../support/arena';
+import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { emitAppStateChange } from '../../support/emitAppStateChange';
 import { pressButton } from '../../support/userActions';
 
@@ -84,7 +83,9 @@ describe('speech', () => {
   test('states the result in icons mode', async () => {
     const { services } = await renderArenaRun({ readingMode: 'icons' });
 
-    expect(services.speech.getActiveText()).toMatch(/^Your robot walked! It went \d\.\d metres\.$/);
+    expect(services.speech.getActiveText()).toMatch(
+      /^Your robot walked! It went \d\.\d metres\. It needs more speed\.$/,
+    );
   });
 
   test('is silent in text mode', async () => {

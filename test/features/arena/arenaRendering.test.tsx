@@ -1,12 +1,15 @@
 import { Picture } from '@shopify/react-native-skia';
 import { screen, within } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as Reanimated from 'react-native-reanimated';
 
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
-import { advanceTime, renderArenaRun, uninstallFakeFrameClock } from '../../support/arena';
+import { renderArenaRun } from '../../support/arena';
+import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
+import { renderReplay, startScrubbing } from './replayActions';
 
 const mockHandleCommit = jest.fn();
 
@@ -68,4 +71,46 @@ test('shares only worklets and plain data with the UI thread', async () => {
   const violations = findWorkletViolations({ drawScene, inputValues, reactions });
 
   expect(violations).toEqual([]);
+});
+
+describe('the replay', () => {
+  function getPicture(): unknown {
+    return getArena().UNSAFE_getByType(Picture).props.picture.get();
+  }
+
+  test('plays without a React commit', async () => {
+    await renderReplay();
+    await advanceTime(500);
+    const initialPicture = getPicture();
+    mockHandleCommit.mockClear();
+
+    await advanceTime(3000);
+
+    expect(getPicture() === initialPicture).toBe(false);
+    expect(mockHandleCommit).not.toHaveBeenCalled();
+  });
+
+  test('follows the scrubber without a React commit', async () => {
+    await renderReplay();
+    const scrub = await startScrubbing(0);
+    await advanceTime(500);
+    const initialPicture = getPicture();
+    mockHandleCommit.mockClear();
+
+    for (const fraction of [0.2, 0.7, 1.2, 0.4]) {
+      await scrub.moveTo(fraction);
+    }
+
+    expect(getPicture() === initialPicture).toBe(false);
+    expect(mockHandleCommit).not.toHaveBeenCalled();
+  });
+
+  test('shares only worklets and plain data with the UI thread', async () => {
+    await renderReplay();
+    const { drawScene } = getArena().UNSAFE_getByType(SceneCanvas).props;
+    const { handlers } = getByGestureTestId('replay-scrubber');
+    const reactions = jest.mocked(Reanimated.useAnimatedReaction).mock.calls;
+
+    expect(findWorkletViolations({ drawScene, handlers, reactions })).toEqual([]);
+  });
 });

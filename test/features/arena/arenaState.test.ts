@@ -4,11 +4,12 @@ import {
   reduceArenaState,
   type ArenaAction,
 } from '@/features/arena/arenaState';
-import type { Timeline } from '@/features/arena/playback/timeline';
+import type { TestRecording } from '@/features/arena/testRecording';
 
 const TICK: ArenaAction = { type: 'tick' };
-// The reducer stores a timeline without reading it.
-const SET_TIMELINE: ArenaAction = { type: 'setTimeline', timeline: {} as Timeline };
+// The reducer stores a recording without reading it.
+const RECORDING = {} as TestRecording;
+const SET_RECORDING: ArenaAction = { type: 'setRecording', recording: RECORDING };
 
 function applyDuringCountdown(actions: ArenaAction[]) {
   return actions.reduce(reduceArenaState, createArenaState('flat', 'countdown'));
@@ -21,13 +22,13 @@ test('holds the countdown at 1 while the simulation is unfinished', () => {
 });
 
 test('starts the run when the simulation finishes after the countdown', () => {
-  const state = applyDuringCountdown([TICK, TICK, TICK, SET_TIMELINE]);
+  const state = applyDuringCountdown([TICK, TICK, TICK, SET_RECORDING]);
 
   expect(state.phase).toBe('run');
 });
 
 test('ignores a second start during the countdown', () => {
-  const state = applyDuringCountdown([SET_TIMELINE, TICK, { type: 'start' }, TICK, TICK]);
+  const state = applyDuringCountdown([SET_RECORDING, TICK, { type: 'start' }, TICK, TICK]);
 
   expect(state.phase).toBe('run');
 });
@@ -39,10 +40,21 @@ test('continues when the selected arena is selected again', () => {
 });
 
 test.each<ArenaAction>([
-  SET_TIMELINE,
+  SET_RECORDING,
   { type: 'applyCue', cue: { type: 'badge', badgeId: 'walked', stepIndex: 0 } },
+  { type: 'endHintSearch', recording: RECORDING, hint: null },
+  { type: 'requestHint' },
+  { type: 'playReplay' },
 ])('ignores a late $type after another arena was selected', (lateAction) => {
   const state = applyDuringCountdown([{ type: 'selectArena', arenaId: 'gap' }, lateAction]);
 
   expect(state).toEqual(createArenaState('gap', 'ready'));
+});
+
+test('ignores a pause that arrives after the replay was closed', () => {
+  const resultState = { ...createArenaState('flat', 'ready'), phase: 'result' } as const;
+
+  const state = reduceArenaState(resultState, { type: 'pauseReplay', timeS: 10 });
+
+  expect(state.replay).toBeNull();
 });

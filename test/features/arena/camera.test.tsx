@@ -2,8 +2,8 @@ import { getItem } from '@/domain/arrays';
 import type { ArenaId } from '@/domain/records';
 import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { PartPlacement } from '@/domain/slots';
-import { computeCamera, type Viewport } from '@/features/arena/scene/camera';
 import { sampleScene } from '@/features/arena/scene/sampleScene';
+import { computeCamera, type Viewport } from '@/rendering/landscape/camera';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 
 import { createTestPlayback, PHONE_VIEWPORT } from './createTestPlayback';

@@ -1,8 +1,8 @@
 import type { ArenaId } from '@/domain/records';
 import type { PartPlacement } from '@/domain/slots';
-import { createTimelineTask } from '@/features/arena/playback/timeline';
-import { recordArenaScene } from '@/features/arena/scene/arenaScene';
-import type { Viewport } from '@/features/arena/scene/camera';
+import { recordArenaScene, type TestDesign } from '@/features/arena/scene/arenaScene';
+import { createRecordingTask } from '@/features/arena/testRecording';
+import type { Viewport } from '@/rendering/landscape/camera';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 import { completeTask } from '@/simulation/task';
 
@@ -13,17 +13,20 @@ export const PHONE_VIEWPORT: Viewport = {
 };
 
 /** Returns a scene and a run in it that starts at time 0. */
+export function createDesignPlayback(
+  design: TestDesign,
+  arenaId: ArenaId,
+  isMotionReduced = false,
+) {
+  const scene = recordArenaScene(SKIA_GRAPHICS, design, arenaId, isMotionReduced);
+  const { timeline } = completeTask(createRecordingTask(scene, design, arenaId));
+  return { scene, timeline, playback: { timeline, startTimeS: 0 } };
+}
+
 export function createTestPlayback(
   parts: readonly PartPlacement[],
   arenaId: ArenaId,
   isMotionReduced = false,
 ) {
-  const scene = recordArenaScene(
-    SKIA_GRAPHICS,
-    { parts, colorScheme: 0 },
-    arenaId,
-    isMotionReduced,
-  );
-  const timeline = completeTask(createTimelineTask(scene, parts, arenaId));
-  return { scene, timeline, playback: { timeline, startTimeS: 0 } };
+  return createDesignPlayback({ parts, colorScheme: 0 }, arenaId, isMotionReduced);
 }

@@ -1,10 +1,10 @@
 import { getItem } from '@/domain/arrays';
 import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import { computeColliderBounds } from '@/features/arena/playback/poseGeometry';
 import type { Timeline } from '@/features/arena/playback/timeline';
 import { sampleScene } from '@/features/arena/scene/sampleScene';
 import { STEPS_PER_SECOND } from '@/physics';
 import { getBodyTransform } from '@/rendering/poses/pose';
+import { computeColliderBounds } from '@/rendering/poses/poseGeometry';
 import { runArenaTest } from '@/simulation/runArenaTest';
 
 import { createTestPlayback } from './createTestPlayback';

@@ -1,7 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import type { ArenaId, ReadingMode } from '@/domain/records';
+import type { ReadingMode } from '@/domain/records';
 import type { PartPlacement } from '@/domain/slots';
+import type { RouteParams } from '@/navigation/routes';
 
 import { createTestProfile, createTestRobot } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
@@ -10,20 +11,23 @@ import { pressButton } from '../../support/userActions';
 /** The frame that Yoga gives the stage in a window of 390 by 844 points. */
 const STAGE_FRAME = { x: 0, y: 72, width: 382, height: 478 };
 
-type Options = {
+type Options = Omit<RouteParams['Builder'], 'robotId'> & {
   /** The parts of the saved robot to edit. Without them the Builder opens a new robot. */
   savedParts?: readonly PartPlacement[];
   readingMode?: ReadingMode;
-  arenaId?: ArenaId;
 };
 
-export async function renderBuilder({ savedParts, readingMode = 'text', arenaId }: Options = {}) {
+export async function renderBuilder({
+  savedParts,
+  readingMode = 'text',
+  ...routeParams
+}: Options = {}) {
   const profile = createTestProfile({ readingMode });
   const robot = savedParts && createTestRobot({ profileId: profile.id, parts: savedParts });
   const app = await renderApp({
     profiles: [profile],
     robots: robot ? [robot] : [],
-    route: { name: 'Builder', params: { robotId: robot?.id, arenaId } },
+    route: { name: 'Builder', params: { robotId: robot?.id, ...routeParams } },
   });
   await fireEventAsync(screen.getByTestId('builder-stage'), 'layout', {
     nativeEvent: { layout: STAGE_FRAME },

@@ -1,5 +1,5 @@
 import { PHONE_SIZES, TABLET_SIZES } from '@/design-system/tokens/dimensions';
-import { computeTrayLayout } from '@/features/builder/trayLayout';
+import { computeTrayLayout, getCenteringScrollIndex } from '@/features/builder/trayLayout';
 
 describe.each([
   { width: 320, height: 568, isTablet: false },
@@ -10,7 +10,7 @@ describe.each([
   { width: 1180, height: 820, isTablet: true },
 ])('the tray in a window of $width by $height points', ({ width, height, isTablet }) => {
   const safeArea = { left: 0, top: 0, right: width, bottom: height };
-  const { tileLength, tileHeight, padding, gap, isVertical } = computeTrayLayout({
+  const tray = computeTrayLayout({
     safeArea,
     stage: safeArea,
     sizes: isTablet ? TABLET_SIZES : PHONE_SIZES,
@@ -18,9 +18,18 @@ describe.each([
     isLandscape: width > height,
     hasLabels: false,
   });
+  const { tileLength, tileHeight, padding, gap, isVertical } = tray;
 
   test('has tiles of at least 96 points', () => {
     expect(Math.min(tileLength, tileHeight)).toBeGreaterThanOrEqual(96);
+  });
+
+  test.each([0, 1, 7, 14, 15])('can start with tile %d of 16 wholly in view', (tileIndex) => {
+    const tileStart =
+      (tileIndex - getCenteringScrollIndex(tray, tileIndex, 16)) * (tileLength + gap);
+
+    expect(tileStart).toBeGreaterThanOrEqual(0);
+    expect(tileStart + tileLength).toBeLessThanOrEqual(isVertical ? height : width);
   });
 
   test('shows about a third of the next tile', () => {

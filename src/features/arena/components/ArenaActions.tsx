@@ -4,19 +4,30 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TutorialPointer } from '@/components/tutorial/TutorialPointer';
 import { PrimaryButton, SPACING, useWindowLayout } from '@/design-system';
 
 import type { ArenaPhase } from '../arenaState';
 
-type Props = { phase: ArenaPhase; onStart: () => void; onSwapPart: () => void };
+type Props = {
+  phase: ArenaPhase;
+  isSwapHighlighted: boolean;
+  onStart: () => void;
+  onSwapPart: () => void;
+};
 
 /** The buttons of the ready and result phases. The other phases have none. */
-export function ArenaActions({ phase, onStart, onSwapPart }: Props) {
+export function ArenaActions({ phase, isSwapHighlighted, onStart, onSwapPart }: Props) {
   const { t } = useTranslation('arena');
   const { isLandscape } = useWindowLayout();
 
   if (phase === 'ready') {
-    return <PrimaryButton icon={Play} label={t('go')} onPress={onStart} />;
+    return (
+      <View>
+        <PrimaryButton icon={Play} label={t('go')} onPress={onStart} />
+        <TutorialPointer stepId="go" />
+      </View>
+    );
   }
   if (phase !== 'result') {
     return null;
@@ -33,6 +44,7 @@ export function ArenaActions({ phase, onStart, onSwapPart }: Props) {
       <PrimaryButton
         icon={Wrench}
         label={t('swapPart')}
+        isHighlighted={isSwapHighlighted}
         onPress={onSwapPart}
         style={styles.button}
       />

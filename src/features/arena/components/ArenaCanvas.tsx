@@ -13,19 +13,27 @@ import { drawArena } from '../scene/drawArena';
 type Props = {
   scene: ArenaScene;
   playback: SharedValue<Playback | null>;
-  timeS: SharedValue<number>;
+  timeS: DerivedValue<number>;
   stage: DerivedValue<Bounds>;
+  hasForceOverlay: boolean;
 };
 
 /** Memoized, because each React commit of a Skia canvas rebuilds its scene recorder. */
-export const ArenaCanvas = memo(function ArenaCanvas({ scene, playback, timeS, stage }: Props) {
+export const ArenaCanvas = memo(function ArenaCanvas({
+  scene,
+  playback,
+  timeS,
+  stage,
+  hasForceOverlay,
+}: Props) {
   const { width, height } = useWindowLayout();
   const drawScene = useCallback(
     (canvas: SkCanvas) => {
       'worklet';
-      drawArena(canvas, scene, playback.get(), { width, height, stage: stage.get() }, timeS.get());
+      const viewport = { width, height, stage: stage.get() };
+      drawArena(canvas, scene, playback.get(), viewport, timeS.get(), hasForceOverlay);
     },
-    [height, playback, scene, stage, timeS, width],
+    [hasForceOverlay, height, playback, scene, stage, timeS, width],
   );
 
   return <SceneCanvas drawScene={drawScene} inputs={[playback, timeS, stage]} />;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, BottomPanel, MAX_CONTENT_WIDTH, SPACING, useWindowLayout } from '@/design-system';
@@ -19,6 +20,12 @@ const RESULT_SLIDE_DISTANCE = 200;
 type Props = {
   robot: Robot;
   state: ArenaState;
+  /** These two are shown only in portrait. */
+  explanationCard: ReactNode;
+  replayControls: ReactNode;
+  /** Shows either the explanation or the picker, according to `state.isPickerRequested`. */
+  isCompact: boolean;
+  isSwapHighlighted: boolean;
   onSelectArena: (arenaId: ArenaId) => void;
   onStart: () => void;
   onSwapPart: () => void;
@@ -26,14 +33,26 @@ type Props = {
 
 /**
  * The picker is at the bottom in every phase, so a second tap on a button that has just
- * disappeared cannot select another arena.
+ * disappeared cannot select another arena. A compact panel, which hides it, slides it back in.
  */
-export function ArenaPanel({ robot, state, onSelectArena, ...actionProps }: Props) {
+export function ArenaPanel({
+  robot,
+  state,
+  explanationCard,
+  replayControls,
+  isCompact,
+  onSelectArena,
+  ...actionProps
+}: Props) {
   const { isLandscape, sizes } = useWindowLayout();
   const { arenaId, phase, outcome, earnedBadgeIds, hasReachedFinish } = state;
 
   const distancePill = outcome && (
-    <DistancePill distanceM={outcome.distanceM} hasReachedFinish={hasReachedFinish} />
+    <DistancePill
+      distanceM={outcome.distanceM}
+      previousDistanceM={state.recording?.previousDistanceM ?? null}
+      hasReachedFinish={hasReachedFinish}
+    />
   );
   const badgeRow = <BadgeRow litBadgeIds={earnedBadgeIds} />;
   const actions = <ArenaActions phase={phase} {...actionProps} />;
@@ -41,7 +60,7 @@ export function ArenaPanel({ robot, state, onSelectArena, ...actionProps }: Prop
 
   if (isLandscape) {
     return (
-      <BottomPanel contentStyle={styles.panel}>
+      <BottomPanel contentStyle={[styles.content, styles.unpadded]}>
         <ScrollView contentContainerStyle={[styles.rows, styles.sideRows]}>
           {distancePill ?? (
             <View style={styles.robotCard}>
@@ -63,39 +82,45 @@ export function ArenaPanel({ robot, state, onSelectArena, ...actionProps }: Prop
     );
   }
 
+  if (replayControls) {
+    return <BottomPanel contentStyle={styles.content}>{replayControls}</BottomPanel>;
+  }
+
   const isResult = phase === 'result';
+  const hasPicker = !isCompact || !explanationCard || state.isPickerRequested;
   return (
-    <SlideUpView key={String(isResult)} distance={isResult ? RESULT_SLIDE_DISTANCE : 0}>
-      <BottomPanel contentStyle={styles.panel}>
+    <SlideUpView
+      key={String(isResult)}
+      distance={isResult || isCompact ? RESULT_SLIDE_DISTANCE : 0}
+    >
+      <BottomPanel contentStyle={[styles.content, styles.unpadded]}>
         <View style={styles.pillBox}>{distancePill}</View>
         <View
           style={[
             styles.rows,
             phase === 'ready' && styles.readyRows,
             isResult && styles.resultRows,
+            !hasPicker && styles.lastRows,
           ]}
         >
           {isResult && badgeRow}
+          {(!isCompact || !hasPicker) && explanationCard}
           {actions}
         </View>
-        <View style={styles.picker}>{picker}</View>
+        {hasPicker && <View style={styles.picker}>{picker}</View>}
       </BottomPanel>
     </SlideUpView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   // The padding is inside the views that clip, so that they do not cut the buttons' shadows.
-  panel: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    gap: 0,
-    paddingTop: 0,
-    paddingHorizontal: 0,
-  },
+  unpadded: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   rows: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
-  readyRows: { paddingTop: SPACING.md },
+  // `zIndex` keeps the tutorial's pointer above the picker.
+  readyRows: { paddingTop: SPACING.md, zIndex: 1 },
+  lastRows: { paddingBottom: 0 },
   resultRows: { paddingTop: SPACING.xl },
   sideRows: { flexGrow: 1, justifyContent: 'space-evenly' },
   robotCard: { alignItems: 'center', gap: SPACING.xxs },

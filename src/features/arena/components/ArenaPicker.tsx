@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,18 +13,59 @@ import {
 } from '@/design-system';
 import { ARENA_IDS, type ArenaId } from '@/domain/records';
 
+import { useOpenFreePlay } from '../hooks/useOpenFreePlay';
 import { ArenaPictogram } from './ArenaPictogram';
+import { FreePlayPictogram } from './FreePlayPictogram';
 
 const RING_WIDTH = 3;
 const RING_GAP = 2;
 
+type TileProps = {
+  label: string;
+  /** Absent for a tile that opens a screen instead of selecting a scene. */
+  isSelected?: boolean;
+  onPress: () => void;
+  children: ReactNode;
+};
+
+/** Only a tablet has room for the label. */
+function PickerTile({ label, isSelected, onPress, children }: TileProps) {
+  const { isTablet, isLandscape } = useWindowLayout();
+  const hasLabel = useLabelVisibility() && isTablet;
+
+  return (
+    <TapTarget
+      role={isSelected === undefined ? 'button' : 'radio'}
+      accessibilityLabel={label}
+      isChecked={isSelected}
+      onPress={onPress}
+      style={isLandscape ? styles.gridTile : styles.rowTile}
+    >
+      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+        <View style={styles.picture}>{children}</View>
+      </View>
+      {hasLabel && (
+        <AppText
+          variant={isSelected ? 'label' : 'caption'}
+          color={isSelected ? 'text' : 'textSubtle'}
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </AppText>
+      )}
+    </TapTarget>
+  );
+}
+
 type Props = { selectedId: ArenaId; onSelect: (arenaId: ArenaId) => void };
 
-/** One row of tiles, or two in the side panel. Only a tablet has room for their names. */
+/** The five scenes and free play: one row of tiles, or two in the side panel. */
 export function ArenaPicker({ selectedId, onSelect }: Props) {
   const { t } = useTranslation('arena');
-  const { isTablet, isLandscape } = useWindowLayout();
-  const hasLabels = useLabelVisibility() && isTablet;
+  const { isLandscape } = useWindowLayout();
+  const openFreePlay = useOpenFreePlay();
 
   return (
     <View
@@ -31,36 +73,19 @@ export function ArenaPicker({ selectedId, onSelect }: Props) {
       aria-label={t('arenaPicker')}
       style={[styles.row, isLandscape && styles.grid]}
     >
-      {ARENA_IDS.map((arenaId) => {
-        const isSelected = arenaId === selectedId;
-        return (
-          <TapTarget
-            key={arenaId}
-            role="radio"
-            accessibilityLabel={t(`arenas.${arenaId}`)}
-            isChecked={isSelected}
-            onPress={() => onSelect(arenaId)}
-            style={isLandscape ? styles.gridTile : styles.rowTile}
-          >
-            <View style={[styles.ring, isSelected && styles.selectedRing]}>
-              <View style={styles.picture}>
-                <ArenaPictogram arenaId={arenaId} />
-              </View>
-            </View>
-            {hasLabels && (
-              <AppText
-                variant={isSelected ? 'label' : 'caption'}
-                color={isSelected ? 'text' : 'textSubtle'}
-                isCentered
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {t(`arenas.${arenaId}`)}
-              </AppText>
-            )}
-          </TapTarget>
-        );
-      })}
+      {ARENA_IDS.map((arenaId) => (
+        <PickerTile
+          key={arenaId}
+          label={t(`arenas.${arenaId}`)}
+          isSelected={arenaId === selectedId}
+          onPress={() => onSelect(arenaId)}
+        >
+          <ArenaPictogram arenaId={arenaId} />
+        </PickerTile>
+      ))}
+      <PickerTile label={t('freePlay')} onPress={openFreePlay}>
+        <FreePlayPictogram />
+      </PickerTile>
     </View>
   );
 }

@@ -1,78 +1,124 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScreenHeader, ScreenLayout, useWindowLayout } from '@/design-system';
-import type { ArenaId, Robot } from '@/domain/records';
+import {
+  CHILD_COLORS,
+  MAX_CONTENT_WIDTH,
+  RADII,
+  ScreenLayout,
+  SHADOWS,
+  SPACING,
+  useWindowLayout,
+} from '@/design-system';
+import type { RouteParams } from '@/navigation/routes';
 
-import { getCountdownNumber } from '../arenaState';
+import { getCountdownNumber, getVisibleExplanation, getVisibleHintSearch } from '../arenaState';
 import { useArenaAnnouncements } from '../hooks/useArenaAnnouncements';
-import { useArenaTest } from '../hooks/useArenaTest';
+import { useArenaTest, type ArenaTestOptions } from '../hooks/useArenaTest';
 import { useStage } from '../hooks/useStage';
 import { ArenaCanvas } from './ArenaCanvas';
+import { ArenaHeader } from './ArenaHeader';
 import { ArenaPanel } from './ArenaPanel';
 import { Countdown } from './Countdown';
 import { EarnedBadges } from './EarnedBadges';
-import { FinishBanner } from './FinishBanner';
-import { ProgressTrack } from './ProgressTrack';
+import { ExplanationCard } from './ExplanationCard';
+import { ReplayControls } from './ReplayControls';
 
-type Props = {
-  robot: Robot;
-  initialArenaId: ArenaId;
-  shouldStart: boolean;
+/** In a shorter portrait window, the explanation above the scene picker would hide the robot. */
+const MIN_FULL_PANEL_WINDOW_HEIGHT = 780;
+
+type Props = ArenaTestOptions & {
   onBack: () => void;
-  onSwapPart: (arenaId: ArenaId) => void;
+  onSwapPart: (params: RouteParams['Builder']) => void;
 };
 
-export function ArenaView({ robot, initialArenaId, shouldStart, onBack, onSwapPart }: Props) {
-  const { t } = useTranslation();
-  const { isLandscape, sizes } = useWindowLayout();
+export function ArenaView({ onBack, onSwapPart, ...options }: Props) {
+  const { height, isLandscape } = useWindowLayout();
   const { stage, onStageLayout } = useStage();
-  const { state, scene, timeS, playback, progress, startTest, selectArena } = useArenaTest(
-    robot,
-    initialArenaId,
-    shouldStart,
-  );
-  useArenaAnnouncements(state);
+  const test = useArenaTest(options);
+  const { state, design } = test;
+  useArenaAnnouncements(state, design.parts);
   const countdownNumber = getCountdownNumber(state);
-  const isCelebrating = state.phase === 'result' && state.hasReachedFinish;
+  const explanation = getVisibleExplanation(state);
+  const hintSearch = getVisibleHintSearch(state);
+  const hintedPlacement = hintSearch?.status === 'found' ? hintSearch.hint.change : undefined;
+  const isCompact = !isLandscape && height < MIN_FULL_PANEL_WINDOW_HEIGHT;
+
+  const explanationCard = explanation && (
+    <ExplanationCard
+      design={design}
+      explanation={explanation}
+      hintSearch={hintSearch}
+      onRequestHint={test.requestHint}
+    />
+  );
+  const replayControls = state.replay && state.recording && (
+    <ReplayControls
+      run={state.recording.run}
+      replay={state.replay}
+      timeS={test.replayTimeS}
+      onPlay={test.playReplay}
+      onPause={test.pauseReplay}
+      onClose={test.closeReplay}
+    />
+  );
+
+  function openBuilder() {
+    const traySlot = explanation?.part.slot;
+    onSwapPart({ robotId: design.id, arenaId: state.arenaId, traySlot, hintedPlacement });
+  }
 
   return (
     <ScreenLayout
       testID="ArenaScreen"
-      background={<ArenaCanvas scene={scene} playback={playback} timeS={timeS} stage={stage} />}
+      background={
+        <ArenaCanvas
+          scene={test.scene}
+          playback={test.playback}
+          timeS={test.timeS}
+          stage={stage}
+          hasForceOverlay={state.replay !== null}
+        />
+      }
       panel={
         <ArenaPanel
-          robot={robot}
+          robot={options.robot}
           state={state}
-          onSelectArena={selectArena}
-          onStart={startTest}
-          onSwapPart={() => onSwapPart(state.arenaId)}
+          explanationCard={explanationCard}
+          replayControls={replayControls}
+          isCompact={isCompact}
+          isSwapHighlighted={hintedPlacement !== undefined}
+          onSelectArena={test.selectArena}
+          onStart={test.startTest}
+          onSwapPart={openBuilder}
         />
       }
     >
-      <ScreenHeader
-        back={{ label: t('back'), onPress: onBack }}
-        // Balances the back button, so that the banner is centered.
-        trailing={isCelebrating && <View style={{ width: sizes.control }} />}
-      >
-        {isCelebrating ? (
-          <FinishBanner />
-        ) : (
-          <ProgressTrack
-            robot={robot}
-            progress={progress}
-            hasReachedFinish={state.hasReachedFinish}
-          />
-        )}
-      </ScreenHeader>
+      <ArenaHeader
+        test={test}
+        hasPickerButton={isCompact && explanation !== null && state.replay === null}
+        onBack={onBack}
+      />
       <View testID="arena-stage" style={styles.stage} onLayout={onStageLayout}>
         {countdownNumber !== null && <Countdown value={countdownNumber} />}
         {state.phase === 'run' && !isLandscape && <EarnedBadges badgeIds={state.earnedBadgeIds} />}
       </View>
+      {isLandscape && (replayControls ?? explanationCard) && (
+        <View style={styles.floatingCard}>{replayControls ?? explanationCard}</View>
+      )}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
+  floatingCard: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginBottom: SPACING.lg,
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: CHILD_COLORS.surface,
+    boxShadow: SHADOWS.floating,
+  },
 });

@@ -2,31 +2,53 @@ import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ArenaId, Robot } from '@/domain/records';
+import { hasSameParts } from '@/domain/robotRules';
+import type { PartPlacement } from '@/domain/slots';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useTask } from '@/hooks/useTask';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 import { useStores } from '@/state/StoresProvider';
 
 import { createArenaState, reduceArenaState } from '../arenaState';
 import type { Cue } from '../playback/cues';
-import { createTimelineTask, type Timeline } from '../playback/timeline';
 import { recordArenaScene } from '../scene/arenaScene';
+import { createRecordingTask, type TestRecording } from '../testRecording';
 import { useArenaFeedback } from './useArenaFeedback';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useHintSearch } from './useHintSearch';
 import { usePlayback } from './usePlayback';
+import { useReplayClock } from './useReplayClock';
 
 export const COUNTDOWN_TICK_MS = 750;
 
+export type ArenaTestOptions = {
+  robot: Robot;
+  /** The robot's parts before a swap. */
+  previousParts?: readonly PartPlacement[];
+  initialArenaId: ArenaId;
+  shouldStart: boolean;
+};
+
+export type ArenaTest = ReturnType<typeof useArenaTest>;
+
 /** Runs tests of the design that `robot` has on mount, and stores the result of each completed run. */
-export function useArenaTest(robot: Robot, initialArenaId: ArenaId, shouldStart: boolean) {
+export function useArenaTest({
+  robot,
+  previousParts,
+  initialArenaId,
+  shouldStart,
+}: ArenaTestOptions) {
   const { robots } = useStores();
   const isActive = useIsScreenActive();
   const isMotionReduced = useReducedMotion();
-  const [design] = useState(robot);
+  const [design] = useState(() => {
+    const isSwapped = previousParts && !hasSameParts(previousParts, robot.parts);
+    return { ...robot, previousParts: isSwapped ? previousParts : undefined };
+  });
   const [state, dispatch] = useReducer(
     reduceArenaState,
     createArenaState(initialArenaId, shouldStart ? 'countdown' : 'ready'),
   );
-  const { arenaId, phase, remainingTickCount, timeline } = state;
+  const { arenaId, phase, remainingTickCount, recording, replay } = state;
   const isCountingDown = phase === 'countdown';
 
   const scene = useMemo(
@@ -35,14 +57,15 @@ export function useArenaTest(robot: Robot, initialArenaId: ArenaId, shouldStart:
   );
 
   const createTask = useCallback(
-    () => createTimelineTask(scene, design.parts, arenaId),
+    () => createRecordingTask(scene, design, arenaId),
     [arenaId, design, scene],
   );
-  const setTimeline = useCallback(
-    (result: Timeline) => dispatch({ type: 'setTimeline', timeline: result }),
+  const setRecording = useCallback(
+    (result: TestRecording) => dispatch({ type: 'setRecording', recording: result }),
     [],
   );
-  useTask(isCountingDown ? createTask : null, setTimeline);
+  useTask(isCountingDown ? createTask : null, setRecording);
+  useHintSearch(design.parts, state, isActive, dispatch);
 
   useEffect(() => {
     if (isCountingDown && isActive && remainingTickCount > 0) {
@@ -62,12 +85,23 @@ export function useArenaTest(robot: Robot, initialArenaId: ArenaId, shouldStart:
       robots.recordTestResult(design.id, cue.outcome);
     }
   };
-  const player = usePlayback(isCountingDown ? null : timeline, isActive, handleCue);
+
+  const pauseReplay = useCallback((timeS: number) => dispatch({ type: 'pauseReplay', timeS }), []);
+  const replayTimeS = useReplayClock(replay, isActive, pauseReplay);
+  const timeline = recording && !isCountingDown ? recording.timeline : null;
+  const player = usePlayback(timeline, replay && replayTimeS, isActive, handleCue);
 
   return {
     state,
+    design,
     scene,
     ...player,
+    replayTimeS,
+    pauseReplay,
+    playReplay: () => dispatch({ type: 'playReplay' }),
+    closeReplay: () => dispatch({ type: 'closeReplay' }),
+    requestHint: () => dispatch({ type: 'requestHint' }),
+    togglePicker: () => dispatch({ type: 'togglePicker' }),
     startTest: () => dispatch({ type: 'start' }),
     selectArena: (selectedId: ArenaId) => dispatch({ type: 'selectArena', arenaId: selectedId }),
   };

@@ -1,5 +1,10 @@
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useSceneClock } from '@/hooks/useSceneClock';
@@ -10,18 +15,20 @@ import { sampleTrack } from '../playback/tracks';
 
 /**
  * Plays `timeline` on the UI thread from the moment that it is passed, pausing while `isActive` is
- * false. Calls `onCue` once for each cue, in order, even when frames are dropped.
+ * false. Calls `onCue` once for each cue, in order, even when frames are dropped. While `replayTimeS`
+ * is passed, the scene shows that time of the run and emits no cues.
  */
 export function usePlayback(
   timeline: Timeline | null,
+  replayTimeS: SharedValue<number> | null,
   isActive: boolean,
   onCue: (cue: Cue) => void,
 ) {
-  const timeS = useSceneClock(isActive);
+  const clockS = useSceneClock(isActive && replayTimeS === null);
   const playback = useSharedValue<Playback | null>(null);
   useEffect(() => {
-    playback.set(timeline && { timeline, startTimeS: timeS.get() });
-  }, [playback, timeS, timeline]);
+    playback.set(timeline && { timeline, startTimeS: clockS.get() });
+  }, [clockS, playback, timeline]);
 
   // A cue can arrive from the UI thread after its timeline was removed; the null handler drops it.
   const cueHandlerRef = useRef<typeof onCue | null>(null);
@@ -40,7 +47,7 @@ export function usePlayback(
     () => {
       const current = playback.get();
       return current
-        ? countElapsedCues(current.timeline.cues, timeS.get() - current.startTimeS)
+        ? countElapsedCues(current.timeline.cues, clockS.get() - current.startTimeS)
         : 0;
     },
     (elapsedCount, previousCount) => {
@@ -51,10 +58,20 @@ export function usePlayback(
     },
   );
 
+  const timeS = useDerivedValue(() =>
+    replayTimeS ? (playback.get()?.startTimeS ?? 0) + replayTimeS.get() : clockS.get(),
+  );
+
   const progress = useDerivedValue(() => {
     const current = playback.get();
     return current ? sampleTrack(current.timeline.progress, timeS.get() - current.startTimeS) : 0;
   });
 
-  return { timeS, playback, progress };
+  const previousProgress = useDerivedValue(() => {
+    const current = playback.get();
+    const track = current?.timeline.previousRun?.progress;
+    return current && track ? sampleTrack(track, timeS.get() - current.startTimeS) : 0;
+  });
+
+  return { timeS, playback, progress, previousProgress };
 }

@@ -1,32 +1,23 @@
 import { getItem } from '@/domain/arrays';
-import { listSupportPoints } from '@/domain/colliders';
 import type { Skeleton } from '@/domain/skeleton';
 import { TIME_STEP_S } from '@/physics';
-import { getBodyTransform } from '@/rendering/poses/pose';
+import { approachLevel, computeDownwashLevel, computeTravelM } from '@/rendering/robot/artDrivers';
 import { ARENAS } from '@/simulation/environment/arenas';
 import type { ArenaRun } from '@/simulation/runArenaTest';
 
 // Each function returns one value for each step of a run.
 
-/** A level takes at least 1/6 s to go from 0 to 1, or back. */
-const MAX_LEVEL_CHANGE_PER_STEP = 0.1;
-
 function limitSlewRate(targetLevels: readonly number[]): number[] {
   let level = 0;
   return targetLevels.map((targetLevel) => {
-    level = Math.max(
-      level - MAX_LEVEL_CHANGE_PER_STEP,
-      Math.min(level + MAX_LEVEL_CHANGE_PER_STEP, targetLevel),
-    );
+    level = approachLevel(level, targetLevel);
     return level;
   });
 }
 
-/** From 0 to 1 (thrust equals weight). Balloons lift without moving air, so they give 0. */
 export function listDownwashLevels(skeleton: Skeleton, { samples, weightN }: ArenaRun): number[] {
-  const isPowered = skeleton.parts.some((part) => part.definition.gait === 'fly');
   return limitSlewRate(
-    samples.map(({ forces }) => (isPowered ? Math.min(1, forces.thrust / weightN) : 0)),
+    samples.map(({ forces }) => computeDownwashLevel(skeleton, forces.thrust, weightN)),
   );
 }
 
@@ -56,19 +47,6 @@ export function listGustOffsetsM({ samples, arenaId }: ArenaRun): number[] {
   });
 }
 
-/** Follows a wheel's rim where there is one, so that treads keep turning while they slip. */
-export function listTravelDistancesM(skeleton: Skeleton, { frames, samples }: ArenaRun): number[] {
-  const wheelIndex = skeleton.bodies.findIndex((body) => body.definition.joint.type === 'wheel');
-  const wheel = skeleton.bodies[wheelIndex];
-  if (wheel === undefined) {
-    return samples.map((sample) => sample.torsoX);
-  }
-  const radiusM = Math.max(
-    ...wheel.colliders.flatMap(listSupportPoints).map((point) => point.radiusM),
-  );
-  return frames.map((frame) => {
-    const angleRad =
-      getBodyTransform(frame, wheelIndex).angle - getBodyTransform(frame, wheel.parentIndex).angle;
-    return (wheel.restAngleRad - angleRad) * radiusM;
-  });
+export function listTravelDistancesM(skeleton: Skeleton, { frames }: ArenaRun): number[] {
+  return frames.map((frame) => computeTravelM(skeleton, frame));
 }

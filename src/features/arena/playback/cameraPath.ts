@@ -1,6 +1,8 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { clamp } from '@/physics';
 import type { Bounds } from '@/rendering/bounds';
+import { computeMaxLeadCm, type CameraTarget } from '@/rendering/landscape/camera';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 import {
@@ -8,12 +10,19 @@ import {
   getTerrainSegment,
   type TerrainProfile,
 } from '@/simulation/environment/terrainProfile';
+import type { ArenaRun } from '@/simulation/runArenaTest';
 import type { Task } from '@/simulation/task';
 
 import type { ArenaScene } from '../scene/arenaScene';
-import { computeMaxLeadCm, type CameraTarget } from '../scene/camera';
 import { computeRunPose, type RobotMotion } from './robotMotion';
-import { createTrack, getWindow, sampleTrack, smoothValues, type Track } from './tracks';
+import {
+  createStepTrack,
+  createTrack,
+  getWindow,
+  sampleTrack,
+  smoothValues,
+  type Track,
+} from './tracks';
 
 export type CameraPath = Record<keyof CameraTarget, Track>;
 
@@ -28,6 +37,9 @@ const TAIL_DURATION_S = 1.5;
 const RUN_LEAD_FRACTION = 0.6;
 /** The camera looks backwards when the robot loses more than this within the smoothing window. */
 const MIN_REVERSE_DISTANCE_CM = 8;
+/** The camera stops following the previous robot between these distances, in view widths. */
+const MAX_SHARED_VIEW_DISTANCE = 0.8;
+const MIN_SEPARATE_VIEW_DISTANCE = 1.3;
 
 function listCenterXs(
   boundsList: readonly Bounds[],
@@ -47,6 +59,29 @@ function listCenterXs(
       robotX +
       direction * RUN_LEAD_FRACTION * computeMaxLeadCm(minWidthCm, getItem(boundsList, index))
     );
+  });
+}
+
+/** Moves each of `centerXs` towards the midpoint of the two robots, for as long as both fit. */
+function includePreviousRun(
+  centerXs: readonly number[],
+  boundsList: readonly Bounds[],
+  minWidthCm: number,
+  { samples }: ArenaRun,
+): number[] {
+  const previousX = createStepTrack(samples.map(({ torsoX }) => torsoX * CENTIMETERS_PER_METER));
+  return centerXs.map((centerX, index) => {
+    const bounds = getItem(boundsList, index);
+    const robotX = (bounds.left + bounds.right) / 2;
+    const offsetCm = sampleTrack(previousX, index / SAMPLES_PER_SECOND) - robotX;
+    const maxLeadCm = computeMaxLeadCm(minWidthCm, bounds);
+    const sharedCenterX = robotX + clamp(offsetCm / 2, -maxLeadCm, maxLeadCm);
+    const weight = computeSmoothRamp(
+      Math.abs(offsetCm) / minWidthCm,
+      MIN_SEPARATE_VIEW_DISTANCE,
+      MAX_SHARED_VIEW_DISTANCE,
+    );
+    return centerX + weight * (sharedCenterX - centerX);
   });
 }
 
@@ -76,6 +111,7 @@ export function* createCameraPathTask(
   { robot, framing }: ArenaScene,
   terrain: TerrainProfile,
   motion: RobotMotion,
+  previousRun?: ArenaRun,
 ): Task<CameraPath> {
   const boundsList: Bounds[] = [];
   while (boundsList.length < (motion.durationS + TAIL_DURATION_S) * SAMPLES_PER_SECOND) {
@@ -85,8 +121,9 @@ export function* createCameraPathTask(
   }
 
   const { startTarget, minWidthCm } = framing;
+  const centerXs = listCenterXs(boundsList, minWidthCm, motion.durationS);
   const centerX = createSmoothTrack(
-    listCenterXs(boundsList, minWidthCm, motion.durationS),
+    previousRun ? includePreviousRun(centerXs, boundsList, minWidthCm, previousRun) : centerXs,
     startTarget.centerX,
   );
   yield;

@@ -1,10 +1,9 @@
 import { BADGE_IDS, type BadgeId } from '@/domain/badges';
 import type { Skeleton } from '@/domain/skeleton';
 import { STEPS_PER_SECOND } from '@/physics';
+import { isFootstep, type Impact } from '@/rendering/landscape/effects/contactEvents';
 import type { EffectId } from '@/services/audio/effects';
 import type { ArenaRun } from '@/simulation/runArenaTest';
-
-import { isWheelContact, type Impact } from './contactEvents';
 
 /** An event that playback sends to the JavaScript thread when it passes `stepIndex`. */
 export type Cue = { stepIndex: number } & (
@@ -47,7 +46,7 @@ function listFootstepCues(
   impacts: readonly Impact[],
 ): Cue[] {
   const stepIndices = impacts
-    .filter(({ contact }) => contact.slot === 'legs' && !isWheelContact(skeleton, contact))
+    .filter((impact) => isFootstep(skeleton, impact))
     .map(({ stepIndex }) => stepIndex)
     .filter((stepIndex) => !samples[stepIndex]?.isTippedOver);
   return limitRate(stepIndices, MIN_FOOTSTEP_INTERVAL_STEPS).map((stepIndex, index) => ({

@@ -2,6 +2,7 @@ import { getItem } from '@/domain/arrays';
 import { STEPS_PER_SECOND } from '@/physics';
 import { computePose } from '@/rendering/poses/computePose';
 import { getBodyTransform, type BodyTransform } from '@/rendering/poses/pose';
+import { listPosedSupportPoints, transformPose } from '@/rendering/poses/poseGeometry';
 import type { Rig } from '@/rendering/poses/rig';
 import { ARENAS } from '@/simulation/environment/arenas';
 import {
@@ -11,8 +12,6 @@ import {
   type TerrainProfile,
 } from '@/simulation/environment/terrainProfile';
 import type { ArenaRun } from '@/simulation/runArenaTest';
-
-import { listPosedSupportPoints, transformPose } from './poseGeometry';
 
 /** How a robot moves after the last simulated step. No ending changes its distance. */
 export type Ending =

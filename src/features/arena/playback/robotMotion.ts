@@ -4,12 +4,12 @@ import { computeSmoothRamp } from '@/rendering/landscape/curves';
 import { computePose } from '@/rendering/poses/computePose';
 import { computeIdlePosture, computeOscillation } from '@/rendering/poses/idleAnimation';
 import { getBodyTransform, type Pose } from '@/rendering/poses/pose';
+import { interpolatePoses, transformPose } from '@/rendering/poses/poseGeometry';
 import type { Posture } from '@/rendering/poses/posture';
 import type { Rig } from '@/rendering/poses/rig';
 import type { ArenaRun } from '@/simulation/runArenaTest';
 
 import { planEnding, type Ending } from './planEnding';
-import { interpolatePoses, transformPose } from './poseGeometry';
 
 export type RobotMotion = {
   /** The frames of a run, concatenated. */

@@ -1,10 +1,16 @@
 import { getItem, sumBy } from '@/domain/arrays';
+import { STEPS_PER_SECOND } from '@/physics';
 
 /** A value at regular times from 0. A typed array reaches the UI thread as one copy of its bytes. */
 export type Track = { values: Float32Array; samplesPerSecond: number };
 
 export function createTrack(values: readonly number[], samplesPerSecond: number): Track {
   return { values: new Float32Array(values), samplesPerSecond };
+}
+
+/** `values` has one entry for each simulation step. */
+export function createStepTrack(values: readonly number[]): Track {
+  return createTrack(values, STEPS_PER_SECOND);
 }
 
 /** Interpolates linearly, and holds the first and last values outside the track. */

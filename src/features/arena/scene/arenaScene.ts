@@ -1,10 +1,16 @@
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
 import type { ArenaId, Robot } from '@/domain/records';
 import { buildSkeleton, getSocket, type Socket } from '@/domain/skeleton';
+import type { PartPlacement } from '@/domain/slots';
 import type { Graphics } from '@/rendering/graphics';
+import { computeFraming, type Framing } from '@/rendering/landscape/camera';
 import { recordEffectArt, type EffectArt } from '@/rendering/landscape/effects/effectArt';
 import { recordFlag, type Flag } from '@/rendering/landscape/flag';
-import { recordLandscape, type Landscape } from '@/rendering/landscape/recordLandscape';
+import {
+  recordLandscape,
+  removeParallax,
+  type Landscape,
+} from '@/rendering/landscape/recordLandscape';
 import { CLOUD } from '@/rendering/landscape/shapes/backdropShapes';
 import { createHoop } from '@/rendering/landscape/shapes/balloonShapes';
 import { createDistanceMarks } from '@/rendering/landscape/shapes/markerShapes';
@@ -17,14 +23,26 @@ import { ARENAS, type Arena } from '@/simulation/environment/arenas';
 import { getGroundHeight } from '@/simulation/environment/terrainProfile';
 
 import { ARENA_THEMES } from './arenaThemes';
-import { computeFraming, type Framing } from './camera';
+import { createForceOverlayArt, type ForceOverlayArt } from './forceOverlay';
+import { createPreviousRunOverlay, type PreviousRunOverlay } from './previousRunOverlay';
+
+export type TestDesign = Pick<Robot, 'parts' | 'colorScheme'> & {
+  /** The parts before a swap. */
+  previousParts?: readonly PartPlacement[];
+};
 
 /** The art of an arena that does not depend on the robot. */
-type Course = { landscape: Landscape; effects: EffectArt; markers: Sprite[] };
+type Course = {
+  landscape: Landscape;
+  effects: EffectArt;
+  forceOverlay: ForceOverlayArt;
+  markers: Sprite[];
+};
 
 /** Holds only plain data and Skia objects, so a worklet can capture it. */
 export type ArenaScene = Course & {
   robot: RobotArt;
+  previousRunOverlay: PreviousRunOverlay | null;
   /** The top of the head, or the neck of a headless robot. */
   headTop: Socket;
   flag: Flag;
@@ -68,6 +86,7 @@ function recordCourse(graphics: Graphics, arenaId: ArenaId): Course {
   return {
     landscape,
     effects: recordEffectArt(graphics, landscape.palette),
+    forceOverlay: createForceOverlayArt(graphics),
     markers: markerShapes.map((shape) => recordSprite(graphics, shape, landscape.palette)),
   };
 }
@@ -84,13 +103,9 @@ function createHoops({ environment, finishX, isFlightRequired }: Arena, robotHei
   );
 }
 
-function removeParallax(landscape: Landscape): Landscape {
-  return { ...landscape, layers: landscape.layers.map((layer) => ({ ...layer, parallax: 0 })) };
-}
-
 export function recordArenaScene(
   graphics: Graphics,
-  { parts, colorScheme }: Pick<Robot, 'parts' | 'colorScheme'>,
+  { parts, colorScheme, previousParts }: TestDesign,
   arenaId: ArenaId,
   isMotionReduced = false,
 ): ArenaScene {
@@ -99,7 +114,14 @@ export function recordArenaScene(
 
   const skeleton = buildSkeleton(parts);
   const robot = recordRobotArt(graphics, skeleton, colorScheme);
-  const framing = computeFraming(computeArtBounds(robot.bodies, computePose(robot.rig, {})));
+  const restBounds = computeArtBounds(robot.bodies, computePose(robot.rig, {}));
+  const previousRobot = previousParts
+    ? recordRobotArt(graphics, buildSkeleton(previousParts), colorScheme)
+    : null;
+  const previousRunOverlay =
+    previousRobot && createPreviousRunOverlay(graphics, previousRobot, restBounds);
+  const left = previousRunOverlay?.idleLeftCm ?? restBounds.left;
+  const framing = computeFraming({ ...restBounds, left });
   const hoops = createHoops(ARENAS[arenaId], framing.robotHeightCm);
   const flagHeightCm = Math.max(MIN_FLAG_HEIGHT_CM, framing.robotHeightCm + FLAG_CLEARANCE_CM);
   const { palette } = course.landscape;
@@ -107,6 +129,7 @@ export function recordArenaScene(
     ...course,
     landscape: isMotionReduced ? removeParallax(course.landscape) : course.landscape,
     robot,
+    previousRunOverlay,
     headTop: getSocket(skeleton, 'extra1'),
     flag: recordFlag(graphics, palette, {
       ...getFlagBase(ARENAS[arenaId]),

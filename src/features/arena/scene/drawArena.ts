@@ -1,39 +1,28 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { CENTIMETERS_PER_METER } from '@/domain/colliders';
 import type { Bounds } from '@/rendering/bounds';
 import { STATIC_ART_STATE } from '@/rendering/drawing/artState';
+import { computeCamera, type Viewport } from '@/rendering/landscape/camera';
 import { drawLandscape } from '@/rendering/landscape/drawLandscape';
 import { drawConfettiBurst, drawConfettiShower } from '@/rendering/landscape/effects/confetti';
 import { drawContactShadow } from '@/rendering/landscape/effects/contactShadow';
 import { drawDownwash, drawDust } from '@/rendering/landscape/effects/dust';
-import { drawOrbitingStars } from '@/rendering/landscape/effects/orbitingStars';
+import { drawOrbitingStars, getOrbitCenter } from '@/rendering/landscape/effects/orbitingStars';
 import { drawFlag } from '@/rendering/landscape/flag';
 import { drawSprites } from '@/rendering/landscape/sprites';
-import { composeTransform, getBodyTransform } from '@/rendering/poses/pose';
+import { computeColliderBounds } from '@/rendering/poses/poseGeometry';
 import { drawRobot } from '@/rendering/robot/drawRobot';
 
-import { computeColliderBounds } from '../playback/poseGeometry';
 import type { Playback } from '../playback/timeline';
 import type { ArenaScene } from './arenaScene';
-import { computeCamera, type Viewport } from './camera';
+import { drawForceOverlay } from './forceOverlay';
+import { drawPreviousRunOverlay } from './previousRunOverlay';
 import { sampleScene, type SceneSample } from './sampleScene';
-
-/** Height of the stars above the middle of the head. */
-const STAR_ORBIT_HEIGHT_CM = 46;
 
 function drawTippedStars(canvas: SkCanvas, scene: ArenaScene, sample: SceneSample): void {
   'worklet';
-  const { bodyIndex, offset } = scene.headTop;
-  const headCenter = composeTransform(
-    getBodyTransform(sample.pose, bodyIndex),
-    offset.x / 2,
-    offset.y / 2,
-    0,
-  );
   drawOrbitingStars(canvas, scene.effects, {
-    x: headCenter.x * CENTIMETERS_PER_METER,
-    y: -headCenter.y * CENTIMETERS_PER_METER - STAR_ORBIT_HEIGHT_CM,
+    ...getOrbitCenter(sample.pose, scene.headTop),
     scale: sample.tippedLevel,
     timeS: scene.isMotionReduced ? 0 : sample.artState.time,
   });
@@ -62,6 +51,7 @@ export function drawArena(
   playback: Playback | null,
   viewport: Viewport,
   timeS: number,
+  hasForceOverlay = false,
 ): void {
   'worklet';
   const { landscape, effects } = scene;
@@ -70,7 +60,7 @@ export function drawArena(
   const { transform, visibleBounds } = camera;
   const robotBounds = computeColliderBounds(scene.robot.rig, sample.pose);
   const sceneryState = scene.isMotionReduced ? STATIC_ART_STATE : sample.artState;
-  const hasParticles = playback !== null && !scene.isMotionReduced;
+  const hasParticles = playback !== null && !scene.isMotionReduced && !hasForceOverlay;
 
   canvas.save();
   canvas.translate(transform.x, transform.y);
@@ -90,6 +80,7 @@ export function drawArena(
     });
   }
 
+  drawPreviousRunOverlay(canvas, scene, playback, timeS);
   drawRobot(canvas, scene.robot, sample.pose, sample.artState);
 
   drawSprites(canvas, scene.hoopNearHalves, visibleBounds, sceneryState);
@@ -97,6 +88,10 @@ export function drawArena(
   drawTippedStars(canvas, scene, sample);
   if (hasParticles) {
     drawCelebration(canvas, scene, playback, visibleBounds, timeS);
+  }
+  if (playback && hasForceOverlay) {
+    const runTimeS = timeS - playback.startTimeS;
+    drawForceOverlay(canvas, scene.forceOverlay, playback.timeline.forces, runTimeS);
   }
   canvas.restore();
 }

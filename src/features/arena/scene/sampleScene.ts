@@ -1,49 +1,48 @@
-import { STATIC_ART_STATE, type ArtState } from '@/rendering/drawing/artState';
+import type { ArtState } from '@/rendering/drawing/artState';
+import type { CameraTarget } from '@/rendering/landscape/camera';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
 import { computePose } from '@/rendering/poses/computePose';
 import {
   computeEyeOpenness,
   computeIdleArtState,
   computeIdlePosture,
-  computeOscillation,
 } from '@/rendering/poses/idleAnimation';
 import type { Pose } from '@/rendering/poses/pose';
+import type { Rig } from '@/rendering/poses/rig';
+import { computeTippedGaze } from '@/rendering/robot/artDrivers';
 
 import { sampleCameraPath } from '../playback/cameraPath';
 import { computeRunPose, getRestTimeS } from '../playback/robotMotion';
-import type { Playback } from '../playback/timeline';
+import type { Playback, RobotTracks } from '../playback/timeline';
 import { sampleTrack } from '../playback/tracks';
 import type { ArenaScene } from './arenaScene';
-import type { CameraTarget } from './camera';
+
+type RobotSample = { pose: Pose; artState: ArtState; downwashLevel: number; tippedLevel: number };
 
 /** The state of the robot, the wind and the camera at one time. */
-export type SceneSample = {
-  pose: Pose;
-  artState: ArtState;
-  cameraTarget: CameraTarget;
-  downwashLevel: number;
-  tippedLevel: number;
-};
+export type SceneSample = RobotSample & { cameraTarget: CameraTarget };
 
-const EYE_ROLL_PERIOD_S = 0.8;
-
-function sampleIdleScene(scene: ArenaScene, timeS: number): SceneSample {
+function sampleIdleRobot(scene: ArenaScene, rig: Rig, timeS: number): RobotSample {
   'worklet';
   const ambientTimeS = scene.isMotionReduced ? 0 : timeS;
   return {
-    pose: computePose(scene.robot.rig, computeIdlePosture(ambientTimeS)),
+    pose: computePose(rig, computeIdlePosture(ambientTimeS)),
     artState: {
       ...computeIdleArtState(ambientTimeS),
       wind: scene.meanWindSpeedMps * ambientTimeS,
       eyeOpenness: computeEyeOpenness(timeS),
     },
-    cameraTarget: scene.framing.startTarget,
     downwashLevel: 0,
     tippedLevel: 0,
   };
 }
 
-function samplePlayback(scene: ArenaScene, playback: Playback, timeS: number): SceneSample {
+function samplePlayback(
+  scene: ArenaScene,
+  rig: Rig,
+  playback: Playback<RobotTracks>,
+  timeS: number,
+): RobotSample {
   'worklet';
   const { timeline, startTimeS } = playback;
   const { motion } = timeline;
@@ -57,9 +56,8 @@ function samplePlayback(scene: ArenaScene, playback: Playback, timeS: number): S
   const poweredTimeS = isHovering ? runTimeS : Math.min(runTimeS, motion.durationS);
   const power = isHovering ? 1 : computeSmoothRamp(runTimeS, restTimeS, motion.durationS);
   const tippedLevel = sampleTrack(timeline.tippedLevel, runTimeS);
-  const eyeRollX = computeOscillation(runTimeS + EYE_ROLL_PERIOD_S / 4, EYE_ROLL_PERIOD_S);
   return {
-    pose: computeRunPose(scene.robot.rig, motion, runTimeS, ambientTimeS),
+    pose: computeRunPose(rig, motion, runTimeS, ambientTimeS),
     artState: {
       time: ambientTimeS,
       travel: sampleTrack(timeline.travelM, runTimeS),
@@ -67,21 +65,34 @@ function samplePlayback(scene: ArenaScene, playback: Playback, timeS: number): S
       motor: computeIdleArtState(ambientTimeS - poweredTimeS).motor + poweredTimeS,
       thrustLevel: power * sampleTrack(timeline.thrustLevel, runTimeS),
       eyeOpenness: computeEyeOpenness(timeS),
-      gazeX: (1 - tippedLevel) * STATIC_ART_STATE.gazeX + tippedLevel * eyeRollX,
-      gazeY: tippedLevel * computeOscillation(runTimeS, EYE_ROLL_PERIOD_S),
+      ...computeTippedGaze(tippedLevel, runTimeS),
     },
-    cameraTarget: sampleCameraPath(timeline.cameraPath, elapsedS),
     downwashLevel: power * sampleTrack(timeline.downwashLevel, runTimeS),
     tippedLevel,
   };
 }
 
 /** A pure function of `timeS`, the scene's clock. Without a `playback` the robot waits at the start. */
+export function sampleRobot(
+  scene: ArenaScene,
+  rig: Rig,
+  playback: Playback<RobotTracks> | null,
+  timeS: number,
+): RobotSample {
+  'worklet';
+  return playback
+    ? samplePlayback(scene, rig, playback, timeS)
+    : sampleIdleRobot(scene, rig, timeS);
+}
+
 export function sampleScene(
   scene: ArenaScene,
   playback: Playback | null,
   timeS: number,
 ): SceneSample {
   'worklet';
-  return playback ? samplePlayback(scene, playback, timeS) : sampleIdleScene(scene, timeS);
+  const cameraTarget = playback
+    ? sampleCameraPath(playback.timeline.cameraPath, timeS - playback.startTimeS)
+    : scene.framing.startTarget;
+  return { ...sampleRobot(scene, scene.robot.rig, playback, timeS), cameraTarget };
 }

@@ -8,7 +8,7 @@ import { useRobot } from '@/state/hooks';
 import { ArenaView } from '../components/ArenaView';
 
 export function ArenaScreen({ navigation, route }: ScreenProps<'Arena'>) {
-  const { robotId, arenaId = 'flat', shouldStart = false } = route.params;
+  const { robotId, arenaId = 'flat', previousParts, shouldStart = false } = route.params;
   const robot = useRobot(robotId);
   const isRobotMissing = robot === undefined || robot.deleted;
 
@@ -28,10 +28,11 @@ export function ArenaScreen({ navigation, route }: ScreenProps<'Arena'>) {
       // Discards a run whose design is replaced from another device, so that no stale result is stored.
       key={JSON.stringify([robot.parts, robot.colorScheme])}
       robot={robot}
+      previousParts={previousParts}
       initialArenaId={arenaId}
       shouldStart={shouldStart}
       onBack={navigation.goBack}
-      onSwapPart={(selectedId) => navigation.replace('Builder', { robotId, arenaId: selectedId })}
+      onSwapPart={(params) => navigation.replace('Builder', params)}
     />
   );
 }

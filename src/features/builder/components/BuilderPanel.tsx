@@ -37,6 +37,8 @@ export function BuilderPanel({ design, editor, tray, trayState, dragController }
   const { isTablet } = useWindowLayout();
   // The robot changes color at once; rasterizing the thumbnails again can follow.
   const thumbnailColorScheme = useDeferredValue(design.colorScheme);
+  const closedHintedTab =
+    editor.hintedTraySlot === trayState.slot ? undefined : editor.hintedTraySlot;
 
   return (
     <BottomPanel contentStyle={getContentStyle(tray)}>
@@ -51,12 +53,15 @@ export function BuilderPanel({ design, editor, tray, trayState, dragController }
           <SlotTabs
             tray={tray}
             activeSlot={trayState.slot}
-            highlightedSlot={editor.refusal?.traySlot}
+            highlightedSlot={editor.refusal?.traySlot ?? closedHintedTab}
             colorScheme={thumbnailColorScheme}
             onSelect={trayState.openTab}
           />
           <PartTray
+            // A new list starts at its first tile, or at the hinted one.
+            key={`${trayState.slot}/${tray.isVertical}`}
             slot={trayState.slot}
+            hintedPartId={editor.pendingHint?.partId}
             placements={design.parts}
             colorScheme={thumbnailColorScheme}
             tray={tray}

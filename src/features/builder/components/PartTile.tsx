@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { PartTraitBadge } from '@/components/PartTraitBadge';
 import {
   AppText,
+  AttentionRings,
   CHILD_COLORS,
   RADII,
   SPACING,
@@ -28,12 +29,21 @@ type Props = {
   part: PartDef;
   colorScheme: number;
   isInUse: boolean;
+  isHinted: boolean;
   tray: TrayLayout;
   dragController: DragController;
   onPress: (partId: string) => void;
 };
 
-export function PartTile({ part, colorScheme, isInUse, tray, dragController, onPress }: Props) {
+export function PartTile({
+  part,
+  colorScheme,
+  isInUse,
+  isHinted,
+  tray,
+  dragController,
+  onPress,
+}: Props) {
   const { t } = useTranslation('builder');
   const { sizes } = useWindowLayout();
   const hasLabels = useLabelVisibility();
@@ -41,6 +51,7 @@ export function PartTile({ part, colorScheme, isInUse, tray, dragController, onP
   const { name, description } = usePartText()(partId);
   const traits = listPartTraits(part);
   const { isVertical, tileLength, tileHeight, gap } = tray;
+  const label = [name, ...traits.map((trait) => t(`traits.${trait}`))].join(', ');
 
   const { drags } = dragController;
   const gesture = useTileGesture(dragController, { partId, colorScheme, isVertical });
@@ -56,13 +67,23 @@ export function PartTile({ part, colorScheme, isInUse, tray, dragController, onP
         style={isVertical ? { marginBottom: gap } : { width: tileLength, marginRight: gap }}
       >
         <TapTarget
-          accessibilityLabel={[name, ...traits.map((trait) => t(`traits.${trait}`))].join(', ')}
+          accessibilityLabel={isHinted ? t('hintedPart.label', { label }) : label}
           accessibilityHint={description}
           isSelected={isInUse}
           isSilent
           onPress={() => onPress(partId)}
-          style={[styles.tile, { height: tileHeight }, isInUse && styles.inUseTile]}
+          style={[
+            styles.tile,
+            { height: tileHeight },
+            isInUse && styles.inUseTile,
+            isHinted && styles.hintedTile,
+          ]}
         >
+          {isHinted && (
+            <View style={[styles.rings, { width: tileLength / 2, height: tileLength / 2 }]}>
+              <AttentionRings color={CHILD_COLORS.info} />
+            </View>
+          )}
           <Animated.View style={thumbnailStyle}>
             <PartThumbnail part={part} colorScheme={colorScheme} size={tray.thumbnailSize} />
           </Animated.View>
@@ -71,7 +92,9 @@ export function PartTile({ part, colorScheme, isInUse, tray, dragController, onP
               {name}
             </AppText>
           )}
-          {isInUse && <View style={styles.inUseOutline} />}
+          {(isInUse || isHinted) && (
+            <View style={[styles.outline, isHinted && styles.hintedOutline]} />
+          )}
           <View style={styles.traits}>
             {traits.map((trait) => (
               <PartTraitBadge key={trait} trait={trait} size={sizes.icon} />
@@ -93,11 +116,15 @@ const styles = StyleSheet.create({
     backgroundColor: CHILD_COLORS.background,
   },
   inUseTile: { backgroundColor: CHILD_COLORS.backgroundStrong },
-  inUseOutline: {
+  hintedTile: { backgroundColor: CHILD_COLORS.infoSoft },
+  // The rings stay inside the tile, because the list clips its content.
+  rings: { position: 'absolute' },
+  outline: {
     ...StyleSheet.absoluteFill,
     borderWidth: 3,
     borderRadius: RADII.tile,
     borderColor: CHILD_COLORS.text,
   },
+  hintedOutline: { borderColor: CHILD_COLORS.info },
   traits: { position: 'absolute', top: 5, left: 5, gap: 2 },
 });

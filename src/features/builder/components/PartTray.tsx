@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 // On Android a plain list stops scrolling while any other finger holds an active gesture.
 import { FlatList } from 'react-native-gesture-handler';
@@ -7,7 +7,7 @@ import { listPartsForSlot } from '@/domain/partCatalog';
 import type { PartPlacement, PartSlot } from '@/domain/slots';
 
 import type { DragController } from '../hooks/useDragController';
-import type { TrayLayout } from '../trayLayout';
+import { getCenteringScrollIndex, type TrayLayout } from '../trayLayout';
 import { PartTile } from './PartTile';
 
 /** Mounting a tile rasterizes its thumbnail, so only one viewport on each side is mounted. */
@@ -16,6 +16,8 @@ const TILES_PER_BATCH = 2;
 
 type Props = {
   slot: PartSlot;
+  /** Its tile is highlighted, and in view when the tray mounts. */
+  hintedPartId?: string;
   placements: readonly PartPlacement[];
   colorScheme: number;
   tray: TrayLayout;
@@ -23,9 +25,15 @@ type Props = {
   onPress: (partId: string) => void;
 };
 
-export function PartTray({ slot, placements, ...tileProps }: Props) {
+export function PartTray({ slot, hintedPartId, placements, ...tileProps }: Props) {
   const { isVertical, padding, gap, tileLength, visibleTileCount } = tileProps.tray;
   const parts = useMemo(() => listPartsForSlot(slot), [slot]);
+  const [initialScrollIndex] = useState(() => {
+    const hintedIndex = parts.findIndex(({ id }) => id === hintedPartId);
+    return hintedIndex === -1
+      ? 0
+      : getCenteringScrollIndex(tileProps.tray, hintedIndex, parts.length);
+  });
   const length = tileLength + gap;
   const paddingStyle = isVertical
     ? { paddingTop: padding, paddingBottom: padding - gap }
@@ -33,19 +41,19 @@ export function PartTray({ slot, placements, ...tileProps }: Props) {
 
   return (
     <FlatList
-      // A new list starts at its first tile.
-      key={`${slot}/${isVertical}`}
       testID="part-tray"
       data={parts}
       renderItem={({ item: part }) => (
         <PartTile
           part={part}
           isInUse={placements.some(({ partId }) => partId === part.id)}
+          isHinted={part.id === hintedPartId}
           {...tileProps}
         />
       )}
       horizontal={!isVertical}
       getItemLayout={(_parts, index) => ({ index, length, offset: padding + index * length })}
+      initialScrollIndex={initialScrollIndex}
       initialNumToRender={visibleTileCount}
       maxToRenderPerBatch={TILES_PER_BATCH}
       windowSize={MOUNTED_VIEWPORT_COUNT}

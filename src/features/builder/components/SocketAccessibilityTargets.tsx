@@ -20,7 +20,7 @@ type Props = {
 export function SocketAccessibilityTargets({ view, onPartActivate, onEmptySocketActivate }: Props) {
   const { t } = useTranslation('builder');
   const getPartText = usePartText();
-  const { model, camera, pulsingSlots, selectedSlot } = view;
+  const { model, camera, pulsingSlots, hintedSlot, selectedSlot } = view;
 
   function formatLabel(slot: PlacementSlot): string {
     const socket = t(`sockets.${slot}`);
@@ -42,13 +42,14 @@ export function SocketAccessibilityTargets({ view, onPartActivate, onEmptySocket
   }
 
   return model.sockets.map(({ slot, dragSource }) => {
+    const label = formatLabel(slot);
     const handleActivate = () => (dragSource ? onPartActivate(slot) : onEmptySocketActivate(slot));
     return (
       <View
         key={slot}
         accessible
         role="button"
-        accessibilityLabel={formatLabel(slot)}
+        accessibilityLabel={slot === hintedSlot ? t('hintedPart.label', { label }) : label}
         accessibilityHint={t(dragSource ? 'hints.placedPart' : 'hints.emptySocket')}
         aria-selected={slot === selectedSlot}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -11,6 +11,7 @@ import { findPlacedPart } from '@/domain/skeleton';
 import type { RobotEditor } from '../hooks/useRobotEditor';
 import type { TrayState } from '../hooks/useTrayState';
 import { BUTTON_GAP } from '../scene/workshopLayout';
+import { HintedPartCallout } from './HintedPartCallout';
 import { PlacedPartMenu } from './PlacedPartMenu';
 import { RandomizeButton } from './RandomizeButton';
 import { SaveRefusalCallout } from './SaveRefusalCallout';
@@ -37,6 +38,7 @@ export function StageControls({
   const { t } = useTranslation(['builder', 'recorder']);
   const { sizes, isTablet } = useWindowLayout();
   const selectedPart = editor.selectedSlot && findPlacedPart(design.parts, editor.selectedSlot);
+  const isHintedTabOpen = !trayState.isPaletteOpen && trayState.slot === editor.hintedTraySlot;
 
   return (
     <View
@@ -81,6 +83,9 @@ export function StageControls({
           onFlip={() => editor.flipSlot(selectedPart.slot)}
           onRemove={() => editor.clearSlot(selectedPart.slot)}
         />
+      )}
+      {editor.pendingHint && !selectedPart && !editor.refusal && isHintedTabOpen && (
+        <HintedPartCallout partId={editor.pendingHint.partId} colorScheme={design.colorScheme} />
       )}
       {editor.refusal && (
         <SaveRefusalCallout refusal={editor.refusal} colorScheme={design.colorScheme} />

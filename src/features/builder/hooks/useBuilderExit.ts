@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useRobotNameGenerator } from '@/hooks/useRobotNameGenerator';
 import type { ScreenProps } from '@/navigation/routes';
-import { useHasUnsavedChanges, useIsRobotRemoved } from '@/state/hooks';
+import { useHasUnsavedChanges, useIsRobotRemoved, useRobot } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
 
 import { createSaveRefusal, type SaveRefusal } from '../saveRefusal';

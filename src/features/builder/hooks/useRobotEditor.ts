@@ -10,7 +10,9 @@ import {
   placePart,
   removePart,
 } from '@/domain/placementEdits';
+import { isSamePlacement } from '@/domain/robotRules';
 import { MATCHING_SLOTS, type PartPlacement, type PlacementSlot } from '@/domain/slots';
+import { useDraftDesign } from '@/state/hooks';
 
 import type { SaveRefusal } from '../saveRefusal';
 import type { PartDrop } from '../scene/partDrag';
@@ -20,13 +22,20 @@ import { useDraftHistory } from './useDraftHistory';
 
 export type RobotEditor = ReturnType<typeof useRobotEditor>;
 
-/** Turns each action into an edit of the draft, a scene transition, a sound and a haptic. */
-export function useRobotEditor(robotId: string) {
+/**
+ * Turns each action into an edit of the draft, a scene transition, a sound and a haptic. While the
+ * draft lacks `hintedPlacement`, a tap on the tile of its part makes exactly that placement.
+ */
+export function useRobotEditor(robotId: string, hintedPlacement?: PartPlacement) {
   const { canUndo, applyEdit, undoEdit, getParts } = useDraftHistory(robotId);
   const playFeedback = useBuilderFeedback();
   const [transition, setTransition] = useState(EMPTY_TRANSITION);
   const [selectedSlot, setSelectedSlot] = useState<PlacementSlot | null>(null);
   const [refusal, setRefusal] = useState<SaveRefusal | null>(null);
+  const isHintApplied = useDraftDesign(robotId).parts.some(
+    (placement) => hintedPlacement && isSamePlacement(placement, hintedPlacement),
+  );
+  const pendingHint = isHintApplied ? undefined : hintedPlacement;
 
   function startTransition(feedbackId: FeedbackId, fields: Partial<SceneTransition>) {
     playFeedback(feedbackId);
@@ -52,7 +61,9 @@ export function useRobotEditor(robotId: string) {
   function tapTrayPart(partId: string) {
     const part = getPart(partId);
     const slot = findTapTarget(getParts(), part);
-    if (slot) {
+    if (partId === pendingHint?.partId) {
+      setParts(placePart(getParts(), pendingHint), 'snap', { changedSlots: [pendingHint.slot] });
+    } else if (slot) {
       setParts(placePart(getParts(), { partId, slot, flipped: false }), 'snap');
     } else {
       playFeedback('press');
@@ -86,6 +97,9 @@ export function useRobotEditor(robotId: string) {
     transition,
     selectedSlot,
     refusal,
+    pendingHint,
+    hintedTraySlot: pendingHint && getPart(pendingHint.partId).slot,
+    isHintApplied,
     canUndo,
     tapTrayPart,
     toggleSelection,

@@ -11,7 +11,7 @@ import type { RobotEditor } from './useRobotEditor';
 
 export function useWorkshopView(
   { parts, colorScheme }: RobotDesign,
-  { selectedSlot, refusal }: RobotEditor,
+  { selectedSlot, refusal, pendingHint }: RobotEditor,
   layout: WorkshopLayout,
   traySlot: PartSlot,
 ): WorkshopView {
@@ -24,8 +24,9 @@ export function useWorkshopView(
     () => ({
       ...createWorkshopView(model, layout, traySlot),
       pulsingSlots: refusal?.pulsingSlots ?? [],
+      hintedSlot: pendingHint?.slot ?? null,
       selectedSlot,
     }),
-    [layout, model, refusal, selectedSlot, traySlot],
+    [layout, model, pendingHint, refusal, selectedSlot, traySlot],
   );
 }

@@ -150,6 +150,9 @@ function selectMarkerStyle(
   if (view.pulsingSlots.includes(slot)) {
     return 'pulsing';
   }
+  if (view.hintedSlot === slot) {
+    return 'hinted';
+  }
   return view.markedSlots.includes(slot) ? 'empty' : null;
 }
 

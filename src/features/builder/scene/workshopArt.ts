@@ -21,7 +21,7 @@ const PALETTE = {
 
 type Role = keyof typeof PALETTE;
 
-export type MarkerStyle = 'empty' | 'matching' | 'pulsing';
+export type MarkerStyle = 'empty' | 'matching' | 'pulsing' | 'hinted';
 
 /** Everything in the workshop except the robot. */
 export type WorkshopArt = {
@@ -115,6 +115,10 @@ export function recordWorkshopArt(graphics: Graphics, layout: WorkshopLayout): W
       matching: {
         halo: recordScaledShapes([createHalo('success', 0.08)]),
         socket: recordScaledShapes(listSocketShapes('matchingStroke')),
+      },
+      hinted: {
+        halo: recordScaledShapes([createHalo('info', 0.24)]),
+        socket: recordScaledShapes(listSocketShapes('text')),
       },
       pulsing: {
         halo: recordScaledShapes([createHalo('primary', 0.24)]),

@@ -27,7 +27,7 @@ const REFERENCE_STAGE_HEIGHT = 420;
 /** The camera always shows this area (cm), so that a small build is not magnified. */
 const MIN_VISIBLE_BOUNDS: Bounds = { left: -45, top: -165, right: 45, bottom: 0 };
 /** Room for the idle motion and for a small jump. */
-const CAMERA_MARGINS = { side: SPACING.xxs, top: SPACING.md };
+const CAMERA_MARGINS = { side: SPACING.lg, button: SPACING.xxs, top: SPACING.md };
 
 export function computeWorkshopLayout(
   { width, height, sizes }: WindowLayout,
@@ -54,12 +54,12 @@ function computeMaxScale(bounds: Bounds, { stage, origin, buttonColumn }: Worksh
   const reachCm = Math.max(-bounds.left, bounds.right);
   // A body that hangs below the origin has no height to limit.
   const heightCm = Math.max(-bounds.top, Number.EPSILON);
-  const halfWidth = stage.right - origin[0] - CAMERA_MARGINS.side;
+  const halfWidth = stage.right - origin[0];
   const height = origin[1] - stage.top - CAMERA_MARGINS.top;
-  const scaleBetweenColumns = (halfWidth - buttonColumn.width) / reachCm;
+  const scaleBetweenColumns = (halfWidth - buttonColumn.width - CAMERA_MARGINS.button) / reachCm;
   const scaleBelowColumns = (height - buttonColumn.height) / heightCm;
   return Math.min(
-    halfWidth / reachCm,
+    (halfWidth - CAMERA_MARGINS.side) / reachCm,
     height / heightCm,
     Math.max(scaleBetweenColumns, scaleBelowColumns),
   );

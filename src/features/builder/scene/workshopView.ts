@@ -13,11 +13,13 @@ export type WorkshopView = {
   markedSlots: readonly PlacementSlot[];
   /** Slots that a refused save points at. */
   pulsingSlots: readonly PlacementSlot[];
+  /** The socket that a hint from the Test Arena changes. */
+  hintedSlot: PlacementSlot | null;
   /** Its part is outlined and drawn in front of the others. */
   selectedSlot: PlacementSlot | null;
 };
 
-/** Returns a view without a selection or a refused save. `traySlot` is the open tab. */
+/** Returns a view without a selection, a hint or a refused save. `traySlot` is the open tab. */
 export function createWorkshopView(
   model: RobotModel,
   layout: WorkshopLayout,
@@ -28,6 +30,7 @@ export function createWorkshopView(
     camera: fitCamera(listContentBounds(model), layout),
     markedSlots: listMarkedSlots(model, traySlot),
     pulsingSlots: [],
+    hintedSlot: null,
     selectedSlot: null,
   };
 }

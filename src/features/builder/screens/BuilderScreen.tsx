@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ShowroomFullDialog } from '@/components/showroom-full/ShowroomFullDialog';
 import { IconButton, ScreenHeader, ScreenLayout, useWindowLayout } from '@/design-system';
+import { getPart } from '@/domain/partCatalog';
 import type { PartSlot, PlacementSlot } from '@/domain/slots';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
-import { useDraftDesign, useDraftRobotId, useRobot } from '@/state/hooks';
+import { useDraftDesign, useDraftRobotId, useRobot, useShowroomRobots } from '@/state/hooks';
 
 import { BuilderPanel } from '../components/BuilderPanel';
+import { BuilderTutorial } from '../components/BuilderTutorial';
 import { ColorSchemePicker } from '../components/ColorSchemePicker';
 import { DetachedPartsLayer } from '../components/DetachedPartsLayer';
 import { SocketAccessibilityTargets } from '../components/SocketAccessibilityTargets';
@@ -25,9 +27,17 @@ import { useWorkshopView } from '../hooks/useWorkshopView';
 import { computeBuildThrustToWeight } from '../scene/sceneTransition';
 
 /** After a test the legs are the likeliest swap; a new robot starts with its torso. */
-function getInitialTab({ robotId, arenaId }: RouteParams['Builder']): PartSlot {
+function getInitialTab({
+  robotId,
+  arenaId,
+  traySlot,
+  hintedPlacement,
+}: RouteParams['Builder']): PartSlot {
+  if (hintedPlacement) {
+    return getPart(hintedPlacement.partId).slot;
+  }
   if (arenaId) {
-    return 'legs';
+    return traySlot ?? 'legs';
   }
   return robotId ? 'head' : 'torso';
 }
@@ -39,10 +49,11 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
   const robotId = useDraftRobotId(params.robotId);
   const design = useDraftDesign(robotId);
   const isNewRobot = useRobot(robotId) === undefined;
+  const isFirstRobot = useShowroomRobots().length === 0;
 
   const layout = useBuilderLayout();
   const trayState = useTrayState(getInitialTab(params));
-  const editor = useRobotEditor(robotId);
+  const editor = useRobotEditor(robotId, params.hintedPlacement);
   const view = useWorkshopView(design, editor, layout.workshop, trayState.slot);
   const dragController = useDragController(view, editor);
   const exit = useBuilderExit(screenProps, robotId, (refusal) => {
@@ -94,6 +105,14 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
         colorScheme={design.colorScheme}
         drags={dragController.drags}
       />
+      {isFirstRobot && !exit.isUnsavedChangesDialogOpen && (
+        <BuilderTutorial
+          parts={design.parts}
+          stage={layout.workshop.stage}
+          tray={layout.tray}
+          trayState={trayState}
+        />
+      )}
       {exit.isShowroomFullDialogOpen && <ShowroomFullDialog onClose={exit.closeDialog} />}
       {exit.isUnsavedChangesDialogOpen && (
         <UnsavedChangesDialog
@@ -113,6 +132,7 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
       size="largeControl"
       accessibilityLabel={t('save')}
       isSilent
+      isHighlighted={editor.isHintApplied}
       onPress={exit.saveRobot}
     />
   );

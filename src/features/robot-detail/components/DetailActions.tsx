@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ShowroomFullIcon } from '@/components/showroom-full/ShowroomFullIcon';
+import { TutorialPointer } from '@/components/tutorial/TutorialPointer';
 import { ActionTile, PrimaryButton, SPACING } from '@/design-system';
 import { useIsShowroomFull } from '@/state/hooks';
 
 type Props = {
   isTestHighlighted: boolean;
+  hasTutorial: boolean;
   onTest: () => void;
   onEdit: () => void;
   onDance: () => void;
@@ -21,6 +23,7 @@ type Props = {
 
 export function DetailActions({
   isTestHighlighted,
+  hasTutorial,
   onTest,
   onEdit,
   onDance,
@@ -32,12 +35,15 @@ export function DetailActions({
 
   return (
     <>
-      <PrimaryButton
-        icon={Play}
-        label={t('test')}
-        isHighlighted={isTestHighlighted}
-        onPress={onTest}
-      />
+      <View style={styles.testButton}>
+        <PrimaryButton
+          icon={Play}
+          label={t('test')}
+          isHighlighted={isTestHighlighted}
+          onPress={onTest}
+        />
+        {hasTutorial && <TutorialPointer stepId="test" />}
+      </View>
       <View style={styles.tiles}>
         <ActionTile icon={Wrench} tone="selected" label={t('edit')} onPress={onEdit} />
         <ActionTile icon={Music} tone="success" label={t('dance:open')} onPress={onDance} />
@@ -54,5 +60,7 @@ export function DetailActions({
 }
 
 const styles = StyleSheet.create({
+  // Keeps the pointer above the tiles.
+  testButton: { zIndex: 1 },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -9,7 +9,7 @@ export function useDetailNavigation(
   { navigation, route }: ScreenProps<'RobotDetail'>,
   robot: Robot | undefined,
 ) {
-  const { robotId, arenaId } = route.params;
+  const { robotId, arenaId, previousParts } = route.params;
   const isFocused = useIsFocused();
   const focusSlot = robot?.showroomSlot;
   const isAvailable = robot !== undefined && !robot.deleted;
@@ -30,12 +30,17 @@ export function useDetailNavigation(
 
   return {
     goBack: () => navigation.popTo('Showroom', { focusSlot }),
-    openBuilder: () => navigation.navigate('Builder', { robotId, arenaId }),
+    openBuilder: () => navigation.navigate('Builder', { robotId, arenaId, previousParts }),
     openDance: () => navigation.navigate('Dance', { robotId }),
     openStickerMaker: () => navigation.navigate('StickerMaker', { robotId }),
     openArena() {
-      navigation.setParams({ arenaId: undefined });
-      navigation.navigate('Arena', { robotId, arenaId, shouldStart: arenaId !== undefined });
+      navigation.setParams({ arenaId: undefined, previousParts: undefined });
+      navigation.navigate('Arena', {
+        robotId,
+        arenaId,
+        previousParts,
+        shouldStart: arenaId !== undefined,
+      });
     },
     showPedestalOf(otherRobot: Robot) {
       if (navigation.isFocused()) {

@@ -96,6 +96,7 @@ function RobotDetail({ navigation, route, robot, detailNavigation }: Props) {
         {robot.lastTest && <LastTestSummary result={robot.lastTest} />}
         <DetailActions
           isTestHighlighted={route.params.arenaId !== undefined}
+          hasTutorial={dialogName === null}
           onTest={detailNavigation.openArena}
           onEdit={detailNavigation.openBuilder}
           onDance={detailNavigation.openDance}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ShowroomFullIcon } from '@/components/showroom-full/ShowroomFullIcon';
+import { TutorialPointer } from '@/components/tutorial/TutorialPointer';
 import { AppText, PrimaryButton, useWindowLayout } from '@/design-system';
 import { COLOR_SCHEME_IDS } from '@/domain/colorSchemes';
 import { MAX_ROBOTS_PER_PROFILE } from '@/domain/robotRules';
@@ -16,9 +17,9 @@ const MAX_WIDTH = 420;
 const PICTOGRAM_PART = findPlacedPart(SAMPLE_BUILDS.walker, 'head')?.definition;
 const PICTOGRAM_COLOR_SCHEME = COLOR_SCHEME_IDS.indexOf('bumblebee');
 
-type Props = { isFull: boolean; isHighlighted: boolean; onPress: () => void };
+type Props = { isFull: boolean; isHighlighted: boolean; hasTutorial: boolean; onPress: () => void };
 
-export function NewRobotButton({ isFull, isHighlighted, onPress }: Props) {
+export function NewRobotButton({ isFull, isHighlighted, hasTutorial, onPress }: Props) {
   const { t } = useTranslation('showroom');
   const { sizes } = useWindowLayout();
 
@@ -54,6 +55,7 @@ export function NewRobotButton({ isFull, isHighlighted, onPress }: Props) {
         />
       )}
       {isHighlighted && <HintArrow accessibilityLabel={t('empty.prompt')} />}
+      {hasTutorial && <TutorialPointer stepId="newRobot" />}
     </View>
   );
 }

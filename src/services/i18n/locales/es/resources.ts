@@ -5,6 +5,7 @@ import arena from './arena.json';
 import builder from './builder.json';
 import common from './common.json';
 import dance from './dance.json';
+import freePlay from './freePlay.json';
 import manual from './manual.json';
 import parent from './parent.json';
 import profiles from './profiles.json';
@@ -12,6 +13,8 @@ import recorder from './recorder.json';
 import robotDetail from './robotDetail.json';
 import showroom from './showroom.json';
 import stickers from './stickers.json';
+import tv from './tv.json';
+import tutorial from './tutorial.json';
 
 export const ES_RESOURCES = {
   account,
@@ -19,6 +22,7 @@ export const ES_RESOURCES = {
   builder,
   common,
   dance,
+  freePlay,
   manual,
   manualContent,
   parent,
@@ -27,4 +31,6 @@ export const ES_RESOURCES = {
   robotDetail,
   showroom,
   stickers,
+  tv,
+  tutorial,
 };

@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+
+import type { ArenaId } from '@/domain/records';
+import { EN_RESOURCES } from '@/services/i18n/locales/en/resources';
+import { ES_RESOURCES } from '@/services/i18n/locales/es/resources';
+
+import { getSocket } from '../../../e2e/support/builder';
+import { startTouch } from '../../../e2e/support/touch';
+import type { Scenario } from '../Scenario';
+import { advanceScene, installClock, pauseClock, tapAndAdvance } from '../steppedClock';
+
+type Steps = NonNullable<Scenario['runSteps']>;
+
+/** Covers the countdown and the run. */
+const TEST_DURATION_MS = 13_500;
+
+/** Matches a label in either language. */
+function matchLabel(selectLabel: (resources: typeof EN_RESOURCES) => string): RegExp {
+  return new RegExp(`^(${[EN_RESOURCES, ES_RESOURCES].map(selectLabel).join('|')})$`);
+}
+
+const GO_LABEL = matchLabel(({ arena }) => arena.go);
+const HINT_LABEL = matchLabel(({ arena }) => arena.hint.request);
+const REPLAY_LABEL = matchLabel(({ arena }) => arena.replay.open);
+const SWAP_LABEL = matchLabel(({ arena }) => arena.swapPart);
+const SAVE_LABEL = matchLabel(({ builder }) => builder.save);
+const TEST_LABEL = matchLabel(({ robotDetail }) => robotDetail.test);
+const HINTED_LABEL = matchLabel(({ builder }) =>
+  builder.hintedPart.label.replace('{{label}}', '[^:]*'),
+);
+
+const showHint: Steps = async (page, captureFrame) => {
+  await tapAndAdvance(page, GO_LABEL, TEST_DURATION_MS);
+  await captureFrame('explanation');
+  await tapAndAdvance(page, HINT_LABEL);
+};
+
+const showReplay: Steps = async (page, captureFrame) => {
+  await showHint(page, captureFrame);
+  await captureFrame('hint');
+  await tapAndAdvance(page, REPLAY_LABEL, 5000);
+  await captureFrame('playing');
+  // A paused replay draws its frame only once, so `advanceScene` would discard it.
+  await (await startTouch(page, page.getByRole('slider'))).release();
+  await page.clock.resume();
+};
+
+const followHint: Steps = async (page, captureFrame) => {
+  await showHint(page, captureFrame);
+  await captureFrame('hint');
+  await tapAndAdvance(page, SWAP_LABEL, 250);
+  await captureFrame('builder');
+  await tapAndAdvance(page, HINTED_LABEL);
+  await captureFrame('applied');
+  await tapAndAdvance(page, SAVE_LABEL);
+  await tapAndAdvance(page, TEST_LABEL, 250);
+  await captureFrame('countdown');
+  await advanceScene(page, 4000);
+  await captureFrame('run');
+  await advanceScene(page, 7500);
+};
+
+const showSearch: Steps = async (page) => {
+  await tapAndAdvance(page, GO_LABEL);
+  // The countdown has simulated the run. Dropping later chunks leaves the search unfinished.
+  await page.evaluate(`{
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, ...options) =>
+      callback.name === 'advanceTask' ? 0 : startTimer(callback, ...options);
+    undefined;
+  }`);
+  await advanceScene(page, TEST_DURATION_MS);
+  await tapAndAdvance(page, HINT_LABEL);
+};
+
+const showFlipHint: Steps = async (page, captureFrame) => {
+  await advanceScene(page, 0);
+  await tapAndAdvance(page, getSocket(page, 'Legs'));
+  await tapAndAdvance(page, /^Flip/);
+  await tapAndAdvance(page, SAVE_LABEL);
+  await tapAndAdvance(page, TEST_LABEL);
+  await showHint(page, captureFrame);
+};
+
+function createScenario(name: string, query: Scenario['query'], runSteps: Steps): Scenario {
+  return {
+    name,
+    query: { sample: true, ...query },
+    preparePage: installClock,
+    async runSteps(page, captureFrame) {
+      await pauseClock(page);
+      await runSteps(page, captureFrame);
+    },
+  };
+}
+
+function createArenaQuery(profile: string, robot: string, arena: ArenaId): Scenario['query'] {
+  return { screen: 'Arena', profile, robot, arena };
+}
+
+export const SCENARIOS: Scenario[] = [
+  createScenario('replay', createArenaQuery('Mia', 'Wobble', 'flat'), showReplay),
+  createScenario('icons', createArenaQuery('Theo', 'Beep', 'gap'), showReplay),
+  createScenario('loop', createArenaQuery('Mia', 'Dash', 'gap'), followHint),
+  createScenario('none', createArenaQuery('Mia', 'Wobble', 'sky'), showHint),
+  createScenario('searching', createArenaQuery('Mia', 'Blub', 'stairs'), showSearch),
+  createScenario('flip', { screen: 'Builder', profile: 'Mia', robot: 'Rumble' }, showFlipHint),
+];

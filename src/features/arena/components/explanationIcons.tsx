@@ -1,0 +1,47 @@
+import ArrowBigLeft from 'lucide-react-native/icons/arrow-big-left';
+import Banana from 'lucide-react-native/icons/banana';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Plus from 'lucide-react-native/icons/plus';
+import Turtle from 'lucide-react-native/icons/turtle';
+import Weight from 'lucide-react-native/icons/weight';
+import Svg, { Path } from 'react-native-svg';
+
+import type { IconComponent } from '@/design-system';
+
+import type { ExplanationId } from '../explanation';
+
+/** `pathData` is on lucide's 24-unit grid. */
+function createPathIcon(pathData: string): IconComponent {
+  return function PathIcon({ size, color, strokeWidth }) {
+    return (
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={pathData}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    );
+  };
+}
+
+const SeesawIcon = createPathIcon('M2 9l20 9M11 14l-4 7h8zM19 6a3.2 3.2 0 1 0 .01 0');
+const StairsIcon = createPathIcon('M3 20v-5h6v-5h6V5h6v15z');
+const GapIcon = createPathIcon('M1 12h5v9h12v-9h5M12 3v10M9 10l3 3 3-3');
+
+export const EXPLANATION_ICONS: Record<ExplanationId, IconComponent> = {
+  topHeavy: Weight,
+  lopsided: SeesawIcon,
+  legsTooWeak: BatteryLow,
+  feetSlipping: Banana,
+  stoppedByStep: StairsIcon,
+  fellInGap: GapIcon,
+  tooHeavyToLift: Weight,
+  noLift: Plus,
+  noLegs: Plus,
+  goingBackwards: ArrowBigLeft,
+  tooSlow: Turtle,
+};
