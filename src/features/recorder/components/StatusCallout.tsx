@@ -5,9 +5,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Speech from 'lucide-react-native/icons/speech';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   HintCallout,
@@ -17,6 +16,7 @@ import {
   type IconComponent,
   type Tone,
 } from '@/design-system';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 import type { RecorderStatus } from '../recorderStatus';
 
@@ -38,12 +38,7 @@ export function StatusCallout({ status }: Props) {
   const { sizes } = useWindowLayout();
   const message = t(`messages.${status}`);
   const isRecording = status === 'recording';
-
-  useEffect(() => {
-    if (!isRecording) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isRecording, message]);
+  useScreenReaderAnnouncement(isRecording ? null : message);
 
   return (
     <View aria-hidden={isRecording}>

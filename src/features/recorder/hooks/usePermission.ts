@@ -43,6 +43,6 @@ export function usePermission() {
   return {
     permission,
     requestPermission: () => applyResponse(microphone.requestPermission()),
-    openSettings,
+    openSettings: () => void openSettings(),
   };
 }
