@@ -150,6 +150,34 @@ function renderTumble(): Signal {
   ]);
 }
 
+/** Four bursts of noise, one for each shake of a tree. */
+function renderRustle(): Signal {
+  const bursts = [2400, 3200, 2700, 3500].map((centerHz, index) => ({
+    signal: renderNoise({ centerHz, durationS: 0.22, attackS: 0.04, releaseS: 0.16 }),
+    startS: 0.14 * index,
+    gain: 0.75 ** index,
+  }));
+  return mixLayers(bursts);
+}
+
+/** A soft hiss under a run of drips. */
+function renderRain(): Signal {
+  const hiss = renderNoise({ centerHz: 3400, durationS: 1.3, attackS: 0.15, releaseS: 0.7 });
+  const drips = ['E6', 'C6', 'G6', 'D6', 'A6', 'E6', 'C6', 'G6'].map((noteName) =>
+    renderSlide('G5', noteName, 0.06),
+  );
+  return mixLayers([{ signal: hiss, gain: 0.45 }, { signal: mixSequence(drips, 0.14) }]);
+}
+
+function renderBirdsong(): Signal {
+  const calls = [
+    renderSlide('A6', 'E7', 0.07),
+    renderSlide('A6', 'G7', 0.07),
+    renderSlide('G7', 'C7', 0.16),
+  ];
+  return mixSequence(calls, 0.1);
+}
+
 function renderBadge(): Signal {
   return mixLayers([
     { signal: renderArpeggio(renderBell, ['G5', 'C6', 'E6', 'G6'], 0.055) },
@@ -202,6 +230,9 @@ export const EFFECT_DESIGNS: Record<EffectId, EffectDesign> = {
   stepRight: { render: () => renderStep('C5'), loudnessLufs: -29 },
   hop: { render: renderHop, loudnessLufs: -23 },
   tumble: { render: renderTumble, loudnessLufs: -20 },
+  rustle: { render: renderRustle, loudnessLufs: -25 },
+  rain: { render: renderRain, loudnessLufs: -25 },
+  birdsong: { render: renderBirdsong, loudnessLufs: -25 },
   badge: { render: renderBadge, loudnessLufs: -18 },
   finish: { render: renderFinish, loudnessLufs: -16 },
 };

@@ -10,6 +10,7 @@ import { TvGuideScreen } from '@/features/account/screens/TvGuideScreen';
 import { ArenaScreen } from '@/features/arena/screens/ArenaScreen';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { DanceScreen } from '@/features/dance/screens/DanceScreen';
+import { FreePlayScreen } from '@/features/free-play/screens/FreePlayScreen';
 import { ManualChapterScreen } from '@/features/manual/screens/ManualChapterScreen';
 import { ManualContentsScreen } from '@/features/manual/screens/ManualContentsScreen';
 import { ManualPageScreen } from '@/features/manual/screens/ManualPageScreen';
@@ -57,6 +58,7 @@ export function AppStack() {
       <Stack.Screen name="RobotDetail" component={RobotDetailScreen} />
       <Stack.Screen name="Builder" component={BuilderScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Arena" component={ArenaScreen} options={NO_BACK_SWIPE} />
+      <Stack.Screen name="FreePlay" component={FreePlayScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Dance" component={DanceScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Recorder" component={RecorderScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="StickerMaker" component={StickerMakerScreen} />

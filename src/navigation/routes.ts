@@ -34,6 +34,7 @@ export type RouteParams = {
     hintedPlacement?: PartPlacement;
   };
   Arena: RetestParams & { robotId: string; shouldStart?: boolean };
+  FreePlay: { robotId: string };
   Dance: { robotId: string };
   /** Changes the sound of the robot's draft. `robotId` may be that of a new robot. */
   Recorder: { robotId: string };

@@ -31,6 +31,8 @@ export type SimulationState = {
   input: ControlInput;
   /** Follows `input.direction` at a limited rate. */
   throttle: number;
+  /** Replaces the facing of every forward thruster. With null, each follows its own part. */
+  thrusterFacing: number | null;
   /** Multipliers of the legs' speed and torque. */
   legSpeedFactor: number;
   legTorqueFactor: number;

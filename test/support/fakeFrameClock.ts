@@ -9,6 +9,7 @@ export function installFakeFrameClock(frameDurationMs = DEFAULT_FRAME_DURATION_M
   jest.useFakeTimers();
   globalThis.requestAnimationFrame = (callback) =>
     Number(setTimeout(() => callback(performance.now()), frameDurationMs));
+  globalThis.cancelAnimationFrame = (requestId) => clearTimeout(requestId ?? undefined);
 }
 
 /** Call it after each test that installed the clock. */

@@ -14,6 +14,9 @@ export const EFFECT_IDS = [
   'stepRight',
   'hop',
   'tumble',
+  'rustle',
+  'rain',
+  'birdsong',
   'badge',
   'finish',
 ] as const;

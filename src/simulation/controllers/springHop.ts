@@ -1,5 +1,6 @@
 import type { MechanismOf } from '@/domain/mechanisms';
 import type { SkeletonPart } from '@/domain/skeleton';
+import { EARTH_GRAVITY_MPS2 } from '@/domain/thrustToWeight';
 import {
   clamp,
   getJointLinearSpeed,
@@ -39,6 +40,8 @@ const SPEED_CORRECTION_GAIN = 0.06;
 const PUSH_MOTOR_SPEED_MPS = 5;
 const PRELOAD_STEP_COUNT = 9;
 const PRELOAD_FORCE_FACTOR = 1.5;
+/** A slower landing loads the spring too little for a commanded jump. */
+const MAX_SOFT_LANDING_SPEED_MPS = 1;
 const MAX_STANCE_STEP_COUNT = 30;
 /** The push ends at this vertical speed, which bounds the height of a light robot's hop. */
 const HOP_SPEED_MPS = 2.8;
@@ -66,7 +69,10 @@ function aimLeg(state: SimulationState, leg: SpringLeg, targetSpeedMps: number):
 
 /** Compresses the spring for a hop that has no landing to load it. */
 function* preloadSpring(state: SimulationState, leg: SpringLeg, forceN: number): LegMotion {
-  for (let stepIndex = 0; stepIndex < PRELOAD_STEP_COUNT; stepIndex++) {
+  // The robot falls onto the shortened spring, which takes a time proportional to 1 / √g.
+  const stepCount =
+    PRELOAD_STEP_COUNT * Math.sqrt(EARTH_GRAVITY_MPS2 / state.environment.gravityMps2);
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
     setSliderForce(leg, -PRELOAD_FORCE_FACTOR * forceN);
     setLegAngle(state, leg, (1 - SWING_SMOOTHING) * leg.angle);
     yield;
@@ -137,7 +143,8 @@ export function* performSpringHopping(
       setLegAngle(state, leg, (1 - SWING_SMOOTHING) * leg.angle);
       yield;
     } else {
-      if (!wasAirborne) {
+      const isSoftLanding = -state.centerOfMass.velocityY < MAX_SOFT_LANDING_SPEED_MPS;
+      if (!wasAirborne || (state.isJumpRequested && isSoftLanding)) {
         yield* preloadSpring(state, leg, forceN);
       }
       yield* performStance(state, leg, forceN, velocity.x);

@@ -82,7 +82,8 @@ export function createForwardThrustController(
   const mount = getItem(robot.links, part.firstBodyIndex);
 
   return () => {
-    const forceX = isTippedOver(robot) ? 0 : force * getFacing(part) * state.throttle;
+    const facing = state.thrusterFacing ?? getFacing(part);
+    const forceX = isTippedOver(robot) ? 0 : force * facing * state.throttle;
     applyForceAtPoint(robot.torso, { x: forceX, y: 0 }, getLinkOrigin(mount));
     state.forces.forwardThrust += forceX;
   };

@@ -1,4 +1,5 @@
 import badge from '@assets/audio/effects/badge.wav';
+import birdsong from '@assets/audio/effects/birdsong.wav';
 import countdownGo from '@assets/audio/effects/countdownGo.wav';
 import countdownTick from '@assets/audio/effects/countdownTick.wav';
 import finish from '@assets/audio/effects/finish.wav';
@@ -7,8 +8,10 @@ import hop from '@assets/audio/effects/hop.wav';
 import paint from '@assets/audio/effects/paint.wav';
 import pickUp from '@assets/audio/effects/pickUp.wav';
 import press from '@assets/audio/effects/press.wav';
+import rain from '@assets/audio/effects/rain.wav';
 import refused from '@assets/audio/effects/refused.wav';
 import remove from '@assets/audio/effects/remove.wav';
+import rustle from '@assets/audio/effects/rustle.wav';
 import saved from '@assets/audio/effects/saved.wav';
 import snap from '@assets/audio/effects/snap.wav';
 import stepLeft from '@assets/audio/effects/stepLeft.wav';
@@ -46,6 +49,9 @@ export const AUDIO_ASSETS: Record<AudioAssetId, number> = {
   stepRight,
   hop,
   tumble,
+  rustle,
+  rain,
+  birdsong,
   badge,
   finish,
   thrust,

@@ -1,0 +1,264 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+
+import { EXTREME_BUILDS } from '../../../bench/behavior/builds';
+import { createLightBuild } from '../../simulation/free-play/playgroundFixtures';
+import { renderArena } from '../../support/arena';
+import { emitAppStateChange } from '../../support/emitAppStateChange';
+import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
+import { findWorkletViolations } from '../../support/findWorkletViolations';
+import { getGesture, startManualTouch } from '../../support/manualGesture';
+import { pressButton } from '../../support/userActions';
+import { getFrame, getSceneProps, getTorso, holdButton, renderFreePlay } from './renderFreePlay';
+import { CLOUD_POINT, ROBOT_POINT } from './sessionFixtures';
+
+const INTRO = 'Hold the arrows, or pick me up and throw me!';
+const mockHandleCommit = jest.fn();
+
+jest.mock('@/features/free-play/screens/FreePlayScreen', () => {
+  const { Profiler } = jest.requireActual('react');
+  const { FreePlayScreen } = jest.requireActual('@/features/free-play/screens/FreePlayScreen');
+  return {
+    FreePlayScreen: (props: object) => (
+      <Profiler id="free-play" onRender={mockHandleCommit}>
+        <FreePlayScreen {...props} />
+      </Profiler>
+    ),
+  };
+});
+
+function performAccessibilityAction(name: string, actionName: string) {
+  return fireEventAsync(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+/** Throws the robot by a foot, so that it lands on its side beyond the trampoline. */
+async function throwRobot() {
+  const touch = await startManualTouch('playground', [215, 590]);
+  await touch.moveTo([380, 330]);
+  await advanceTime(200);
+  await touch.release();
+  await advanceTime(3000);
+}
+
+afterEach(uninstallFakeFrameClock);
+
+test("opens from the Arena's scene picker, and returns to it", async () => {
+  await renderArena({ arenaId: 'gap' });
+  await pressButton('Free play');
+  expect(await screen.findByRole('button', { name: 'Go left' })).toBeVisible();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('radio', { name: 'Gap' })).toBeChecked();
+});
+
+test('leaves when the robot is deleted', async () => {
+  const { stores, robot } = await renderFreePlay();
+
+  await act(async () => stores.robots.deleteRobot(robot.id));
+
+  expect(screen.queryByTestId('FreePlayScreen')).toBeNull();
+});
+
+describe('the hold buttons', () => {
+  test('move the robot only while one is held', async () => {
+    await renderFreePlay({ parts: SAMPLE_BUILDS.tracked });
+    const touch = await holdButton('Go left');
+    await advanceTime(1000);
+
+    await touch.release();
+    await advanceTime(1000);
+    const { x } = getTorso();
+    await advanceTime(500);
+
+    expect(x).toBeLessThan(-0.2);
+    expect(getTorso().x).toBeCloseTo(x, 1);
+  });
+
+  test('steer and fly with two fingers at once', async () => {
+    await renderFreePlay({ parts: SAMPLE_BUILDS.flyer });
+
+    await holdButton('Go right', 0);
+    await holdButton('Fly', 1);
+    await advanceTime(2000);
+
+    expect(getTorso().x).toBeGreaterThan(1);
+    expect(getTorso().y).toBeGreaterThan(2);
+  });
+
+  test.each([
+    ['Wiggle', SAMPLE_BUILDS.tracked, "I can't jump, but I can bounce on the trampoline!"],
+    ['Go right', createLightBuild('legs-yacht'), 'My sail needs wind. Tap the windsock!'],
+    ['Go left', EXTREME_BUILDS.lightest, 'No legs! Pick me up and throw me!'],
+  ])('explain why a robot cannot obey %s', async (label, parts, expectedHint) => {
+    await renderFreePlay({ parts });
+
+    await holdButton(label);
+
+    expect(screen.getByText(expectedHint)).toBeVisible();
+  });
+});
+
+describe('a throw', () => {
+  test('plays the pick-up, the voice and the tumble', async () => {
+    const { services } = await renderFreePlay();
+
+    await throwRobot();
+
+    const { playedEffectIds, playedVoices } = services.audioPlayback.state;
+    expect(playedEffectIds).toEqual(expect.arrayContaining(['pickUp', 'tumble']));
+    expect(playedVoices).toHaveLength(1);
+  });
+
+  test('is undone by one tap on Get up', async () => {
+    await renderFreePlay();
+    await throwRobot();
+
+    const touch = await holdButton('Get up');
+    await touch.release();
+    await advanceTime(1500);
+
+    expect(Math.cos(getTorso().angle)).toBeGreaterThan(0.99);
+    expect(screen.getByRole('button', { name: 'Jump' })).toBeVisible();
+  });
+});
+
+test('a touch on the cloud plays the rain', async () => {
+  const { services } = await renderFreePlay();
+
+  await startManualTouch('playground', CLOUD_POINT);
+  await advanceTime(100);
+
+  expect(services.audioPlayback.state.playedEffectIds).toEqual(['rain']);
+});
+
+test('choosing the Moon makes the next jump higher', async () => {
+  await renderFreePlay();
+
+  await pressButton('Moon', 'radio');
+  await holdButton('Jump');
+  await advanceTime(1750);
+
+  expect(screen.getByRole('radio', { name: 'Moon' })).toBeChecked();
+  expect(getTorso().y).toBeGreaterThan(2.5);
+});
+
+test('heavy gravity turns Fly into Wiggle when the thrust no longer lifts the robot', async () => {
+  await renderFreePlay({ parts: SAMPLE_BUILDS.wheeled });
+  expect(screen.getByRole('button', { name: 'Fly' })).toBeVisible();
+
+  await pressButton('Heavy planet', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Wiggle' })).toBeVisible();
+});
+
+test('the second press of the wind button blows to the left', async () => {
+  await renderFreePlay();
+
+  await pressButton('Wind: off');
+  await pressButton('Wind: to the right');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: 'Wind: to the left' })).toBeVisible();
+  expect(getFrame().drivers.windDistanceM).toBeLessThan(-3);
+});
+
+describe('in the background', () => {
+  test('no time passes and the thrust is silent', async () => {
+    const { services } = await renderFreePlay({ parts: SAMPLE_BUILDS.flyer });
+    await holdButton('Fly');
+    await advanceTime(500);
+    expect(services.audioPlayback.state.isThrustActive).toBe(true);
+
+    await emitAppStateChange('background');
+    const { timeS } = getFrame();
+    await advanceTime(1000);
+
+    expect(getFrame().timeS).toBe(timeS);
+    expect(services.audioPlayback.state.isThrustActive).toBe(false);
+  });
+
+  test('held controls are released, and play resumes on return', async () => {
+    await renderFreePlay();
+    await holdButton('Go right');
+
+    await emitAppStateChange('background');
+    await emitAppStateChange('active');
+    await advanceTime(1500);
+
+    expect(getFrame().timeS).toBeGreaterThan(1);
+    expect(Math.abs(getTorso().x)).toBeLessThan(0.1);
+  });
+});
+
+describe('reading modes', () => {
+  test('text mode shows the introduction for a few seconds', async () => {
+    await renderFreePlay({ parts: EXTREME_BUILDS.lightest });
+    expect(screen.getByText(INTRO)).toBeVisible();
+
+    await advanceTime(6250);
+
+    expect(screen.queryByText(INTRO)).toBeNull();
+  });
+
+  test('icons mode speaks the introduction and shows no text', async () => {
+    const { services } = await renderFreePlay({ readingMode: 'icons' });
+
+    expect(services.speech.spokenTexts).toContain(INTRO);
+    expect(screen.queryAllByText(/./)).toEqual([]);
+  });
+});
+
+describe('a screen reader', () => {
+  test('walks the robot without a hold', async () => {
+    await renderFreePlay();
+
+    await performAccessibilityAction('Go right', 'activate');
+    await advanceTime(1750);
+
+    expect(getTorso().x).toBeGreaterThan(0.3);
+  });
+
+  test('throws the robot and hears where it went', async () => {
+    await renderFreePlay();
+
+    await performAccessibilityAction('Throw Clanky', 'throwRight');
+    await advanceTime(1000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('On the trampoline');
+  });
+});
+
+test('draws a walk and a drag without a React commit', async () => {
+  await renderFreePlay();
+  await advanceTime(250);
+  mockHandleCommit.mockClear();
+
+  await holdButton('Go right');
+  await advanceTime(750);
+  const touch = await startManualTouch('playground', ROBOT_POINT, 1);
+  await touch.moveTo([195, 300]);
+  await advanceTime(750);
+
+  expect(getTorso().y).toBeGreaterThan(2);
+  expect(mockHandleCommit).not.toHaveBeenCalled();
+});
+
+test('shares only worklets and plain data with the UI thread', async () => {
+  await renderFreePlay();
+  await startManualTouch('playground', CLOUD_POINT);
+  await performAccessibilityAction('Throw Clanky', 'throwRight');
+  await advanceTime(1250);
+
+  const violations = findWorkletViolations({
+    drawScene: getSceneProps().drawScene,
+    frame: getFrame(),
+    gestures: ['playground', 'lift'].map((testId) => getGesture(testId).handlers),
+  });
+
+  expect(violations).toEqual([]);
+});
