@@ -1,10 +1,14 @@
 import House from 'lucide-react-native/icons/house';
-import { Component, type ReactNode } from 'react';
+import { Component, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailureScreen } from './FailureScreen';
+import { FailureScreen, type FailureScreenProps } from './FailureScreen';
 
-type Props = { onReset: () => void; children: ReactNode };
+type Props = {
+  FailureView?: ComponentType<FailureScreenProps>;
+  onReset?: () => void;
+  children: ReactNode;
+};
 type State = { hasError: boolean };
 
 /** Replaces `children` after a render error, which React logs, and remounts them on request. */
@@ -16,20 +20,24 @@ export class AppErrorBoundary extends Component<Props, State> {
   }
 
   private readonly resetError = () => {
-    this.props.onReset();
+    this.props.onReset?.();
     this.setState({ hasError: false });
   };
 
   override render() {
-    return this.state.hasError ? <CrashScreen onReset={this.resetError} /> : this.props.children;
+    const { FailureView = FailureScreen, children } = this.props;
+    if (this.state.hasError) {
+      return <CrashScreen FailureView={FailureView} onReset={this.resetError} />;
+    }
+    return children;
   }
 }
 
-function CrashScreen({ onReset }: Pick<Props, 'onReset'>) {
+function CrashScreen({ FailureView, onReset }: Required<Omit<Props, 'children'>>) {
   const { t } = useTranslation();
 
   return (
-    <FailureScreen
+    <FailureView
       title={t('crash.title')}
       message={t('crash.message')}
       action={{ icon: House, label: t('crash.restart'), onPress: onReset }}

@@ -14,13 +14,13 @@ import { FailureIllustration } from './FailureIllustration';
 
 const ILLUSTRATION_TO_WINDOW_HEIGHT_RATIO = 0.36;
 
-type Props = {
+export type FailureScreenProps = {
   title: string;
   message: string;
   action: { icon: IconComponent; label: string; onPress: () => void };
 };
 
-export function FailureScreen({ title, message, action }: Props) {
+export function FailureScreen({ title, message, action }: FailureScreenProps) {
   const { height, sizes } = useWindowLayout();
 
   return (

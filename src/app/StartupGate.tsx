@@ -1,21 +1,22 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ScreenLayout } from '@/design-system';
+import { CHILD_COLORS } from '@/design-system';
 import { useHydrationStatus } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
 
-import { FailureScreen } from './FailureScreen';
+import { FailureScreen, type FailureScreenProps } from './FailureScreen';
 import { useBundledFonts } from './useBundledFonts';
 
 const TEXT_KEYS = { failed: 'loadFailure', newerVersion: 'updateRequired' } as const;
 
-type Props = { children: ReactNode };
+type Props = { FailureView?: ComponentType<FailureScreenProps>; children: ReactNode };
 
 /** Mounts `children` only after hydration succeeds, so that no screen can overwrite stored data. */
-export function StartupGate({ children }: Props) {
+export function StartupGate({ FailureView = FailureScreen, children }: Props) {
   const { t } = useTranslation();
   const stores = useStores();
   const hydrationStatus = useHydrationStatus();
@@ -32,16 +33,20 @@ export function StartupGate({ children }: Props) {
   }, [isLoading]);
 
   if (isLoading) {
-    return <ScreenLayout testID="startup-placeholder" />;
+    return <View testID="startup-placeholder" style={styles.placeholder} />;
   }
   if (hydrationStatus === 'ready') {
     return children;
   }
   return (
-    <FailureScreen
+    <FailureView
       title={t(`${TEXT_KEYS[hydrationStatus]}.title`)}
       message={t(`${TEXT_KEYS[hydrationStatus]}.message`)}
       action={{ icon: RefreshCw, label: t('retry'), onPress: () => void stores.hydrate() }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, backgroundColor: CHILD_COLORS.background },
+});

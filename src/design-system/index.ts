@@ -21,6 +21,7 @@ export { Icon, type IconComponent } from './primitives/Icon';
 export { TapTarget } from './primitives/TapTarget';
 export { LabelVisibilityContext, useLabelVisibility } from './theme/LabelVisibilityContext';
 export { PressFeedbackContext, type PressFeedback } from './theme/PressFeedbackContext';
+export { TextScaleContext } from './theme/TextScaleContext';
 export { ThemeScope, useThemeColors } from './theme/ThemeScope';
 export type { Tone } from './theme/useToneColors';
 export { CHILD_COLORS, NIGHT_COLORS, PARENT_COLORS } from './tokens/colors';

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ModalOverlay, SPACING, useWindowLayout } from '@/design-system';
-import { MAX_GATE_FAILURES } from '@/domain/gateLock';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
-import { useGateState } from '@/state/hooks';
+import { useServices } from '@/services/ServicesContext';
 
 import { ChallengeStep } from './ChallengeStep';
 import { GateHeader } from './GateHeader';
@@ -12,22 +11,26 @@ import { LockCountdown } from './LockCountdown';
 import { useGateAttempt } from './useGateAttempt';
 import { useLockCountdown } from './useLockCountdown';
 
+const HAPTIC_PATTERNS = { incomplete: 'impact', failed: 'warning', passed: 'success' } as const;
+
 type Props = { onPass: () => void; onClose: () => void };
 
 export function GateOverlay({ onPass, onClose }: Props) {
   const { t } = useTranslation('parent');
   const { isTablet } = useWindowLayout();
-  const { failures } = useGateState();
+  const { haptics } = useServices();
   const lockRemainingS = useLockCountdown();
-  const { attemptIndex, stepIndex, step, submitAnswer } = useGateAttempt(onPass);
+  const { attemptIndex, stepIndex, step, stepLabel, failureMessage, submitAnswer } = useGateAttempt(
+    (result) => {
+      haptics.playPattern(HAPTIC_PATTERNS[result]);
+      if (result === 'passed') {
+        onPass();
+      }
+    },
+  );
   useSpokenPrompt(t('gate.title'));
 
   const isLocked = lockRemainingS > 0;
-  const stepLabel = t(stepIndex === 0 ? 'gate.firstStep' : 'gate.secondStep');
-  // A lock resets `failures`, so the first attempt after it shows no message.
-  const hasJustFailed = attemptIndex > 0 && stepIndex === 0 && failures > 0;
-  const isLastAttempt = failures === MAX_GATE_FAILURES - 1;
-  const failureMessage = t(isLastAttempt ? 'gate.failure.lastAttempt' : 'gate.failure.retry');
 
   return (
     <ModalOverlay variant={isTablet ? 'card' : 'sheet'} onClose={onClose}>
@@ -40,7 +43,7 @@ export function GateOverlay({ onPass, onClose }: Props) {
           <ChallengeStep
             key={`${attemptIndex}/${stepIndex}`}
             step={step}
-            failureMessage={hasJustFailed ? failureMessage : undefined}
+            failureMessage={failureMessage}
             onAnswer={submitAnswer}
           />
         )}

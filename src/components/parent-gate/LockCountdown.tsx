@@ -8,15 +8,21 @@ import { AppText, Icon, PARENT_COLORS, SPACING } from '@/design-system';
 import { GATE_LOCK_DURATION_MS } from '@/domain/gateLock';
 
 const DIAL_SIZE = 168;
+const ICON_SIZE = 28;
 const RING_WIDTH = 12;
 const RING_RADIUS = (DIAL_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
-type Props = { remainingS: number };
+type Props = {
+  remainingS: number;
+  /** Enlarges the dial. */
+  scale?: number;
+};
 
-export function LockCountdown({ remainingS }: Props) {
+export function LockCountdown({ remainingS, scale = 1 }: Props) {
   const { t } = useTranslation('parent');
   const message = t('gate.lock.message');
+  const dialSize = { width: DIAL_SIZE * scale, height: DIAL_SIZE * scale };
   const remainingFraction = (remainingS * 1000) / GATE_LOCK_DURATION_MS;
 
   useEffect(() => {
@@ -29,9 +35,13 @@ export function LockCountdown({ remainingS }: Props) {
         accessible
         role="timer"
         accessibilityLabel={t('gate.lock.countdown', { seconds: remainingS })}
-        style={styles.dial}
+        style={[styles.dial, dialSize]}
       >
-        <Svg width={DIAL_SIZE} height={DIAL_SIZE} style={StyleSheet.absoluteFill}>
+        <Svg
+          {...dialSize}
+          viewBox={`0 0 ${DIAL_SIZE} ${DIAL_SIZE}`}
+          style={StyleSheet.absoluteFill}
+        >
           <G
             transform={`translate(${DIAL_SIZE / 2} ${DIAL_SIZE / 2}) rotate(-90)`}
             strokeWidth={RING_WIDTH}
@@ -46,7 +56,7 @@ export function LockCountdown({ remainingS }: Props) {
             />
           </G>
         </Svg>
-        <Icon icon={Lock} color={PARENT_COLORS.textSubtle} />
+        <Icon icon={Lock} size={ICON_SIZE * scale} color={PARENT_COLORS.textSubtle} />
         <AppText variant="display">{remainingS}</AppText>
       </View>
       <AppText variant="heading" isCentered>
@@ -62,8 +72,6 @@ export function LockCountdown({ remainingS }: Props) {
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: SPACING.xxs, padding: SPACING.md },
   dial: {
-    width: DIAL_SIZE,
-    height: DIAL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.md,

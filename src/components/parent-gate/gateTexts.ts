@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { GateCard } from '@/domain/gateChallenge';
 
-function getGrammaticalNumber({ shapeCount }: GateCard) {
+export function getGrammaticalNumber({ shapeCount }: GateCard) {
   return shapeCount === 1 ? 'singular' : 'plural';
 }
 

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useWindowLayout } from '../hooks/useWindowLayout';
+import { TextScaleContext } from '../theme/TextScaleContext';
 import { useThemeColors, useThemeName } from '../theme/ThemeScope';
 import type { ColorRole } from '../tokens/colors';
 import { TABLET_TEXT_SCALE, TEXT_VARIANTS, type TextVariant } from '../tokens/typography';
@@ -12,7 +14,8 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
   const theme = useThemeName();
   const { isTablet } = useWindowLayout();
   const { fontFamily, fontSize, maxScale } = TEXT_VARIANTS[variant];
-  const scale = isTablet && theme !== 'parent' ? TABLET_TEXT_SCALE : 1;
+  const windowScale = isTablet && theme !== 'parent' ? TABLET_TEXT_SCALE : 1;
+  const scale = use(TextScaleContext) ?? windowScale;
 
   return (
     <Text

@@ -5,7 +5,12 @@ import { useSharedValue, withTiming, type DerivedValue } from 'react-native-rean
 import type { Lighting } from '../drawing/drawing';
 import { SceneCanvas } from '../SceneCanvas';
 import { SKIA_GRAPHICS } from '../skiaGraphics';
-import { drawShowroom, type ShowroomArt, type SlotPosture } from './drawShowroom';
+import {
+  drawShowroom,
+  type ShowroomArt,
+  type ShowroomForeground,
+  type SlotPosture,
+} from './drawShowroom';
 import { recordBackdrop } from './recordBackdrop';
 import { recordExhibits, type ShowroomRobot } from './recordExhibits';
 import type { ShowroomLayout } from './showroomLayout';
@@ -27,6 +32,8 @@ type Props = {
   spotlightPosition: DerivedValue<number>;
   slotPosture: DerivedValue<SlotPosture | null>;
   timeS: DerivedValue<number>;
+  /** Memoized. `inputs` lists every shared value that its worklets read. */
+  foreground?: ShowroomForeground & { inputs: readonly { get: () => unknown }[] };
 };
 
 /** Returns null until the scene has had `lighting` once, because most visits see only one. */
@@ -49,7 +56,7 @@ function useShowroomArt(props: Props, lighting: Lighting): ShowroomArt | null {
 /** Fills its parent with the row of pedestals and their robots. It draws no text. */
 export function ShowroomScene(props: Props) {
   const { layout, pedestalCount, placeholderSlot, lighting } = props;
-  const { scrollPosition, spotlightPosition, slotPosture, timeS } = props;
+  const { scrollPosition, spotlightPosition, slotPosture, timeS, foreground } = props;
   const dayArt = useShowroomArt(props, 'day');
   const nightArt = useShowroomArt(props, 'night');
   const [crossfadePaint] = useState(() => Skia.Paint());
@@ -71,9 +78,19 @@ export function ShowroomScene(props: Props) {
         spotlightPosition: spotlightPosition.get(),
         slotPosture: slotPosture.get(),
         timeS: timeS.get(),
+        foreground,
       });
     },
-    [layout, pedestalCount, placeholderSlot, scrollPosition, slotPosture, spotlightPosition, timeS],
+    [
+      foreground,
+      layout,
+      pedestalCount,
+      placeholderSlot,
+      scrollPosition,
+      slotPosture,
+      spotlightPosition,
+      timeS,
+    ],
   );
 
   const drawScene = useCallback(
@@ -97,7 +114,14 @@ export function ShowroomScene(props: Props) {
   return (
     <SceneCanvas
       drawScene={drawScene}
-      inputs={[scrollPosition, spotlightPosition, slotPosture, timeS, nightOpacity]}
+      inputs={[
+        scrollPosition,
+        spotlightPosition,
+        slotPosture,
+        timeS,
+        nightOpacity,
+        ...(foreground?.inputs ?? []),
+      ]}
     />
   );
 }

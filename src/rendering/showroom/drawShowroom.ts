@@ -8,13 +8,23 @@ import { LANDSCAPE_TILE_WIDTH_CM } from './landscapeShapes';
 import type { Backdrop } from './recordBackdrop';
 import type { Exhibit } from './recordExhibits';
 import { getVisibleRadius, SLOT_WIDTH_CM, type ShowroomLayout } from './showroomLayout';
-import { drawStandingRobot } from './standingRobot';
+import { drawStandingRobot, type StandingRobot } from './standingRobot';
 
 /** The scene, recorded for one lighting. */
 export type ShowroomArt = { backdrop: Backdrop; exhibits: readonly Exhibit[] };
 
 /** A posture that is added to the idle motion of the robot in `slot`. */
 export type SlotPosture = { slot: number; posture: Posture };
+
+export type SlotArt = { slot: number; pedestal: Drawing; robot?: StandingRobot; idleTimeS: number };
+
+/** Worklets that take over everything in front of the wall. */
+export type ShowroomForeground = {
+  /** Draws behind the pedestals, with the origin under the spotlight. */
+  drawLights: (canvas: SkCanvas) => void;
+  /** Draws a pedestal and its robot at the origin. */
+  drawSlotArt: (canvas: SkCanvas, art: SlotArt) => void;
+};
 
 export type ShowroomFrame = {
   layout: ShowroomLayout;
@@ -25,6 +35,7 @@ export type ShowroomFrame = {
   spotlightPosition: number;
   slotPosture: SlotPosture | null;
   timeS: number;
+  foreground?: ShowroomForeground;
 };
 
 /** Distance of each plant from the outermost pedestal, in slots. */
@@ -78,22 +89,34 @@ function drawInterior(canvas: SkCanvas, backdrop: Backdrop, frame: ShowroomFrame
   canvas.save();
   canvas.translate(getSlotX(frame, frame.spotlightPosition), 0);
   canvas.drawPicture(backdrop.spotlight);
+  frame.foreground?.drawLights(canvas);
   canvas.restore();
+}
+
+function drawSlotArt(canvas: SkCanvas, art: SlotArt, slotPosture: SlotPosture | null): void {
+  'worklet';
+  renderDrawing(canvas, art.pedestal, STATIC_ART_STATE);
+  if (art.robot) {
+    const addedPosture = slotPosture?.slot === art.slot ? slotPosture.posture : {};
+    drawStandingRobot(canvas, art.robot, art.idleTimeS, addedPosture);
+  }
 }
 
 function drawSlot(canvas: SkCanvas, art: ShowroomArt, frame: ShowroomFrame, slot: number): void {
   'worklet';
   const exhibit = art.exhibits.find((candidate) => candidate.slot === slot);
+  const pedestal = exhibit?.pedestal ?? art.backdrop.emptyPedestal;
+  const idleTimeS = frame.timeS + ((slot * IDLE_OFFSET_STEP) % 1) * MAX_IDLE_OFFSET_S;
+  const slotArt = { slot, pedestal, robot: exhibit?.robot, idleTimeS };
   canvas.save();
   canvas.translate(getSlotX(frame, slot), 0);
   if (exhibit) {
-    const idleTimeS = frame.timeS + ((slot * IDLE_OFFSET_STEP) % 1) * MAX_IDLE_OFFSET_S;
-    const addedPosture = frame.slotPosture?.slot === slot ? frame.slotPosture.posture : {};
     canvas.drawPicture(art.backdrop.backlight);
-    renderDrawing(canvas, exhibit.pedestal, STATIC_ART_STATE);
-    drawStandingRobot(canvas, exhibit.robot, idleTimeS, addedPosture);
+  }
+  if (frame.foreground) {
+    frame.foreground.drawSlotArt(canvas, slotArt);
   } else {
-    renderDrawing(canvas, art.backdrop.emptyPedestal, STATIC_ART_STATE);
+    drawSlotArt(canvas, slotArt, frame.slotPosture);
   }
   if (slot === frame.placeholderSlot) {
     renderDrawing(canvas, art.backdrop.placeholder, STATIC_ART_STATE);

@@ -10,11 +10,11 @@ import {
   computeTimelinePosture,
   type DanceTimeline,
 } from '@/rendering/dance/danceTimeline';
+import { drawSparkleBurst } from '@/rendering/dance/particles';
 import type { Graphics } from '@/rendering/graphics';
 import type { MusicId } from '@/services/audio/musicLoops';
 
 import type { DanceLayout } from './danceLayout';
-import { drawSparkleBurst } from './particles';
 import { drawRoom, recordRoomArt, type RoomArt } from './roomArt';
 import { BOOGIE_THEME } from './themes/boogieTheme';
 import { CALYPSO_THEME } from './themes/calypsoTheme';

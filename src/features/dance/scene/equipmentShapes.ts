@@ -1,4 +1,5 @@
 import type { Point } from '@/domain/shapes';
+import { SPARKLE_PATH } from '@/rendering/dance/particles';
 import { computeNoise } from '@/rendering/landscape/curves';
 
 import { HORIZON_Y, type DanceLayout } from './danceLayout';
@@ -14,7 +15,6 @@ import {
 } from './danceTheme';
 import type { Light } from './lightGroups';
 
-export const SPARKLE_PATH = 'M0-10Q1.6-1.6 10 0Q1.6 1.6 0 10Q-1.6 1.6-10 0Q-1.6-1.6 0-10Z';
 /** From the edge of the dance space to the center of a speaker. */
 export const SPEAKER_INSET_CM = 16;
 

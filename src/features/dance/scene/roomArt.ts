@@ -1,5 +1,6 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
+import { drawNotes, recordParticleArt, type ParticleArt } from '@/rendering/dance/particles';
 import { STATIC_ART_STATE } from '@/rendering/drawing/artState';
 import type { Drawing } from '@/rendering/drawing/drawing';
 import { recordDrawing } from '@/rendering/drawing/recordDrawing';
@@ -7,7 +8,7 @@ import { renderDrawing } from '@/rendering/drawing/renderDrawing';
 import type { Graphics } from '@/rendering/graphics';
 
 import { HORIZON_Y, type DanceLayout } from './danceLayout';
-import { FIXED_COLORS, type DanceShape, type DanceTheme } from './danceTheme';
+import { FIXED_COLORS, LIGHT_ROLES, type DanceShape, type DanceTheme } from './danceTheme';
 import {
   createBeams,
   createMirrorBall,
@@ -19,7 +20,6 @@ import {
 } from './equipmentShapes';
 import { listFloorTiles } from './floorTiles';
 import { drawLightGroups, formatLightOutlines, groupLights, type LightGroup } from './lightGroups';
-import { drawNotes, recordParticleArt, type ParticleArt } from './particles';
 
 /** Everything behind the robot in one theme, in draw order. */
 export type RoomArt = {
@@ -51,6 +51,7 @@ function createWallPaint(
 export function recordRoomArt(graphics: Graphics, layout: DanceLayout, theme: DanceTheme): RoomArt {
   const { left, right, bottom } = layout.visibleBounds;
   const palette = { ...FIXED_COLORS, ...theme.colors };
+  const lightColors = LIGHT_ROLES.map((role) => palette[role]);
   const tiles = listFloorTiles(layout, theme);
   const facets = listMirrorBallFacets(layout, palette);
   const shapesBelowLights: DanceShape[] = [
@@ -72,7 +73,7 @@ export function recordRoomArt(graphics: Graphics, layout: DanceLayout, theme: Da
     belowLights: recordDrawing(graphics, shapesBelowLights, palette),
     lightGroups: [...groupLights(graphics, tiles), ...groupLights(graphics, facets)],
     aboveLights: recordDrawing(graphics, shapesAboveLights, palette),
-    particles: recordParticleArt(graphics, palette),
+    particles: recordParticleArt(graphics, lightColors, palette.dark),
   };
 }
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AvatarPortrait } from '@/components/AvatarPortrait';
 import { getAvatarBackgroundColor, ProfileAvatar } from '@/components/ProfileAvatar';
 import { PARENT_CONTROL_SIZE, SettingsGroup, SPACING, useWindowLayout } from '@/design-system';
 import { AVATAR_COLORS, getAvatarId } from '@/domain/avatars';
 import type { Profile } from '@/domain/records';
 
-import { AvatarPortrait } from './AvatarPortrait';
 import { RadioOption } from './RadioOption';
 
 const COLUMN_COUNT = 3;

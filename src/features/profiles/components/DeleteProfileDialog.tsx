@@ -2,11 +2,10 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
+import { AvatarPortrait } from '@/components/AvatarPortrait';
 import { ConfirmDialog } from '@/design-system';
 import type { Profile } from '@/domain/records';
 import { useCloudState, useRobotCount, useSyncState } from '@/state/hooks';
-
-import { AvatarPortrait } from './AvatarPortrait';
 
 const PORTRAIT_SIZE = 140;
 
@@ -22,10 +21,10 @@ function getMessageKey(robotCount: number) {
 export function DeleteProfileDialog({ profile, onDelete, onClose }: Props) {
   const { t } = useTranslation(['profiles', 'account', 'common']);
   const robotCount = useRobotCount(profile.id);
-  const { accountId } = useCloudState();
+  const { cursor } = useCloudState();
   const signInStatus = useSyncState().credentials ? 'signedIn' : 'signedOut';
   const sentences = [t(getMessageKey(robotCount), { robotCount })];
-  if (accountId !== null) {
+  if (signInStatus === 'signedIn' || cursor !== null) {
     sentences.push(t(`account:profileDeletion.${signInStatus}`));
   }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from '
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GearBackground } from '@/components/GearBackground';
 import {
   AppText,
   AttentionRings,
@@ -19,7 +20,6 @@ import {
 } from '@/design-system';
 
 import { GreetingCanvas } from '../scene/GreetingCanvas';
-import { GearBackground } from './GearBackground';
 import { PickerHeading } from './PickerHeading';
 
 const BUTTON_TO_WINDOW_HEIGHT_RATIO = 0.15;

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { AvatarPortrait } from '@/components/AvatarPortrait';
 import { AppText, CHILD_COLORS, RADII, SHADOWS, SPACING, TapTarget } from '@/design-system';
 import type { Profile } from '@/domain/records';
 import { countCodePoints } from '@/domain/typedText';
 
 import type { TileSize } from '../tileGrid';
-import { AvatarPortrait } from './AvatarPortrait';
 
 /** Height divided by width. */
 const PORTRAIT_ASPECT_RATIO = 1.11;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { GearBackground } from '@/components/GearBackground';
 import { IconButton, ScreenHeader, ScreenLayout } from '@/design-system';
 import { useSceneClock } from '@/hooks/useSceneClock';
 import type { ScreenProps } from '@/navigation/routes';
 import { useProfiles } from '@/state/hooks';
 
 import { EmptyProfilePicker } from '../components/EmptyProfilePicker';
-import { GearBackground } from '../components/GearBackground';
 import { PickerHeading } from '../components/PickerHeading';
 import { ProfileGrid } from '../components/ProfileGrid';
 import { useProfilePicker } from '../hooks/useProfilePicker';

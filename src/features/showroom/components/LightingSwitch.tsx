@@ -1,19 +1,8 @@
-import Moon from 'lucide-react-native/icons/moon';
-import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
 
-import {
-  CHILD_COLORS,
-  Icon,
-  RADII,
-  SHADOWS,
-  SPRINGS,
-  TapTarget,
-  useThemeColors,
-  useWindowLayout,
-} from '@/design-system';
+import { LightingIndicator } from '@/components/LightingIndicator';
+import { RADII, SHADOWS, TapTarget, useThemeColors, useWindowLayout } from '@/design-system';
 import type { Lighting } from '@/state/sessionStore';
 
 const TRACK_PADDING = 5;
@@ -24,11 +13,7 @@ export function LightingSwitch({ lighting, onChange }: Props) {
   const { t } = useTranslation('showroom');
   const colors = useThemeColors();
   const thumbDiameter = useWindowLayout().sizes.control - 2 * TRACK_PADDING;
-  const thumbSize = { width: thumbDiameter, height: thumbDiameter };
   const isNight = lighting === 'night';
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(isNight ? thumbDiameter : 0, SPRINGS.stiff) }],
-  }));
 
   return (
     <TapTarget
@@ -38,31 +23,11 @@ export function LightingSwitch({ lighting, onChange }: Props) {
       onPress={() => onChange(isNight ? 'day' : 'night')}
       style={[styles.track, { backgroundColor: colors.surface }]}
     >
-      <Animated.View
-        style={[styles.thumb, thumbSize, { backgroundColor: colors.selected }, thumbStyle]}
-      />
-      <View style={[styles.option, thumbSize]}>
-        <Icon icon={Sun} color={isNight ? colors.textSubtle : CHILD_COLORS.text} />
-      </View>
-      <View style={[styles.option, thumbSize]}>
-        <Icon icon={Moon} color={isNight ? CHILD_COLORS.text : colors.textSubtle} />
-      </View>
+      <LightingIndicator lighting={lighting} thumbDiameter={thumbDiameter} />
     </TapTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-    padding: TRACK_PADDING,
-    borderRadius: RADII.pill,
-    boxShadow: SHADOWS.control,
-  },
-  thumb: {
-    position: 'absolute',
-    top: TRACK_PADDING,
-    left: TRACK_PADDING,
-    borderRadius: RADII.pill,
-  },
-  option: { alignItems: 'center', justifyContent: 'center' },
+  track: { padding: TRACK_PADDING, borderRadius: RADII.pill, boxShadow: SHADOWS.control },
 });

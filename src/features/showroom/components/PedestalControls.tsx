@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PedestalLabel } from '@/components/PedestalLabel';
 import { TapTarget } from '@/design-system';
 import { listEarnedBadges } from '@/domain/listEarnedBadges';
 import type { Robot } from '@/domain/records';
@@ -12,7 +13,6 @@ import {
   type ShowroomLayout,
 } from '@/rendering/showroom/showroomLayout';
 
-import { PedestalLabel } from './PedestalLabel';
 import { UndoDeletionButton } from './UndoDeletionButton';
 
 const HEIGHT_CM = MAX_ROBOT_HEIGHT_CM + PEDESTAL_SIZE.heightCm + PEDESTAL_DEPTH_CM;

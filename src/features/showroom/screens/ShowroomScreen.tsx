@@ -13,6 +13,7 @@ import {
   ThemeScope,
   useWindowLayout,
 } from '@/design-system';
+import { useLighting } from '@/hooks/useLighting';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { LightingSwitch } from '../components/LightingSwitch';
@@ -21,7 +22,6 @@ import { PedestalCarousel } from '../components/PedestalCarousel';
 import { ProfileButton } from '../components/ProfileButton';
 import { ProfileDrawer } from '../components/ProfileDrawer';
 import { RobotOverviewSheet } from '../components/RobotOverviewSheet';
-import { useLighting } from '../hooks/useLighting';
 import { useShowroom } from '../hooks/useShowroom';
 
 /** The overview is offered once a robot is this many slots from the first. */

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { AppText } from '@/design-system';
 import type { BadgeId } from '@/domain/badges';
 import { countCodePoints } from '@/domain/typedText';
@@ -10,6 +9,8 @@ import {
   PEDESTAL_SHADE_WIDTH_CM,
 } from '@/rendering/showroom/recordPedestal';
 import { PEDESTAL_SIZE } from '@/rendering/showroom/showroomLayout';
+
+import { Badge } from './Badge';
 
 const FONT_SIZES_CM = { number: 12.5, shortName: 14.5, longName: 11.5 };
 const MAX_SHORT_NAME_LENGTH = 10;

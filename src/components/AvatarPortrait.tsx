@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Ellipse } from 'react-native-svg';
 
-import { getAvatarBackgroundColor, ProfileAvatar } from '@/components/ProfileAvatar';
 import { CHILD_COLORS, RADII } from '@/design-system';
 import { getColorScheme } from '@/domain/colorSchemes';
 import { mixColors } from '@/rendering/mixColors';
 import { computeOscillation } from '@/rendering/poses/idleAnimation';
+
+import { getAvatarBackgroundColor, ProfileAvatar } from './ProfileAvatar';
 
 const ROBOT_TO_HEIGHT_RATIO = 0.86;
 const GROUND_TINT_FRACTION = 0.22;
@@ -19,12 +20,14 @@ type Props = {
   width: number;
   /** Defaults to `width`. */
   height?: number;
+  borderRadius?: number;
   /** Sways the robot. It stands still without a clock. */
   timeS?: SharedValue<number>;
 };
 
 /** An avatar that stands in a panel of its own tint. */
-export function AvatarPortrait({ avatarColor, width, height = width, timeS }: Props) {
+export function AvatarPortrait(props: Props) {
+  const { avatarColor, width, height = width, borderRadius = RADII.tile, timeS } = props;
   const backgroundColor = getAvatarBackgroundColor(avatarColor);
   const { primary } = getColorScheme(avatarColor);
   const groundColor = mixColors(backgroundColor, primary, GROUND_TINT_FRACTION);
@@ -37,7 +40,7 @@ export function AvatarPortrait({ avatarColor, width, height = width, timeS }: Pr
   });
 
   return (
-    <View style={[styles.portrait, { width, height, backgroundColor }]}>
+    <View style={[styles.portrait, { width, height, borderRadius, backgroundColor }]}>
       <Svg
         width={width}
         height={height}
@@ -59,7 +62,6 @@ const styles = StyleSheet.create({
   portrait: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.tile,
     overflow: 'hidden',
   },
   robot: { transformOrigin: 'bottom' },

@@ -1,18 +1,19 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getItem } from '@/domain/arrays';
-import { computeArc } from '@/rendering/dance/choreography';
-import { TAKEOFF_PROGRESS } from '@/rendering/dance/specialMoves';
-import type { Drawing } from '@/rendering/drawing/drawing';
-import { recordDrawing } from '@/rendering/drawing/recordDrawing';
-import type { Graphics } from '@/rendering/graphics';
-import { computeNoise } from '@/rendering/landscape/curves';
-import { drawParticle } from '@/rendering/landscape/effects/effectArt';
+import type { Shape } from '@/domain/shapes';
 
-import { DISC_CENTER, LIGHT_ROLES, type DancePalette, type DanceShape } from './danceTheme';
-import { SPARKLE_PATH } from './equipmentShapes';
+import type { Drawing } from '../drawing/drawing';
+import { recordDrawing } from '../drawing/recordDrawing';
+import type { Graphics } from '../graphics';
+import { computeNoise } from '../landscape/curves';
+import { drawParticle } from '../landscape/effects/effectArt';
+import { computeArc } from './choreography';
+import { TAKEOFF_PROGRESS } from './specialMoves';
 
 export type ParticleArt = { notes: Drawing[]; sparkles: Drawing[] };
+
+export const SPARKLE_PATH = 'M0-10Q1.6-1.6 10 0Q1.6 1.6 0 10Q-1.6 1.6-10 0Q-1.6-1.6 0-10Z';
 
 const NOTE_PATHS = [
   'M0-11Q3-7 8-6V-2Q4-3 2.4-4.4V6A4.6 4.2 0 1 1 0 2.3Z',
@@ -27,16 +28,22 @@ const NOTE_RADIUS_CM = 8;
 
 const BURST_SPARKLE_COUNT = 18;
 const BURST_RADIUS_CM = 125;
+const BURST_CENTER_Y = -106;
 
-export function recordParticleArt(graphics: Graphics, palette: DancePalette): ParticleArt {
+/** `colors` has one entry for each of the `NOTE_COUNT` notes. */
+export function recordParticleArt(
+  graphics: Graphics,
+  colors: readonly string[],
+  outlineColor: string,
+): ParticleArt {
   const recordInEachColor = (paths: string[]) =>
-    LIGHT_ROLES.map((fill, index) => {
+    colors.map((color, index) => {
       const d = getItem(paths, index % paths.length);
-      const shapes: DanceShape[] = [
-        { type: 'path', d, stroke: 'dark', strokeWidth: 2.4, opacity: 0.55 },
-        { type: 'path', d, fill },
+      const shapes: Shape<'color' | 'outlineColor'>[] = [
+        { type: 'path', d, stroke: 'outlineColor', strokeWidth: 2.4, opacity: 0.55 },
+        { type: 'path', d, fill: 'color' },
       ];
-      return recordDrawing(graphics, shapes, palette);
+      return recordDrawing(graphics, shapes, { color, outlineColor });
     });
   return { notes: recordInEachColor(NOTE_PATHS), sparkles: recordInEachColor([SPARKLE_PATH]) };
 }
@@ -74,7 +81,7 @@ export function drawSparkleBurst(canvas: SkCanvas, art: ParticleArt, moveProgres
     const distanceCm = radiusCm * (0.65 + 0.35 * computeNoise(index, 1));
     drawParticle(canvas, getItem(art.sparkles, index % art.sparkles.length), {
       x: distanceCm * Math.cos(angleRad),
-      y: DISC_CENTER[1] + distanceCm * Math.sin(angleRad),
+      y: BURST_CENTER_Y + distanceCm * Math.sin(angleRad),
       radiusCm: (8 + 7 * computeNoise(index, 2)) * Math.sqrt(remainingFraction),
       angleDeg: 180 * remainingFraction,
     });
