@@ -14,7 +14,7 @@ import { recordRobotArt } from '../robot/robotArt';
 import { computeArtBounds } from '../robot/robotBounds';
 import type { DancePosture } from './dancePosture';
 import { computeDancerPlacement, type DancerGeometry, type DanceSpace } from './dancerPlacement';
-import { addMissingShoulders, hasJointFor } from './missingJoints';
+import { hasJointFor } from './missingJoints';
 import { poseArms } from './moves/danceMove';
 
 export type Dancer = DancerGeometry & { shadowWidthCm: number; shadowPaint: SkPaint };
@@ -38,7 +38,7 @@ export function recordDancer(
   { parts, colorScheme }: Pick<Robot, 'parts' | 'colorScheme'>,
   space: DanceSpace,
 ): Dancer {
-  const art = addMissingShoulders(recordRobotArt(graphics, buildSkeleton(parts), colorScheme));
+  const art = recordRobotArt(graphics, buildSkeleton(parts), colorScheme);
   const pose = computePose(art.rig, poseArms('out'));
   const { left, top, right } = computeArtBounds(art.bodies, pose);
   const scale = Math.min(

@@ -63,7 +63,6 @@ function listArmGains(isLeftArm: boolean, role: string, armGain: number): Channe
   const gain = isLeftArm ? -armGain : armGain;
   switch (role) {
     case 'shoulder':
-    case 'wing':
       return [[raise, gain]];
     case 'elbow':
       return [[bend, gain]];
@@ -78,7 +77,9 @@ function listMotorGains(skeleton: Skeleton, body: SkeletonBody, role: string): C
     return listLegGains(skeleton, body, role);
   }
   if (slot === 'armL' || slot === 'armR') {
-    return listArmGains(slot === 'armL', role, computeArmGain(skeleton, body.partIndex));
+    // The first link of a tentacle serves as its shoulder.
+    const armRole = body.definition.parent === undefined ? 'shoulder' : role;
+    return listArmGains(slot === 'armL', armRole, computeArmGain(skeleton, body.partIndex));
   }
   switch (role) {
     case 'neck':
