@@ -38,6 +38,12 @@ const IMPORT_ZONES = [
     except: ['domain', 'design-system/tokens'],
     message: 'The server may import only src/domain and the design tokens.',
   },
+  {
+    target: 'tv',
+    from: ['src/features', 'src/navigation'],
+    message: 'Move what the TV shares to src/components, src/hooks or src/rendering.',
+  },
+  { target: ['index.ts', 'src'], from: 'tv', message: 'The phone app must not import the TV app.' },
   { target: ['index.ts', 'src', 'tv'], from: 'server', message: 'The server runs only in Node.' },
   {
     target: ['index.ts', 'src', 'server', 'tv'],
@@ -86,7 +92,16 @@ const EXACT_MATH_MEMBERS =
   'abs ceil clz32 floor fround imul max min round sign sqrt trunc PI SQRT2 SQRT1_2'.split(' ');
 
 module.exports = defineConfig([
-  globalIgnores(['.scratch/', '**/.expo/', '**/dist/', 'android/', 'ios/', 'test-results/']),
+  globalIgnores([
+    '.scratch/',
+    '**/.expo/',
+    '**/dist/',
+    'android/',
+    'ios/',
+    'tv/android/',
+    'tv/ios/',
+    'test-results/',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { PREVIEW_URL } from './dev/ports';
+import { API_URL, PREVIEW_URL } from './dev/ports';
 import { getLaunchOptions, TOUCH_DEVICE_OPTIONS, VIEWPORTS } from './e2e/support/browser';
 
 // The timeouts allow for software rendering and a cold Metro cache on two slow cores.
@@ -18,10 +18,8 @@ export default defineConfig({
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },
-  webServer: {
-    command: 'npm run dev:preview',
-    url: PREVIEW_URL,
-    reuseExistingServer: true,
-    timeout: 180_000,
-  },
+  webServer: [
+    { command: 'npm run dev:preview', url: PREVIEW_URL },
+    { command: 'npm run dev:server', url: `${API_URL}/health` },
+  ].map((server) => ({ ...server, reuseExistingServer: true, timeout: 180_000 })),
 });

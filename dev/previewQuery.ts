@@ -8,6 +8,8 @@ const previewQuerySchema = z
   .object({
     /** Adds the sample family to storage. */
     sample: flagSchema,
+    /** On the TV, changes the account that `sample` provides. */
+    account: z.enum(['signedOut', 'loading', 'empty']),
     insets: z.enum(['phone', 'compact']),
     /** Replaces the browser's language. */
     locale: z.string(),

@@ -86,7 +86,7 @@ function createRecords({ robots, ...profileFields }: SampleProfile, profileIndex
   };
 }
 
-const SAMPLE_RECORDS = SAMPLE_PROFILES.map(createRecords);
+export const SAMPLE_RECORDS = SAMPLE_PROFILES.map(createRecords);
 
 export function getSampleProfile(nickname: string): Profile {
   const records = SAMPLE_RECORDS.find(({ profile }) => profile.nickname === nickname);

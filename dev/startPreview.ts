@@ -11,4 +11,5 @@ cpSync(
 
 console.log(`Browser preview, as a fresh install: ${PREVIEW_URL}`);
 console.log(`Browser preview, with a sample family: ${PREVIEW_URL}/?sample`);
+console.log(`TV preview, driven by the arrow keys: ${PREVIEW_URL}/tv`);
 startExpo([__dirname, '--web', '--localhost', '--port', String(PREVIEW_PORT)]);

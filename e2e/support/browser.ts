@@ -10,6 +10,8 @@ export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   landscape: { width: 1180, height: 820 },
   portrait: { width: 820, height: 1180 },
+  tv: { width: 960, height: 540 },
+  'tv-large': { width: 1920, height: 1080 },
 };
 
 export type ViewportName = keyof typeof VIEWPORTS;
@@ -19,6 +21,8 @@ export const TOUCH_DEVICE_OPTIONS = {
   isMobile: true,
   locale: 'en-GB',
 } satisfies BrowserContextOptions;
+
+export const TV_DEVICE_OPTIONS = { ...TOUCH_DEVICE_OPTIONS, hasTouch: false, isMobile: false };
 
 function findChromiumPath(): string {
   const candidatePaths = (process.env.PATH ?? '')

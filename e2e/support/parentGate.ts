@@ -9,7 +9,9 @@ export async function findGateCard(page: Page, isCorrect: boolean): Promise<Loca
   const instruction = await page.getByTestId('gate-instruction').innerText();
   const cards = page.getByTestId('gate-cards').getByRole('button');
   const labels = await cards.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel));
-  return cards.nth(labels.findIndex((label) => instruction.includes(` ${label} `) === isCorrect));
+  return cards.nth(
+    labels.findIndex((label) => `${instruction} `.includes(` ${label} `) === isCorrect),
+  );
 }
 
 async function answerGate(page: Page, isCorrect: boolean): Promise<void> {

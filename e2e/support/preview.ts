@@ -6,14 +6,23 @@ import type { PreviewQuery } from '../../dev/previewQuery';
 /** The first request waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
 
-/** Opens the preview and waits for its first button. Saving a source file does not reload it. */
-export async function openPreview(page: Page, query: PreviewQuery = {}): Promise<void> {
+/** Saving a source file does not reload the page. */
+export async function loadPreview(
+  page: Page,
+  pathname: string,
+  query: PreviewQuery,
+): Promise<void> {
   // A handler that never connects to the server disables Metro's hot-reload sockets.
   await page.routeWebSocket(/.*/, () => {});
   const searchParams = new URLSearchParams(
     Object.entries(query).map(([name, value]) => [name, String(value)]),
   );
-  await page.goto(`${PREVIEW_URL}/?${searchParams}`, { timeout: LOAD_TIMEOUT_MS });
+  await page.goto(`${PREVIEW_URL}${pathname}?${searchParams}`, { timeout: LOAD_TIMEOUT_MS });
+}
+
+/** Opens the phone preview and waits for its first button. */
+export async function openPreview(page: Page, query: PreviewQuery = {}): Promise<void> {
+  await loadPreview(page, '/', query);
   await page.getByRole('button').first().waitFor();
 }
 

@@ -6,6 +6,8 @@ import type { PreviewQuery } from '../../dev/previewQuery';
 export type Scenario = {
   name: string;
   query: PreviewQuery;
+  /** Opens the TV app. Such a scenario runs only at the TV sizes, and no other does. */
+  isTv?: boolean;
   /** Runs before the preview opens, for example to set the clock or add an init script. */
   preparePage?: (page: Page) => Promise<unknown>;
   /** Brings the page into the state to capture. `captureFrame` saves an intermediate image. */

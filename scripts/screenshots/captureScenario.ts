@@ -2,8 +2,14 @@ import path from 'node:path';
 
 import type { Browser, Page } from '@playwright/test';
 
-import { TOUCH_DEVICE_OPTIONS, VIEWPORTS, type ViewportName } from '../../e2e/support/browser';
+import {
+  TOUCH_DEVICE_OPTIONS,
+  TV_DEVICE_OPTIONS,
+  VIEWPORTS,
+  type ViewportName,
+} from '../../e2e/support/browser';
 import { collectPageErrors, openPreview } from '../../e2e/support/preview';
+import { openTvPreview } from '../../e2e/support/tv';
 import type { Scenario } from './Scenario';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -15,14 +21,7 @@ const FRAME_TIMEOUT_MS = 800;
 /** A higher ratio slows software rendering too much for animated scenes. */
 const PHONE_PIXEL_RATIO = 1.5;
 
-const INSETS_BY_VIEWPORT = {
-  small: 'compact',
-  phone: 'phone',
-  landscape: 'compact',
-  portrait: 'compact',
-} as const;
-
-async function waitForEntranceAnimations(page: Page) {
+export async function waitForEntranceAnimations(page: Page) {
   await page.waitForTimeout(ENTRANCE_ANIMATION_DURATION_MS);
   for (let frameIndex = 0; frameIndex < ENTRANCE_ANIMATION_FRAME_COUNT; frameIndex += 1) {
     await Promise.race([
@@ -40,7 +39,10 @@ export async function captureScenario(
 ): Promise<string[]> {
   const viewport = VIEWPORTS[viewportName];
   const deviceScaleFactor = viewport.width > VIEWPORTS.phone.width ? 1 : PHONE_PIXEL_RATIO;
-  const page = await browser.newPage({ ...TOUCH_DEVICE_OPTIONS, viewport, deviceScaleFactor });
+  const deviceOptions = scenario.isTv ? TV_DEVICE_OPTIONS : TOUCH_DEVICE_OPTIONS;
+  const openApp = scenario.isTv ? openTvPreview : openPreview;
+  const insets = viewportName === 'phone' ? 'phone' : 'compact';
+  const page = await browser.newPage({ ...deviceOptions, viewport, deviceScaleFactor });
   const errorMessages = collectPageErrors(page);
 
   async function saveImage(imageName: string) {
@@ -51,7 +53,7 @@ export async function captureScenario(
 
   try {
     await scenario.preparePage?.(page);
-    await openPreview(page, { insets: INSETS_BY_VIEWPORT[viewportName], ...scenario.query });
+    await openApp(page, { insets, ...scenario.query });
     await scenario.runSteps?.(page, (suffix) => saveImage(`${scenario.name}-${suffix}`));
     await waitForEntranceAnimations(page);
   } catch (error) {

@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [filter...] [--size small,phone,landscape,portrait] [--locale es]
+// Usage: npm run screenshots -- [filter...] [--size phone,landscape,tv,...] [--locale es]
 import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -45,7 +45,8 @@ async function captureScenarios(scenarios: Scenario[], viewportNames: ViewportNa
   await ensurePreviewServer();
   const browser = await chromium.launch(getLaunchOptions());
   for (const viewportName of viewportNames) {
-    for (const scenario of scenarios) {
+    const isTvViewport = viewportName.startsWith('tv');
+    for (const scenario of scenarios.filter(({ isTv = false }) => isTv === isTvViewport)) {
       for (const errorMessage of await captureScenario(browser, scenario, viewportName)) {
         console.error(`${scenario.name}: ${errorMessage}`);
         process.exitCode = 1;
@@ -58,7 +59,7 @@ async function captureScenarios(scenarios: Scenario[], viewportNames: ViewportNa
 async function main() {
   const { values, positionals: filters } = parseArgs({
     allowPositionals: true,
-    options: { size: { type: 'string', default: 'phone' }, locale: { type: 'string' } },
+    options: { size: { type: 'string', default: 'phone,tv' }, locale: { type: 'string' } },
   });
   const viewportNames = values.size.split(',');
   if (!viewportNames.every(isViewportName)) {

@@ -12,7 +12,7 @@ export function listGateCardLabels(): string[] {
 export function findGateCardLabel(isCorrect: boolean): string {
   const instruction = String(screen.getByTestId('gate-instruction').props.children);
   const labels = listGateCardLabels().filter(
-    (label) => instruction.includes(` ${label} `) === isCorrect,
+    (label) => `${instruction} `.includes(` ${label} `) === isCorrect,
   );
   return getItem(labels, 0);
 }
