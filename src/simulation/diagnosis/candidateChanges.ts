@@ -1,5 +1,7 @@
 import { listPartsForSlot, PART_CATALOG } from '@/domain/partCatalog';
 import type { PartDef } from '@/domain/partDef';
+import { placePart } from '@/domain/placementEdits';
+import { isSamePlacement } from '@/domain/robotRules';
 import { buildSkeleton, findPlacedPart } from '@/domain/skeleton';
 import { MATCHING_SLOTS, type PartPlacement, type PlacementSlot } from '@/domain/slots';
 import { computeThrustToWeight } from '@/domain/thrustToWeight';
@@ -19,17 +21,13 @@ import {
   type PartRating,
 } from './partRatings';
 
-export const MAX_CANDIDATE_COUNT = 12;
+const MAX_CANDIDATE_COUNT = 12;
+const LIGHTER_PART_COUNT = 2;
 
 type Parts = readonly PartPlacement[];
 
 /** Proposes single-part changes, most promising first. `slot` holds the responsible part. */
 type Strategy = (parts: Parts, slot: PlacementSlot) => PartPlacement[];
-
-/** Returns `parts` with the socket of `change` filled by it. */
-export function applyChange(parts: Parts, change: PartPlacement): PartPlacement[] {
-  return [...parts.filter(({ slot }) => slot !== change.slot), change];
-}
 
 function rankParts(candidates: readonly PartDef[], ratePart: PartRating): PartDef[] {
   return candidates
@@ -72,7 +70,7 @@ function createAccessoryStrategy(ratePart: PartRating, count: number): Strategy 
 const proposeLighterPart: Strategy = (parts, slot) => {
   const candidates = PART_CATALOG.filter((part) => MATCHING_SLOTS[part.slot].includes(slot));
   return rankParts(candidates, (part) => 1 / part.mass)
-    .slice(0, 2)
+    .slice(0, LIGHTER_PART_COUNT)
     .map((part) => ({ partId: part.id, slot, flipped: false }));
 };
 
@@ -83,7 +81,7 @@ const proposeFlight: Strategy = (parts) =>
   rankParts(PART_CATALOG, (part) => rateForwardForce(part) + 1 / part.mass)
     .map((part) => createChange(parts, part))
     .filter((change) => {
-      const changedParts = buildSkeleton(applyChange(parts, change)).parts;
+      const changedParts = buildSkeleton(placePart(parts, change)).parts;
       return computeThrustToWeight(changedParts.map((part) => part.definition)).canFly;
     });
 
@@ -125,12 +123,8 @@ const STRATEGIES: Record<FailureCause, readonly Strategy[]> = {
   ],
 };
 
-function isSamePlacement(a: PartPlacement, b: PartPlacement): boolean {
-  return a.partId === b.partId && a.slot === b.slot && a.flipped === b.flipped;
-}
-
 export function listCandidateChanges(parts: Parts, { cause, slot }: Diagnosis): PartPlacement[] {
-  // Flying avoids every obstacle, so it is the last resort for any cause.
+  // Flying avoids every obstacle, so it is the fallback for any cause.
   return [...STRATEGIES[cause], proposeFlight, proposeFastLegs]
     .flatMap((proposeChanges) => proposeChanges(parts, slot))
     .filter((change, index, changes) =>

@@ -1,13 +1,15 @@
-import { getItem, sumBy } from '@/domain/arrays';
-import { buildSkeleton, type Skeleton } from '@/domain/skeleton';
+import { getItem, maxBy, sumBy } from '@/domain/arrays';
+import { PLACEHOLDER_TORSO } from '@/domain/placeholderTorso';
+import { buildSkeleton, type Skeleton, type SkeletonPart } from '@/domain/skeleton';
 import type { PartPlacement, PlacementSlot } from '@/domain/slots';
+import { EARTH_GRAVITY_MPS2 } from '@/domain/thrustToWeight';
 import { STEPS_PER_SECOND } from '@/physics';
 
 import { ARENAS } from '../environment/arenas';
 import type { TerrainProfile } from '../environment/terrainProfile';
 import type { ArenaRun } from '../runArenaTest';
-import type { StepSample } from '../stepSample';
-import { computeMassOffsetX, findLargestContributor, listCarriedMasses } from './massDistribution';
+import type { ContactSample, StepSample } from '../stepSample';
+import { computeMassOffsetX, listCarriedMasses, type PartMass } from './massDistribution';
 
 export const FAILURE_CAUSES = [
   'topHeavy',
@@ -26,7 +28,7 @@ export type FailureCause = (typeof FAILURE_CAUSES)[number];
 /** `slot` holds the responsible part. It is empty only for `noLegs`. */
 export type Diagnosis = { cause: FailureCause; slot: PlacementSlot };
 
-/** The end of a run that shows how the robot was getting on. */
+/** The last steps of a run, over which speed, slip and motor load are averaged. */
 const FINAL_PHASE_STEP_COUNT = 3 * STEPS_PER_SECOND;
 const MIN_BACKWARD_DISTANCE_M = 0.3;
 const MAX_STALLED_SPEED_MPS = 0.15;
@@ -37,10 +39,6 @@ const MIN_TOP_HEAVY_MASS_KG = 4;
 const MIN_TOP_HEAVY_TORSO_MASS_KG = 7;
 const MIN_SLIP_SPEED_MPS = 0.1;
 const MIN_OVERLOADED_MOTOR_LOAD = 0.7;
-
-export function hasRunFailed({ outcome, hasReachedFinish }: ArenaRun): boolean {
-  return outcome.tipped || !hasReachedFinish;
-}
 
 function isNearGap(terrain: TerrainProfile, x: number): boolean {
   const reachM = FOOT_REACH_M / 2;
@@ -57,11 +55,19 @@ function isNearStep(terrain: TerrainProfile, x: number): boolean {
   });
 }
 
+function listFootContacts({ contacts }: StepSample): ContactSample[] {
+  return contacts.filter(({ slot }) => slot === 'legs');
+}
+
+/** Returns the x of each foot that touched the ground in the last step in which any did. */
+function listLastFootXs(samples: readonly StepSample[]): number[] {
+  const contactsByStep = samples.map(listFootContacts).filter((contacts) => contacts.length > 0);
+  return contactsByStep.pop()?.map(({ pointX }) => pointX) ?? [];
+}
+
 /** Returns the mean speed of the feet over the ground, weighted by the load on them. */
 function measureSlipSpeed(samples: readonly StepSample[]): number {
-  const contacts = samples
-    .flatMap((sample) => sample.contacts)
-    .filter(({ slot }) => slot === 'legs');
+  const contacts = samples.flatMap(listFootContacts);
   const loadN = sumBy(contacts, ({ forceY }) => Math.abs(forceY));
   const weightedSlip = sumBy(contacts, ({ forceY, slipSpeedMps }) =>
     Math.abs(forceY * slipSpeedMps),
@@ -69,43 +75,64 @@ function measureSlipSpeed(samples: readonly StepSample[]): number {
   return loadN === 0 ? 0 : weightedSlip / loadN;
 }
 
-function diagnoseFlight(skeleton: Skeleton, run: ArenaRun): Diagnosis | undefined {
-  const { parts } = skeleton;
+/** The placeholder of an unknown torso ranks last, because it has no picture or name to show. */
+function getNetWeightN({ definition }: SkeletonPart): number {
+  return definition === PLACEHOLDER_TORSO
+    ? -Infinity
+    : definition.mass * EARTH_GRAVITY_MPS2 - definition.thrust;
+}
+
+function diagnoseFlight({ parts }: Skeleton, run: ArenaRun): Diagnosis | undefined {
   if (run.outcome.flew) {
-    const rankedParts = [...parts].sort((a, b) => b.definition.thrust - a.definition.thrust);
-    return { cause: 'tooSlow', slot: getItem(rankedParts, 0).slot };
+    return { cause: 'tooSlow', slot: maxBy(parts, (part) => part.definition.thrust).slot };
   }
   if (ARENAS[run.arenaId].isFlightRequired || run.legsGait === 'fly') {
-    const rankedParts = [...parts].sort((a, b) => b.definition.mass - a.definition.mass);
-    const heaviestPart = rankedParts.find((part) => part.definition.thrust === 0);
-    return { cause: 'tooHeavyToLift', slot: heaviestPart?.slot ?? 'torso' };
+    return { cause: 'tooHeavyToLift', slot: maxBy(parts, getNetWeightN).slot };
   }
   return undefined;
 }
 
-function diagnoseReversal({ parts }: Skeleton, { samples }: ArenaRun): Diagnosis | undefined {
-  const lastBalancedX = samples.filter((sample) => !sample.hasLostBalance).pop()?.torsoX ?? 0;
-  const reversedPart = parts.find(
-    ({ isFlipped, slot, definition }) =>
-      isFlipped &&
-      (slot === 'legs' || definition.mechanisms.some(({ type }) => type === 'forwardThrust')),
+function getForwardThrustN({ definition }: SkeletonPart): number {
+  return sumBy(definition.mechanisms, (mechanism) =>
+    mechanism.type === 'forwardThrust' ? mechanism.force : 0,
   );
-  return reversedPart && lastBalancedX < -MIN_BACKWARD_DISTANCE_M
-    ? { cause: 'goingBackwards', slot: reversedPart.slot }
+}
+
+/** Legs that only carry a sail roll downwind whichever way they face. */
+function isDrivenLegs({ slot, definition }: SkeletonPart): boolean {
+  return slot === 'legs' && definition.mechanisms.every(({ type }) => type !== 'windSurface');
+}
+
+function diagnoseReversal({ parts }: Skeleton, run: ArenaRun): Diagnosis | undefined {
+  const { flew } = run.outcome;
+  const lastBalancedX = run.samples.filter((sample) => !sample.hasLostBalance).pop()?.torsoX ?? 0;
+  // The wind can carry a flying robot slowly forwards against its own thruster.
+  if (!flew && lastBalancedX >= -MIN_BACKWARD_DISTANCE_M) {
+    return undefined;
+  }
+
+  const flippedParts = parts.filter((part) => part.isFlipped);
+  if (!flew && flippedParts.some(isDrivenLegs)) {
+    return { cause: 'goingBackwards', slot: 'legs' };
+  }
+  const thrusters = flippedParts.filter((part) => getForwardThrustN(part) > 0);
+  return thrusters.length > 0
+    ? { cause: 'goingBackwards', slot: maxBy(thrusters, getForwardThrustN).slot }
     : undefined;
 }
 
-function diagnoseFall(skeleton: Skeleton): Diagnosis {
-  const masses = listCarriedMasses(skeleton);
+function diagnoseImbalance(masses: readonly PartMass[]): Diagnosis | undefined {
   const offsetX = computeMassOffsetX(masses);
-  if (Math.abs(offsetX) >= MIN_LOPSIDED_OFFSET_M) {
-    const { slot } = findLargestContributor(masses, ({ mass, x }) => mass * x * offsetX);
-    return { cause: 'lopsided', slot };
-  }
+  return Math.abs(offsetX) >= MIN_LOPSIDED_OFFSET_M
+    ? { cause: 'lopsided', slot: maxBy(masses, ({ mass, x }) => mass * x * offsetX).slot }
+    : undefined;
+}
+
+function diagnoseTopHeaviness(masses: readonly PartMass[]): Diagnosis | undefined {
   // A part's share of the inertia about the feet, m y², weights height above mass.
-  const { slot, mass } = findLargestContributor(masses, (part) => part.mass * part.y * part.y);
+  const { slot, mass } = maxBy(masses, (part) => part.mass * part.y * part.y);
   const minMassKg = slot === 'torso' ? MIN_TOP_HEAVY_TORSO_MASS_KG : MIN_TOP_HEAVY_MASS_KG;
-  return mass >= minMassKg ? { cause: 'topHeavy', slot } : { cause: 'legsTooWeak', slot: 'legs' };
+  return mass >= minMassKg ? { cause: 'topHeavy', slot } : undefined;
 }
 
 function diagnoseGroundRun(skeleton: Skeleton, { arenaId, samples, outcome }: ArenaRun): Diagnosis {
@@ -118,23 +145,22 @@ function diagnoseGroundRun(skeleton: Skeleton, { arenaId, samples, outcome }: Ar
   const hasStopped = hasFallen || finalSpeedMps < MAX_STALLED_SPEED_MPS;
   // The torso of a falling robot travels on, so its feet tell where the robot stopped.
   const fallIndex = samples.findIndex((sample) => sample.hasLostBalance);
-  const footContacts = samples
-    .slice(0, hasFallen ? fallIndex : samples.length)
-    .flatMap((sample) => sample.contacts)
-    .filter(({ slot }) => slot === 'legs');
-  const stopX = footContacts.pop()?.pointX ?? 0;
-
-  if (hasStopped && isNearGap(terrain, stopX)) {
+  const footXs = listLastFootXs(hasFallen ? samples.slice(0, fallIndex) : samples);
+  if (hasStopped && footXs.some((x) => isNearGap(terrain, x))) {
     return { cause: 'fellInGap', slot: 'legs' };
   }
-  const fallDiagnosis = hasFallen ? diagnoseFall(skeleton) : undefined;
-  if (hasStopped && isNearStep(terrain, stopX) && (fallDiagnosis?.slot ?? 'legs') === 'legs') {
+
+  // An off-center load also makes a hopper or a tentacle walker drift backwards without a fall.
+  const hasDrifted = lastSample.torsoX < -MIN_BACKWARD_DISTANCE_M;
+  const masses = listCarriedMasses(skeleton);
+  const massDiagnosis = diagnoseImbalance(masses) ?? diagnoseTopHeaviness(masses);
+  if (massDiagnosis && (hasFallen || hasDrifted)) {
+    return massDiagnosis;
+  }
+  if (hasStopped && footXs.some((x) => isNearStep(terrain, x))) {
     return { cause: 'stoppedByStep', slot: 'legs' };
   }
-  if (fallDiagnosis) {
-    return fallDiagnosis;
-  }
-  if (measureSlipSpeed(finalPhase) > Math.max(MIN_SLIP_SPEED_MPS, finalSpeedMps)) {
+  if (!hasFallen && measureSlipSpeed(finalPhase) > Math.max(MIN_SLIP_SPEED_MPS, finalSpeedMps)) {
     return { cause: 'feetSlipping', slot: 'legs' };
   }
   const motorLoad = sumBy(finalPhase, (sample) => sample.legMotorLoad) / finalPhase.length;
@@ -144,7 +170,7 @@ function diagnoseGroundRun(skeleton: Skeleton, { arenaId, samples, outcome }: Ar
 
 /** Returns why `run` tipped or missed the flag, or null if it did neither. */
 export function diagnoseRun(parts: readonly PartPlacement[], run: ArenaRun): Diagnosis | null {
-  if (!hasRunFailed(run)) {
+  if (run.hasReachedFinish && !run.outcome.tipped) {
     return null;
   }
   const skeleton = buildSkeleton(parts);

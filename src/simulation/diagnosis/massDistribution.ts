@@ -1,4 +1,4 @@
-import { getItem, sumBy } from '@/domain/arrays';
+import { sumBy } from '@/domain/arrays';
 import type { Skeleton } from '@/domain/skeleton';
 import type { PlacementSlot } from '@/domain/slots';
 
@@ -21,12 +21,4 @@ export function listCarriedMasses(skeleton: Skeleton): PartMass[] {
 
 export function computeMassOffsetX(masses: readonly PartMass[]): number {
   return sumBy(masses, ({ mass, x }) => mass * x) / sumBy(masses, ({ mass }) => mass);
-}
-
-export function findLargestContributor(
-  masses: readonly PartMass[],
-  getContribution: (partMass: PartMass) => number,
-): PartMass {
-  const rankedMasses = [...masses].sort((a, b) => getContribution(b) - getContribution(a));
-  return getItem(rankedMasses, 0);
 }

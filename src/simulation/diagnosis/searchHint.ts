@@ -1,8 +1,9 @@
+import { placePart } from '@/domain/placementEdits';
 import type { PartPlacement } from '@/domain/slots';
 
 import { createArenaTestTask, type ArenaRun } from '../runArenaTest';
 import type { Task } from '../task';
-import { applyChange, listCandidateChanges } from './candidateChanges';
+import { listCandidateChanges } from './candidateChanges';
 import { diagnoseRun, type Diagnosis } from './diagnoseRun';
 
 /** A single-part change, and the result of simulating it in the same arena. */
@@ -25,7 +26,7 @@ export function* searchHint(
   let bestDistanceM = 0;
 
   for (const change of listCandidateChanges(parts, diagnosis)) {
-    const changedParts = applyChange(parts, change);
+    const changedParts = placePart(parts, change);
     const changedRun = yield* createArenaTestTask(changedParts, run.arenaId);
     const { outcome, hasReachedFinish } = changedRun;
     const isImprovement =

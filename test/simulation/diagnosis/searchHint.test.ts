@@ -1,4 +1,5 @@
-import { applyChange, listCandidateChanges } from '@/simulation/diagnosis/candidateChanges';
+import { placePart } from '@/domain/placementEdits';
+import { listCandidateChanges } from '@/simulation/diagnosis/candidateChanges';
 import { diagnoseRun } from '@/simulation/diagnosis/diagnoseRun';
 import { searchHint, type Hint } from '@/simulation/diagnosis/searchHint';
 import { runArenaTest, type ArenaRun } from '@/simulation/runArenaTest';
@@ -18,7 +19,7 @@ describe.each(FAILING_ROBOTS)('the hint for $cause', ({ cause, slot, arenaId, pa
       throw new Error(`searchHint returned null for cause ${cause}`);
     }
     hint = result;
-    changedRun = runArenaTest(applyChange(parts, hint.change), arenaId);
+    changedRun = runArenaTest(placePart(parts, hint.change), arenaId);
   });
 
   test('comes from at most 12 simulations', () => {
@@ -30,7 +31,7 @@ describe.each(FAILING_ROBOTS)('the hint for $cause', ({ cause, slot, arenaId, pa
   });
 
   test('removes the cause', () => {
-    expect(diagnoseRun(applyChange(parts, hint.change), changedRun)?.cause).not.toBe(cause);
+    expect(diagnoseRun(placePart(parts, hint.change), changedRun)?.cause).not.toBe(cause);
   });
 
   test('does not tip the robot', () => {
