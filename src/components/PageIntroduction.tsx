@@ -10,11 +10,11 @@ export function PageIntroduction({ illustration, headline, summary }: Props) {
   return (
     <View style={styles.introduction}>
       {illustration}
-      <AppText variant="heading" role="heading" isCentered style={styles.text}>
+      <AppText variant="heading" role="heading" isCentered style={styles.headline}>
         {headline}
       </AppText>
       {summary !== undefined && (
-        <AppText color="textSubtle" isCentered style={styles.text}>
+        <AppText color="textSubtle" isCentered style={styles.summary}>
           {summary}
         </AppText>
       )}
@@ -24,5 +24,6 @@ export function PageIntroduction({ illustration, headline, summary }: Props) {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.xs },
-  text: { alignSelf: 'stretch' },
+  headline: { marginTop: SPACING.xxs },
+  summary: { alignSelf: 'stretch' },
 });

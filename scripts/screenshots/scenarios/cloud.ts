@@ -5,7 +5,7 @@ import { encodeDeviceRow } from '@/state/persistence/rowFormat';
 import { DEVICE_KEY } from '@/state/persistence/storageKeys';
 
 import type { PreviewQuery } from '../../../dev/previewQuery';
-import { submitCode, submitEmail } from '../../../e2e/support/signIn';
+import { signInOnPhone, submitCode, submitEmail } from '../../../e2e/support/signIn';
 import { tapButton } from '../../../e2e/support/touch';
 import { generateTestId } from '../../../test/fakes/createFakeIdGenerator';
 import type { Scenario } from '../Scenario';
@@ -78,17 +78,12 @@ export const SCENARIOS: Scenario[] = [
   },
 
   createScenario('group-signed-out', { screen: 'ParentArea' }),
-  createScenario(
-    'group-signed-in',
-    { screen: 'ParentArea' },
-    SIGNED_IN,
-    async (page, captureFrame) => {
-      await page.getByText('Just now').waitFor();
-      await page.context().setOffline(true);
-      await captureFrame('offline');
-      await page.context().setOffline(false);
-    },
-  ),
+  createScenario('group-signed-in', { screen: 'ParentArea' }, {}, async (page, captureFrame) => {
+    await signInOnPhone(page, STUB_CREDENTIALS.email);
+    await page.context().setOffline(true);
+    await captureFrame('offline');
+    await page.context().setOffline(false);
+  }),
   createScenario('group-copying', { screen: 'ParentArea' }, { ...SIGNED_IN, fault: 'pending' }),
   createScenario('group-full', { screen: 'ParentArea' }, { ...SIGNED_IN, fault: 'tooManyRobots' }),
   createScenario(

@@ -1,7 +1,7 @@
 import type { CloudResult } from '@/services/api/CloudApi';
 import type { Credentials } from '@/services/token/TokenStore';
 
-import { INITIAL_DEVICE_DATA } from '../deviceData';
+import { resetSyncProgress } from '../sync/bindAccount';
 import type { SyncCoordinator } from '../sync/createSyncCoordinator';
 import type { SyncFailureReason } from '../sync/syncStore';
 import type { ActionContext } from './actionContext';
@@ -35,8 +35,7 @@ export function createAccountActions(context: ActionContext, coordinator: SyncCo
     }
     syncStore.setState({ credentials: null, isRunning: false, failure: null });
     if (context.syncMode === 'downloadOnly') {
-      context.updateCloudState(INITIAL_DEVICE_DATA.cloud);
-      context.setRecords({ profiles: [] });
+      resetSyncProgress(context);
     }
     return { status: 'ok' };
   }
@@ -106,7 +105,12 @@ export function createAccountActions(context: ActionContext, coordinator: SyncCo
     /** Erases the cloud copy and signs out. The records stay on this device. */
     async deleteAccount(): Promise<AccountResult> {
       const result = await sendRequest(cloudApi.deleteAccount);
-      return result.status === 'ok' ? forgetCredentials() : result;
+      if (result.status === 'failed') {
+        return result;
+      }
+      const signOutResult = await forgetCredentials();
+      resetSyncProgress(context);
+      return signOutResult;
     },
 
     setRecordingUploadEnabled(isRecordingUploadEnabled: boolean): void {

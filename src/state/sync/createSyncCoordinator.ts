@@ -13,6 +13,7 @@ export type SyncCoordinator = ReturnType<typeof createSyncCoordinator>;
 async function runSteps(run: SyncRun): Promise<void> {
   const isOnline = await run.networkMonitor.readIsConnected();
   run.syncStore.setState({ isOnline });
+  run.abortIfSignInEnded();
   await bindAccount(run);
   if (!isOnline) {
     return;

@@ -2,7 +2,7 @@ import type { ActionContext } from '../actions/actionContext';
 import type { SyncCoordinator } from './createSyncCoordinator';
 import { hasSavedChange } from './uploadQueue';
 
-export const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30_000;
 
 function startPolling(requestRun: () => void): () => void {
   const intervalId = setInterval(requestRun, POLL_INTERVAL_MS);

@@ -38,6 +38,7 @@ export function createSyncRun(context: ActionContext, credentials: Credentials) 
   return {
     ...context,
     accountId: credentials.accountId,
+    abortIfSignInEnded,
     recordFailure,
     getFailure: () => failure,
 

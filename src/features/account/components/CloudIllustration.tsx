@@ -16,7 +16,7 @@ const ART_HEIGHT = 148;
 const ROBOT_SIZE = 96;
 const BADGE_DIAMETER = 64;
 const MAX_ROBOT_COUNT = 3;
-const DEFAULT_AVATAR_COLORS = [4, 0, 7];
+const DEFAULT_AVATAR_COLORS = [4, 5, 7];
 
 type Props = {
   /** The avatars that stand on the cloud. */
@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
   sky: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    marginBottom: SPACING.xs,
     overflow: 'hidden',
     borderRadius: RADII.tile,
     backgroundColor: CHILD_COLORS.infoSoft,

@@ -11,7 +11,7 @@ const PEDESTAL_TOP = 124;
 
 const EXHIBITS = [
   { avatarColor: 4, centerX: 58 },
-  { avatarColor: 0, centerX: 140 },
+  { avatarColor: 5, centerX: 140 },
   { avatarColor: 7, centerX: 222 },
 ];
 

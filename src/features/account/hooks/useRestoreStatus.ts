@@ -1,25 +1,21 @@
-import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { useProfiles, useSyncState } from '@/state/hooks';
-import type { SyncState } from '@/state/sync/syncStore';
+import { useCloudState, useProfiles, useSyncState } from '@/state/hooks';
 
-export type RestoreStatus = 'restoring' | 'restored' | 'nothingFound' | 'failed';
+type RestoreStatus = 'restoring' | 'restored' | 'nothingFound' | 'failed';
 
-function getRestoreStatus(sync: SyncState, hasProfiles: boolean): RestoreStatus {
-  if (sync.isRunning) {
+/** A restore is an ordinary run on a device that has no profiles. */
+export function useRestoreStatus(): RestoreStatus {
+  const { isRunning, isOnline, failure } = useSyncState();
+  const { lastSyncedAt } = useCloudState();
+  const hasProfiles = useProfiles().length > 0;
+
+  if (isRunning) {
     return 'restoring';
   }
-  if (sync.failure !== null) {
+  if (failure !== null || lastSyncedAt === null) {
     return 'failed';
   }
   if (hasProfiles) {
     return 'restored';
   }
-  return sync.isOnline ? 'nothingFound' : 'failed';
-}
-
-/** A restore is an ordinary run on a device that has no profiles. */
-export function useRestoreStatus() {
-  const syncState = useSyncState();
-  const status = getRestoreStatus(syncState, useProfiles().length > 0);
-  return { status, failureMessage: useFailureMessage(syncState.failure ?? 'network') };
+  return isOnline ? 'nothingFound' : 'failed';
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeRow } from '@/components/NoticeRow';
-import { PageIntroduction } from '@/components/PageIntroduction';
 import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
 import { PrimaryButton, ScrollContent, SettingsGroup } from '@/design-system';
 import type { ScreenProps } from '@/navigation/routes';
@@ -12,6 +11,7 @@ import { AccountLayout } from '../components/AccountLayout';
 import { CloudIllustration } from '../components/CloudIllustration';
 import { RadioRow } from '../components/RadioRow';
 import { StoredDataGroup } from '../components/StoredDataGroup';
+import { useHasRoomForIllustration } from '../hooks/useHasRoomForIllustration';
 
 /** Says what the cloud copy stores and asks about recordings, before any address is typed. */
 export function CloudConsentScreen({ navigation, route }: ScreenProps<'CloudConsent'>) {
@@ -19,6 +19,7 @@ export function CloudConsentScreen({ navigation, route }: ScreenProps<'CloudCons
   const { t } = useTranslation('account', { keyPrefix: 'signIn' });
   const [isRecordingUploadEnabled, setIsRecordingUploadEnabled] = useState<boolean | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const hasIllustration = useHasRoomForIllustration();
   useExitOnBackground();
 
   function submitChoice() {
@@ -29,12 +30,12 @@ export function CloudConsentScreen({ navigation, route }: ScreenProps<'CloudCons
   }
 
   return (
-    <AccountLayout testID="CloudConsentScreen" title={t('title')}>
+    <AccountLayout
+      testID="CloudConsentScreen"
+      title={t(isRestoring ? 'consent.restoreHeadline' : 'consent.headline')}
+    >
       <ScrollContent>
-        <PageIntroduction
-          illustration={<CloudIllustration />}
-          headline={t(isRestoring ? 'consent.restoreHeadline' : 'consent.headline')}
-        />
+        {hasIllustration && <CloudIllustration />}
         <StoredDataGroup />
         <SettingsGroup title={t('consent.question')} footer={t('consent.footer')}>
           <RadioRow

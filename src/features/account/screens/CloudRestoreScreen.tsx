@@ -10,10 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { NoticeRow } from '@/components/NoticeRow';
 import { PageIntroduction } from '@/components/PageIntroduction';
 import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
-import { SpinnerIcon } from '@/components/SpinnerIcon';
 import { ProfileRow } from '@/components/ProfileRow';
+import { SpinnerIcon } from '@/components/SpinnerIcon';
 import { PrimaryButton, ScrollContent, SettingsGroup, SettingsRow } from '@/design-system';
 import { useAccountRequest } from '@/hooks/useAccountRequest';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
 import type { ScreenProps } from '@/navigation/routes';
 import { useProfiles, useSyncState } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
@@ -34,7 +35,9 @@ export function CloudRestoreScreen({ navigation }: ScreenProps<'CloudRestore'>) 
   const { account, sync } = useStores();
   const profiles = useProfiles();
   const { credentials, failure } = useSyncState();
-  const { status, failureMessage } = useRestoreStatus();
+  const status = useRestoreStatus();
+  // An offline run makes no request, so it has no failure of its own.
+  const failureMessage = useFailureMessage(failure ?? 'network');
   const { sendRequest, errorMessage } = useAccountRequest();
   const restartSignIn = () => navigation.replace('CloudConsent', { isRestoring: true });
   useExitOnBackground();
