@@ -1,0 +1,35 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { tapTile } from '../features/builder/renderBuilder';
+import { COUNTDOWN_DURATION_MS, RUN_DURATION_MS } from '../support/arena';
+import { renderWithCloud } from '../support/cloud';
+import { advanceTime, uninstallFakeFrameClock } from '../support/fakeFrameClock';
+import { createTestProfile } from '../support/recordFactories';
+import { pressButton } from '../support/userActions';
+
+afterEach(uninstallFakeFrameClock);
+
+test('check 10: in airplane mode a robot is built, tested and danced, and the cloud icon shows pending', async () => {
+  const { services } = await renderWithCloud({
+    isSignedIn: true,
+    profiles: [createTestProfile()],
+    route: { name: 'Showroom', params: {} },
+  });
+  await act(async () => services.networkMonitor.setConnected(false));
+  services.cloudApi.requests.length = 0;
+
+  await pressButton('New robot');
+  await tapTile('Bodies', 'Boiler');
+  await tapTile('Legs', 'Plodders');
+  await pressButton('Save');
+  await pressButton('Test');
+  await pressButton('Go!');
+  await advanceTime(COUNTDOWN_DURATION_MS + RUN_DURATION_MS);
+  expect(screen.getByRole('img', { name: 'Walked' })).toBeOnTheScreen();
+  await pressButton('Back');
+  await pressButton('Dance');
+
+  expect(screen.getByRole('button', { name: /is dancing$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'Cloud copy: pending' })).toBeOnTheScreen();
+  expect(services.cloudApi.requests).toEqual([]);
+});

@@ -1,0 +1,48 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import type { CloudApi, CloudResult } from '@/services/api/CloudApi';
+
+import { createFailure } from '../../../fakes/cloud/cloudResults';
+
+/** A request on its way to the server, or a response on its way back. */
+type Message = { deliver(): void | Promise<void>; drop(): void };
+
+/** Holds each sync message until the test moves it, so a seed fixes the interleaving of devices. */
+export function createSteppedApi(api: CloudApi) {
+  const messages: Message[] = [];
+
+  function holdMessages<Args extends unknown[], Value>(
+    sendRequest: (...args: Args) => Promise<CloudResult<Value>>,
+  ) {
+    return (...args: Args) =>
+      new Promise<CloudResult<Value>>((resolve) => {
+        const drop = () => resolve(createFailure('timeout'));
+        async function deliverRequest() {
+          const result = await sendRequest(...args);
+          messages.push({ deliver: () => resolve(result), drop });
+        }
+        messages.push({ deliver: deliverRequest, drop });
+      });
+  }
+
+  return {
+    ...api,
+    putProfile: holdMessages(api.putProfile),
+    deleteProfile: holdMessages(api.deleteProfile),
+    putRobot: holdMessages(api.putRobot),
+    uploadSound: holdMessages(api.uploadSound),
+    downloadSound: holdMessages(api.downloadSound),
+    fetchChanges: holdMessages(api.fetchChanges),
+
+    async deliverMessages(maxCount = Infinity): Promise<void> {
+      await flushPromises();
+      for (let count = 0; count < maxCount && messages.length > 0; count += 1) {
+        await messages.shift()?.deliver();
+        await flushPromises();
+      }
+    },
+    dropMessage: () => messages.shift()?.drop(),
+    /** The run that waits for a message never continues, as when its process is killed. */
+    abandonMessages: () => void messages.splice(0),
+  };
+}
