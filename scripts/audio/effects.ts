@@ -212,27 +212,27 @@ function renderFinish(): Signal {
   ]);
 }
 
-type EffectDesign = { render: () => Signal; loudnessLufs: number };
+type EffectDesign = { renderEffect: () => Signal; loudnessLufs: number };
 
 /** The more often an effect plays, the quieter it is. */
 export const EFFECT_DESIGNS: Record<EffectId, EffectDesign> = {
-  press: { render: renderPress, loudnessLufs: -29 },
-  pickUp: { render: () => renderSlide('G4', 'A5', 0.13), loudnessLufs: -25 },
-  snap: { render: renderSnap, loudnessLufs: -21 },
-  remove: { render: renderRemove, loudnessLufs: -23 },
-  paint: { render: renderPaint, loudnessLufs: -23 },
-  flip: { render: renderFlip, loudnessLufs: -23 },
-  refused: { render: renderRefused, loudnessLufs: -21 },
-  saved: { render: renderSaved, loudnessLufs: -17 },
-  countdownTick: { render: () => renderCountdownTone('C5', 0.2), loudnessLufs: -22 },
-  countdownGo: { render: renderCountdownGo, loudnessLufs: -18 },
-  stepLeft: { render: () => renderStep('A4'), loudnessLufs: -29 },
-  stepRight: { render: () => renderStep('C5'), loudnessLufs: -29 },
-  hop: { render: renderHop, loudnessLufs: -23 },
-  tumble: { render: renderTumble, loudnessLufs: -20 },
-  rustle: { render: renderRustle, loudnessLufs: -25 },
-  rain: { render: renderRain, loudnessLufs: -25 },
-  birdsong: { render: renderBirdsong, loudnessLufs: -25 },
-  badge: { render: renderBadge, loudnessLufs: -18 },
-  finish: { render: renderFinish, loudnessLufs: -16 },
+  press: { renderEffect: renderPress, loudnessLufs: -29 },
+  pickUp: { renderEffect: () => renderSlide('G4', 'A5', 0.13), loudnessLufs: -25 },
+  snap: { renderEffect: renderSnap, loudnessLufs: -21 },
+  remove: { renderEffect: renderRemove, loudnessLufs: -23 },
+  paint: { renderEffect: renderPaint, loudnessLufs: -23 },
+  flip: { renderEffect: renderFlip, loudnessLufs: -23 },
+  refused: { renderEffect: renderRefused, loudnessLufs: -21 },
+  saved: { renderEffect: renderSaved, loudnessLufs: -17 },
+  countdownTick: { renderEffect: () => renderCountdownTone('C5', 0.2), loudnessLufs: -22 },
+  countdownGo: { renderEffect: renderCountdownGo, loudnessLufs: -18 },
+  stepLeft: { renderEffect: () => renderStep('A4'), loudnessLufs: -29 },
+  stepRight: { renderEffect: () => renderStep('C5'), loudnessLufs: -29 },
+  hop: { renderEffect: renderHop, loudnessLufs: -23 },
+  tumble: { renderEffect: renderTumble, loudnessLufs: -20 },
+  rustle: { renderEffect: renderRustle, loudnessLufs: -25 },
+  rain: { renderEffect: renderRain, loudnessLufs: -25 },
+  birdsong: { renderEffect: renderBirdsong, loudnessLufs: -25 },
+  badge: { renderEffect: renderBadge, loudnessLufs: -18 },
+  finish: { renderEffect: renderFinish, loudnessLufs: -16 },
 };

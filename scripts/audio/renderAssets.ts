@@ -49,8 +49,8 @@ function masterOneShot(signal: Signal, loudnessLufs: number): Signal {
 }
 
 export function renderEffectAsset(effectId: EffectId): Signal {
-  const { render, loudnessLufs } = EFFECT_DESIGNS[effectId];
-  return masterOneShot(render(), loudnessLufs);
+  const { renderEffect, loudnessLufs } = EFFECT_DESIGNS[effectId];
+  return masterOneShot(renderEffect(), loudnessLufs);
 }
 
 export function renderVoiceAsset(voiceId: VoiceId): Signal {

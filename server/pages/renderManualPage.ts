@@ -1,18 +1,15 @@
 import {
+  CHAPTER_IDS,
   getChapterCoverPage,
   listChapterPages,
-  TOPIC_CHAPTER_IDS,
   type ChapterId,
 } from '@/domain/manual';
-import { PART_SLOTS } from '@/domain/slots';
 
 import { html, type Markup } from '../html';
 import { MANUAL_TEXTS, TEXTS, type Language } from '../locales/languages';
 import { COVER_PICTURE_ID, renderImage, renderPagePicture } from './pictures';
 import { renderDocument } from './renderDocument';
 import { renderManualCard } from './renderManualCard';
-
-const CHAPTER_IDS = [...PART_SLOTS, ...TOPIC_CHAPTER_IDS];
 
 function renderChapterLink(chapterId: ChapterId, language: Language): Markup {
   return html`<a href="#${chapterId}">

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const API_ERROR_CODES = [
+const API_ERROR_CODES = [
   'invalidRequest',
   // The token is missing, unknown, expired or revoked.
   'unauthorized',

@@ -20,7 +20,7 @@ export const COLOR_ROLES = [
 export type ColorRole = (typeof COLOR_ROLES)[number];
 
 /** Maps each role to a `#RRGGBB` value. */
-export type ColorScheme = Readonly<Record<ColorRole, string>>;
+type ColorScheme = Readonly<Record<ColorRole, string>>;
 
 /** Indexed by `Robot.colorScheme` and `Profile.avatarColor`. */
 export const COLOR_SCHEME_IDS = [

@@ -5,13 +5,14 @@ import { COLOR_SCHEMES } from './colorSchemes';
 import { illustrationSchema, type Illustration } from './illustrations';
 import { PART_CATALOG } from './partCatalog';
 import { PART_CATEGORIES, type PartCategory, type PartDef } from './partDef';
-import type { PartSlot } from './slots';
+import { PART_SLOTS } from './slots';
 import { EARTH_GRAVITY_MPS2 } from './thrustToWeight';
 
 // The structure of the Technical Manual. Its ids are the keys of assets/manual/<locale>.json.
 
 export const TOPIC_CHAPTER_IDS = ['gizmos', 'tools', 'ethics'] as const;
-export type ChapterId = PartSlot | (typeof TOPIC_CHAPTER_IDS)[number];
+export const CHAPTER_IDS = [...PART_SLOTS, ...TOPIC_CHAPTER_IDS];
+export type ChapterId = (typeof CHAPTER_IDS)[number];
 
 const TOOLSET_IDS = ['builder', 'arena', 'badges'] as const;
 export type ToolsetId = (typeof TOOLSET_IDS)[number];
@@ -35,7 +36,7 @@ type PageContent = { id: string; chapterId: ChapterId } & (
 
 /** `index` is the position in `MANUAL_PAGES`. `colorScheme` tints the page and paints its part. */
 export type ManualPage = PageContent & { index: number; colorScheme: number };
-export type IllustratedPage = Exclude<ManualPage, { type: 'part' }>;
+type IllustratedPage = Exclude<ManualPage, { type: 'part' }>;
 
 function createPartPage(part: PartDef): PageContent {
   return { type: 'part', id: part.id, chapterId: part.slot, part };

@@ -60,7 +60,7 @@ const jointSchema = z.discriminatedUnion('type', [
     damping: positive,
   }),
 ]);
-export type PartJoint = z.infer<typeof jointSchema>;
+export type MotorRole = Extract<z.infer<typeof jointSchema>, { type: 'motor' }>['role'];
 
 const colliderSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('circle'), center: pointSchema, radius: positive }),
@@ -108,6 +108,7 @@ export const partDefSchema = z.strictObject({
   /** Upward thrust in N. */
   thrust: z.number().min(0),
   gait: z.enum(['none', 'walk', 'run', 'hop', 'fly']),
+  /** The key of the part's text in assets/manual/<locale>.json, which equals `id`. */
   manualText: z.string(),
   voice: z.enum(VOICE_IDS).optional(),
   mechanisms: z.array(mechanismSchema),

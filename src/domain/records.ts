@@ -35,7 +35,7 @@ function createNameSchema(maxLength: number) {
 }
 
 /** Relative to app storage. No segment starts with a dot, so the path cannot leave it. */
-const relativePathSchema = z.string().regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/);
+export const relativePathSchema = z.string().regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/);
 
 const partsSchema = z
   .array(partPlacementSchema)

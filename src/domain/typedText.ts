@@ -7,7 +7,7 @@ export type TextValidationError =
   | { status: 'tooLong'; maxLength: number }
   | { status: 'invalidCharacter'; character: string };
 
-export type TextValidation = { status: 'valid'; value: string } | TextValidationError;
+type TextValidation = { status: 'valid'; value: string } | TextValidationError;
 
 /** Soft hyphen, Hangul fillers, zero-width space and bidirectional controls, as pasting adds. */
 const INVISIBLE_PATTERN =

@@ -5,7 +5,7 @@ import type { Contact } from './contact';
 import type { Softness } from './softness';
 
 /** Caps position correction, so a body created inside terrain is not thrown out. */
-const MAX_DEPENETRATION_SPEED_M_PER_S = 3;
+const MAX_DEPENETRATION_SPEED_MPS = 3;
 
 export function prepareContacts(bodies: readonly Body[], subStepRatio: number): void {
   for (const { contacts } of bodies) {
@@ -45,7 +45,7 @@ export function solveContacts(
     // An open contact may close its gap within the sub-step; a penetrating one must separate.
     let minSpeed = -contact.separation / subStepS;
     if (minSpeed > 0) minSpeed *= biasFactor;
-    if (minSpeed > MAX_DEPENETRATION_SPEED_M_PER_S) minSpeed = MAX_DEPENETRATION_SPEED_M_PER_S;
+    if (minSpeed > MAX_DEPENETRATION_SPEED_MPS) minSpeed = MAX_DEPENETRATION_SPEED_MPS;
 
     // λn ← max(0, impulseScale (λn + m (minSpeed − Ċ)))
     const normalSpeed =

@@ -8,7 +8,6 @@ export {
 } from './constraintError';
 export { getContactForce, isTouchingTerrain, type ContactForce } from './contact';
 export { updateIslandMotion } from './island';
-export type { JointLimits, JointSpring } from './jointAxis';
 export { clamp, type Vector } from './math';
 export { createBoxVertices } from './polygon';
 export {
@@ -17,13 +16,8 @@ export {
   getPrismaticJointGap,
   type PrismaticJoint,
 } from './prismaticJoint';
-export { createRandomGenerator, generateRandomInteger, type RandomGenerator } from './random';
-export {
-  getJointAngle,
-  getJointAngularSpeed,
-  getRevoluteJointGap,
-  type RevoluteJoint,
-} from './revoluteJoint';
+export { createRandomGenerator, generateRandomInteger } from './random';
+export { getJointAngle, getJointAngularSpeed, type RevoluteJoint } from './revoluteJoint';
 export { stepWorld } from './solver';
 export { DEFAULT_SUB_STEP_COUNT } from './subStepCount';
 export type { TerrainPolygonDef } from './terrain';

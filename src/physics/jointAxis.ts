@@ -2,10 +2,10 @@ import { clamp } from './math';
 import type { Softness } from './softness';
 
 /** rad for a revolute joint, m for a prismatic joint. Equal bounds lock the joint. */
-export type JointLimits = { readonly lower: number; readonly upper: number };
+type JointLimits = { readonly lower: number; readonly upper: number };
 
 /** N·m/rad and N·m·s/rad, or N/m and N·s/m. The spring rests at the pose at creation. */
-export type JointSpring = { readonly stiffness: number; readonly damping: number };
+type JointSpring = { readonly stiffness: number; readonly damping: number };
 
 export type JointAxisDef = { readonly limits?: JointLimits; readonly spring?: JointSpring };
 

@@ -6,7 +6,7 @@ const MULTIPLIER = 48271;
 /** Outputs discarded at creation, because small seeds give small first outputs. */
 const DISCARDED_OUTPUT_COUNT = 3;
 
-export type RandomGenerator = { state: number };
+type RandomGenerator = { state: number };
 
 function advanceState(generator: RandomGenerator): void {
   generator.state = (generator.state * MULTIPLIER) % MODULUS;

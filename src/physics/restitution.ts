@@ -12,7 +12,7 @@ import {
 import { clamp, type Vector } from './math';
 
 /** A slower rebound (a hop below 5 cm) is dropped, so footfalls stick and bouncing ends. */
-const MIN_REBOUND_SPEED_M_PER_S = 1;
+const MIN_REBOUND_SPEED_MPS = 1;
 
 /** Covers the extra travel from speed gained during the sub-step, so no impact is missed. */
 const CLOSING_TOLERANCE_M = 0.002;
@@ -32,7 +32,7 @@ type Impact = {
 function isRebounding(contact: Contact, subStepS: number): boolean {
   const { approachSpeed } = contact;
   return (
-    contact.restitution * approachSpeed > MIN_REBOUND_SPEED_M_PER_S &&
+    contact.restitution * approachSpeed > MIN_REBOUND_SPEED_MPS &&
     contact.separation < approachSpeed * subStepS + CLOSING_TOLERANCE_M
   );
 }
@@ -73,7 +73,7 @@ function reboundIsland(island: Island, subStepS: number): void {
     .flatMap((body) => body.contacts)
     .filter((contact) => isRebounding(contact, subStepS))
     .map((contact) => createImpact(island, contact))
-    .filter((impact) => impact.reboundSpeed > MIN_REBOUND_SPEED_M_PER_S);
+    .filter((impact) => impact.reboundSpeed > MIN_REBOUND_SPEED_MPS);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (const impact of impacts) solveImpact(island, impact);
   }
@@ -87,7 +87,7 @@ export function applyRestitution(
   subStepS: number,
 ): void {
   for (const contact of activeContacts) {
-    if (contact.approachSpeed > MIN_REBOUND_SPEED_M_PER_S && isRebounding(contact, subStepS)) {
+    if (contact.approachSpeed > MIN_REBOUND_SPEED_MPS && isRebounding(contact, subStepS)) {
       for (const island of islands) reboundIsland(island, subStepS);
       return;
     }

@@ -175,7 +175,7 @@ export function solveRevoluteJoints(
       deltaY = impulseScale * (impulseY + deltaY) - impulseY;
     }
 
-    // Axis: solved at the speed that the anchor impulse leaves. Its reaction keeps the anchor shut.
+    // Axis: solved at the speed that the anchor impulse leaves. Its reaction keeps C satisfied.
     const nextOmegaA = omegaA - inverseInertiaA * (armAX * deltaY - armAY * deltaX);
     const nextOmegaB = omegaB + inverseInertiaB * (armBX * deltaY - armBY * deltaX);
     const axisSpeed = nextOmegaB - nextOmegaA;

@@ -15,7 +15,7 @@ import { DEFAULT_SUB_STEP_COUNT } from './subStepCount';
 import { createTerrain, type Terrain, type TerrainPolygonDef } from './terrain';
 import { TIME_STEP_S } from './timeStep';
 
-export type WorldDef = {
+type WorldDef = {
   readonly gravity: number;
   readonly terrain: readonly TerrainPolygonDef[];
 };

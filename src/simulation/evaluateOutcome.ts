@@ -61,7 +61,7 @@ function findFinishStepIndex(
 export function evaluateOutcome(motion: RecordedMotion): Evaluation {
   const { arenaId, legsGait, weightN, samples } = motion;
   const distanceM = Math.max(0, getItem(samples, samples.length - 1).torsoX);
-  // The final distance decides a badge, and the first crossing of the threshold dates it.
+  // The final distance decides a badge, and the first crossing of the threshold its step index.
   const findDistanceIndex = (thresholdM: number) =>
     distanceM >= thresholdM ? samples.findIndex((sample) => sample.torsoX >= thresholdM) : null;
 

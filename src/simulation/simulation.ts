@@ -21,7 +21,7 @@ import type { AppliedForces, ControlInput, Controller, SimulationState } from '.
 export type Simulation = { state: SimulationState; controllers: readonly Controller[] };
 
 const THROTTLE_RAMP_DURATION_S = 0.7;
-/** Balance is lost beyond the first tilt, or beyond the second while the robot is propped up. */
+/** The second limit applies once balance is lost, and while an upper body touches terrain. */
 const BALANCE_LOSS_TILT_RAD = 0.7;
 const BALANCE_RECOVERY_TILT_RAD = 0.3;
 /** Bounds stacked gearboxes, turbines and exoskeletons. */
@@ -32,7 +32,7 @@ const MAX_LEG_TORQUE_FACTOR = 2.2;
 const HIGH_LOAD_SUB_STEP_COUNT = 5;
 
 function createZeroForces(): AppliedForces {
-  return { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0, uprightTorque: 0 };
+  return { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0 };
 }
 
 export function createSimulation(
@@ -88,9 +88,9 @@ function updateMeasurements(state: SimulationState): void {
   const { robot } = state;
   state.centerOfMass = measureCenterOfMass(robot);
   state.airborneStepCount = robot.bodies.some(isTouchingTerrain) ? 0 : state.airborneStepCount + 1;
-  const isPropped = robot.upperBodies.some(isTouchingTerrain);
+  const hasUpperBodyContact = robot.upperBodies.some(isTouchingTerrain);
   const maxTiltRad =
-    state.hasLostBalance || isPropped ? BALANCE_RECOVERY_TILT_RAD : BALANCE_LOSS_TILT_RAD;
+    state.hasLostBalance || hasUpperBodyContact ? BALANCE_RECOVERY_TILT_RAD : BALANCE_LOSS_TILT_RAD;
   state.hasLostBalance = Math.abs(getTorsoTilt(robot)) > maxTiltRad;
 }
 

@@ -12,13 +12,12 @@ export type ControlInput = {
   isLifting: boolean;
 };
 
-/** What the controllers applied in the last step, in N and N·m. */
+/** What the controllers applied in the last step, in newtons. */
 export type AppliedForces = {
   thrust: number;
   forwardThrust: number;
   airForceX: number;
   airForceY: number;
-  uprightTorque: number;
 };
 
 /** What controllers read. `stepSimulation` updates it before they run. */

@@ -17,7 +17,7 @@ export type ContactSample = ContactForce & {
 /** The measurements after one step, from which outcomes and effects are derived. */
 export type StepSample = {
   torsoX: number;
-  torsoTilt: number;
+  torsoTiltRad: number;
   isTippedOver: boolean;
   hasLostBalance: boolean;
   isAirborne: boolean;
@@ -63,7 +63,7 @@ export function readStepSample(state: SimulationState): StepSample {
   const { robot, centerOfMass, windSpeedMps, forces } = state;
   return {
     torsoX: getLinkOrigin(getItem(robot.links, 0)).x,
-    torsoTilt: getTorsoTilt(robot),
+    torsoTiltRad: getTorsoTilt(robot),
     isTippedOver: isTippedOver(robot),
     hasLostBalance: state.hasLostBalance,
     isAirborne: state.airborneStepCount > 0,

@@ -10,7 +10,7 @@ test('returns only builds that can be saved', () => {
   expect(BUILDS.filter((parts) => !canSaveRobot(parts))).toEqual([]);
 });
 
-test('draws on every part of the catalog', () => {
+test('uses every part of the catalog', () => {
   const partIds = new Set(BUILDS.flat().map(({ partId }) => partId));
 
   expect(partIds.size).toBe(PART_CATALOG.length);

@@ -1,4 +1,5 @@
 import {
+  CHAPTER_IDS,
   getChapterCoverPage,
   getCoverIllustration,
   getExperimentIllustration,
@@ -8,18 +9,14 @@ import {
   MANUAL_PAGES,
   PRINCIPLE_IDS,
   TOOL_IDS,
-  TOPIC_CHAPTER_IDS,
 } from '@/domain/manual';
 import { createPropShape } from '@/domain/illustrations';
 import type { MechanismType } from '@/domain/mechanisms';
 import { PART_CATALOG } from '@/domain/partCatalog';
 import { PART_CATEGORIES, type PartCategory } from '@/domain/partDef';
 import { findPlacedPart } from '@/domain/skeleton';
-import { PART_SLOTS } from '@/domain/slots';
 import { getStockIllustration, STOCK_STICKER_IDS } from '@/domain/stockStickers';
 import englishManual from '@assets/manual/en.json';
-
-const CHAPTER_IDS = [...PART_SLOTS, ...TOPIC_CHAPTER_IDS];
 
 function listCategoryParts(category: PartCategory) {
   return PART_CATALOG.filter((part) => part.category === category);

@@ -45,6 +45,10 @@ test('has a unique id for each part', () => {
   expect(new Set(ids).size).toBe(ids.length);
 });
 
+test('uses the id of each part as its manualText', () => {
+  expect(PART_CATALOG.filter((part) => part.manualText !== part.id)).toEqual([]);
+});
+
 test('returns undefined for an unknown partId', () => {
   expect(findPart('head-from-a-later-version')).toBeUndefined();
 });
@@ -53,7 +57,7 @@ test.each([
   ['English', englishManual],
   ['Spanish', spanishManual],
 ])('has %s manual text for exactly the parts of the catalog', (_language, manual) => {
-  const expectedKeys = PART_CATALOG.map((part) => part.manualText).sort();
+  const expectedKeys = PART_CATALOG.map((part) => part.id).sort();
 
   expect(Object.keys(manual.parts).sort()).toEqual(expectedKeys);
 });

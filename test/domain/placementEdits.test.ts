@@ -77,7 +77,11 @@ describe('findTapTarget', () => {
       parts: [UNKNOWN_LEFT_ARM],
       expectedSlot: 'armR',
     },
-    { state: 'it only looks empty', parts: [RIGHT_CLAW, UNKNOWN_LEFT_ARM], expectedSlot: 'armL' },
+    {
+      state: 'both slots are filled, one by an unknown part',
+      parts: [RIGHT_CLAW, UNKNOWN_LEFT_ARM],
+      expectedSlot: 'armL',
+    },
   ])('returns $expectedSlot when $state', ({ parts, expectedSlot }) => {
     expect(findTapTarget(parts, DRILL)).toBe(expectedSlot);
   });

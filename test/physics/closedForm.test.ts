@@ -19,7 +19,7 @@ import {
   createZeroGravityWorld,
   DISC_RADIUS_M,
   getPoseOnSlope,
-  GRAVITY,
+  GRAVITY_MPS2,
   measurePeriodS,
   recordSamples,
 } from './factories';
@@ -45,7 +45,7 @@ test('a body in free fall drops g t² / 2', () => {
 
   advanceWorld(world, durationS);
 
-  expect(getRelativeError(-body.y, (GRAVITY * durationS ** 2) / 2)).toBeLessThan(0.005);
+  expect(getRelativeError(-body.y, (GRAVITY_MPS2 * durationS ** 2) / 2)).toBeLessThan(0.005);
 });
 
 test('a pendulum swings with period 2π √((I + m L²) / (m g L))', () => {
@@ -61,7 +61,8 @@ test('a pendulum swings with period 2π √((I + m L²) / (m g L))', () => {
   const periodS = measurePeriodS(recordSamples(world, 10, () => bob.x));
 
   const pivotInertia = bob.inertia + bob.mass * lengthM ** 2;
-  const expectedPeriodS = 2 * Math.PI * Math.sqrt(pivotInertia / (bob.mass * GRAVITY * lengthM));
+  const expectedPeriodS =
+    2 * Math.PI * Math.sqrt(pivotInertia / (bob.mass * GRAVITY_MPS2 * lengthM));
   expect(getRelativeError(periodS, expectedPeriodS)).toBeLessThan(0.005);
 });
 
@@ -89,7 +90,7 @@ test('a disc rolls down a slope with acceleration 2/3 g sin θ', () => {
   advanceWorld(world, durationS);
 
   const acceleration = Math.hypot(disc.velocityX, disc.velocityY) / durationS;
-  const expectedAcceleration = (2 / 3) * GRAVITY * Math.sin(angleRad);
+  const expectedAcceleration = (2 / 3) * GRAVITY_MPS2 * Math.sin(angleRad);
   expect(getRelativeError(acceleration, expectedAcceleration)).toBeLessThan(0.005);
 });
 
@@ -141,7 +142,7 @@ test('a motor lifting an arm stalls where m g L sin θ equals its torque', () =>
 
   advanceWorld(world, 60);
 
-  const loadTorque = arm.mass * GRAVITY * lengthM * Math.sin(getJointAngle(joint));
+  const loadTorque = arm.mass * GRAVITY_MPS2 * lengthM * Math.sin(getJointAngle(joint));
   expect(getRelativeError(loadTorque, maxMotorTorque)).toBeLessThan(0.01);
 });
 

@@ -12,7 +12,7 @@ import {
   createZeroGravityWorld,
   DISC_RADIUS_M,
   getPoseOnSlope,
-  GRAVITY,
+  GRAVITY_MPS2,
   recordSamples,
 } from './factories';
 
@@ -23,7 +23,7 @@ test('a sliding block stops after v² / (2 μ g)', () => {
 
   advanceWorld(world, 2);
 
-  expect(block.x).toBeCloseTo(4 ** 2 / (2 * GRAVITY), 1);
+  expect(block.x).toBeCloseTo(4 ** 2 / (2 * GRAVITY_MPS2), 1);
 });
 
 test('terrain friction 0 leaves the sliding speed exactly unchanged', () => {
@@ -44,7 +44,7 @@ test('the contact force on a block resting on a slope balances its weight', () =
 
   const force = getContactForce(block);
   expect(force?.forceX).toBeCloseTo(0, 4);
-  expect(force?.forceY).toBeCloseTo(block.mass * GRAVITY, 4);
+  expect(force?.forceY).toBeCloseTo(block.mass * GRAVITY_MPS2, 4);
 });
 
 test('the contact point of a resting disc is directly below its centre', () => {

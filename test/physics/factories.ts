@@ -11,8 +11,7 @@ import {
   type World,
 } from '@/physics';
 
-/** m/s² */
-export const GRAVITY = 9.8;
+export const GRAVITY_MPS2 = 9.8;
 export const BLOCK_HALF_WIDTH_M = 0.2;
 export const BLOCK_HALF_HEIGHT_M = 0.05;
 export const DISC_RADIUS_M = 0.2;
@@ -20,7 +19,7 @@ export const DISC_RADIUS_M = 0.2;
 const DEFAULT_MATERIAL: Material = { friction: 1, restitution: 0 };
 
 export function createTestWorld(terrain: readonly TerrainPolygonDef[] = []): World {
-  return createWorld({ gravity: -GRAVITY, terrain });
+  return createWorld({ gravity: -GRAVITY_MPS2, terrain });
 }
 
 export function createZeroGravityWorld(terrain: readonly TerrainPolygonDef[] = []): World {

@@ -12,7 +12,7 @@ import {
   advanceWorld,
   createTerrainBox,
   createTestWorld,
-  GRAVITY,
+  GRAVITY_MPS2,
 } from './factories';
 
 /** A 1 kg slider on a vertical axis, anchored off its centre of mass. */
@@ -34,7 +34,7 @@ test('a free slider accelerates by the component of gravity along its axis', () 
 
   advanceWorld(world, 1);
 
-  expect(getJointLinearSpeed(joint)).toBeCloseTo((3 / 5) * GRAVITY, 2);
+  expect(getJointLinearSpeed(joint)).toBeCloseTo((3 / 5) * GRAVITY_MPS2, 2);
 });
 
 test('a sideways load neither opens nor turns the joint', () => {
@@ -59,7 +59,7 @@ test.each([100, 5300, 1e7])('a spring of %d N/m sags by weight / stiffness', (st
 
   advanceWorld(world, 3);
 
-  expect(getJointTranslation(joint) * stiffness).toBeCloseTo(-GRAVITY, 2);
+  expect(getJointTranslation(joint) * stiffness).toBeCloseTo(-GRAVITY_MPS2, 2);
 });
 
 test('a motor stronger than the weight lifts at its target speed', () => {
@@ -77,7 +77,7 @@ test('a motor weaker than the weight only slows the fall', () => {
 
   advanceWorld(world, 1);
 
-  expect(getJointLinearSpeed(joint)).toBeCloseTo(9 - GRAVITY, 2);
+  expect(getJointLinearSpeed(joint)).toBeCloseTo(9 - GRAVITY_MPS2, 2);
 });
 
 test('a zero axis is rejected', () => {

@@ -8,6 +8,7 @@ import { createFailure, createSuccess, unwrapResult } from '../fakes/cloud/cloud
 import { blockWrites } from './support/blockWrites';
 import { startProcess } from './support/startProcess';
 import {
+  generateTestEmail,
   startTestServer,
   TEST_REQUEST_TIMEOUT_MS,
   TEST_SENDER,
@@ -87,13 +88,22 @@ describe('while running', () => {
   });
   afterAll(() => main.stopProcess());
 
-  test('accepts the mailed code and not the test login', async () => {
-    const email = `parent@${TEST_LOGIN_DOMAIN}`;
-
+  test('accepts the code that it mailed', async () => {
+    const email = generateTestEmail();
     await unwrapResult(api.requestCode(email, 'en'));
 
-    expect(await api.createSession(email, TEST_LOGIN_CODE)).toEqual(createFailure('wrongCode'));
-    expect((await api.createSession(email, server.getLatestCode(email))).status).toBe('ok');
+    const result = await api.createSession(email, server.getLatestCode(email));
+
+    expect(result.status).toBe('ok');
+  });
+
+  test('refuses the test login', async () => {
+    const email = `parent@${TEST_LOGIN_DOMAIN}`;
+    await unwrapResult(api.requestCode(email, 'en'));
+
+    const result = await api.createSession(email, TEST_LOGIN_CODE);
+
+    expect(result).toEqual(createFailure('wrongCode'));
   });
 
   test('fails requests during a database outage and recovers afterwards', async () => {

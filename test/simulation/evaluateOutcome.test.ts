@@ -3,12 +3,12 @@ import { evaluateOutcome, type RecordedMotion } from '@/simulation/evaluateOutco
 import type { StepSample } from '@/simulation/stepSample';
 
 const WEIGHT_N = 98;
-const ZERO_FORCES = { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0, uprightTorque: 0 };
+const ZERO_FORCES = { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0 };
 
 function createSamples(count: number, fields: Partial<StepSample> = {}): StepSample[] {
   return Array.from({ length: count }, () => ({
     torsoX: 0,
-    torsoTilt: 0,
+    torsoTiltRad: 0,
     isTippedOver: false,
     hasLostBalance: false,
     isAirborne: false,
@@ -105,7 +105,7 @@ test.each([
   expect(evaluateSamples(samples).outcome.tipped).toBe(expected);
 });
 
-test('dates a distance badge at the first step beyond its threshold', () => {
+test('awards a distance badge at the first step beyond its threshold', () => {
   const samples = [...createSamples(7), ...createSamples(3, { torsoX: 1.5 })];
 
   expect(evaluateSamples(samples).badgeStepIndices.walked).toBe(7);

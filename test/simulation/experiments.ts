@@ -42,7 +42,7 @@ export function measureTiltAfterPush(parts: Parts): number {
         applyDisturbance: ({ robot, stepIndex }) => {
           robot.torso.forceX += stepIndex < PUSH_STEP_COUNT ? forceN : 0;
         },
-      }).lastSample.torsoTilt,
+      }).lastSample.torsoTiltRad,
   );
   return Math.max(...finalTilts) - Math.min(...finalTilts);
 }

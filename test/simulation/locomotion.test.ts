@@ -38,7 +38,7 @@ test.each(SELF_PROPELLED_LEGS)('$id moves backwards when flipped', ({ id }) => {
   expect(lastSample.torsoX).toBeLessThan(-0.8);
 });
 
-test('a walker gains no ground without friction, wind or thrust', () => {
+test('a walker moves its center of mass less than 5 cm without friction, wind or thrust', () => {
   const terrain = WINDLESS_ENVIRONMENT.terrain.map((segment) => ({ ...segment, friction: 0 }));
   const environment = { ...WINDLESS_ENVIRONMENT, terrain };
 

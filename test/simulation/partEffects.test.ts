@@ -29,7 +29,7 @@ type Effect = {
   claim: string;
   isClaimedBy: (part: PartDef) => boolean;
   build: PartPlacement[];
-  measure: (parts: readonly PartPlacement[]) => number;
+  measureValue: (parts: readonly PartPlacement[]) => number;
   /** The smallest change of the measured value that counts; negative for a decrease. */
   minChange: number;
 };
@@ -43,7 +43,7 @@ const EFFECTS: Effect[] = [
     claim: 'moves the robot',
     isClaimedBy: (part) => part.slot === 'legs',
     build: CART,
-    measure: measureDistanceInWind,
+    measureValue: measureDistanceInWind,
     minChange: 1,
   },
   {
@@ -54,14 +54,14 @@ const EFFECTS: Effect[] = [
         (mechanism) => mechanism.type === 'windSurface' && mechanism.liftRatio > 0,
       ),
     build: KART,
-    measure: measureGroundForce,
+    measureValue: measureGroundForce,
     minChange: -2,
   },
   {
     claim: 'pushes forwards',
     isClaimedBy: hasMechanism(({ type }) => type === 'forwardThrust'),
     build: CART,
-    measure: measureWindlessDistance,
+    measureValue: measureWindlessDistance,
     minChange: 0.5,
   },
   {
@@ -72,7 +72,7 @@ const EFFECTS: Effect[] = [
         (mechanism) => mechanism.type === 'windSurface' && mechanism.sailArea > 0,
       ),
     build: KART,
-    measure: measureDistanceInWind,
+    measureValue: measureDistanceInWind,
     minChange: 0.15,
   },
   {
@@ -81,28 +81,28 @@ const EFFECTS: Effect[] = [
       (mechanism) => mechanism.type === 'windSurface' && mechanism.canopyArea > 0,
     ),
     build: KART,
-    measure: measureFallSpeed,
+    measureValue: measureFallSpeed,
     minChange: -0.5,
   },
   {
     claim: 'makes the legs faster',
     isClaimedBy: hasMechanism((mechanism) => mechanism.type === 'gearbox' && mechanism.ratio > 1),
     build: WALKER,
-    measure: measureWindlessDistance,
+    measureValue: measureWindlessDistance,
     minChange: 0.1,
   },
   {
     claim: 'makes the legs slower',
     isClaimedBy: hasMechanism((mechanism) => mechanism.type === 'gearbox' && mechanism.ratio < 1),
     build: WALKER,
-    measure: measureWindlessDistance,
+    measureValue: measureWindlessDistance,
     minChange: -0.1,
   },
   {
     claim: 'makes the legs faster in wind',
     isClaimedBy: hasMechanism(({ type }) => type === 'turbine'),
     build: WALKER,
-    measure: measureDistanceInWind,
+    measureValue: measureDistanceInWind,
     minChange: 0.25,
   },
   {
@@ -112,7 +112,7 @@ const EFFECTS: Effect[] = [
         mechanism.type === 'torqueBoost' || (mechanism.type === 'gearbox' && mechanism.ratio < 1),
     ),
     build: KART,
-    measure: measureTowingDistance,
+    measureValue: measureTowingDistance,
     minChange: 0.25,
   },
   {
@@ -121,30 +121,30 @@ const EFFECTS: Effect[] = [
       part.slot !== 'legs' &&
       part.mechanisms.some(({ type }) => type === 'uprightSpring' || type === 'tiltSensor'),
     build: UNICYCLE,
-    measure: measureTiltAfterPush,
+    measureValue: measureTiltAfterPush,
     minChange: -0.02,
   },
   {
     claim: 'lifts the feet before a step',
     isClaimedBy: hasMechanism(({ type }) => type === 'stepSensor'),
     build: WALKER,
-    measure: measureFootLiftBeforeStairs,
+    measureValue: measureFootLiftBeforeStairs,
     minChange: 0.02,
   },
   {
     claim: 'makes the legs jump the gap',
     isClaimedBy: hasMechanism(({ type }) => type === 'gapSensor'),
     build: WALKER,
-    measure: measureDistanceAtGap,
+    measureValue: measureDistanceAtGap,
     minChange: 1.5,
   },
 ];
 
-describe.each(EFFECTS)('a part that $claim', ({ isClaimedBy, build, measure, minChange }) => {
+describe.each(EFFECTS)('a part that $claim', ({ isClaimedBy, build, measureValue, minChange }) => {
   test.each(PART_CATALOG.filter(isClaimedBy))(
     '$id does so, against the robot without it',
     (part) => {
-      const change = measure(fillSocket(build, part)) - measure(clearSocket(build, part));
+      const change = measureValue(fillSocket(build, part)) - measureValue(clearSocket(build, part));
 
       expect(change / minChange).toBeGreaterThanOrEqual(1);
     },

@@ -29,7 +29,7 @@ export type Score = {
   drums: DrumTrack[];
 };
 
-export type ScoreEvent = { symbol: string; startBeat: number; endBeat: number };
+type ScoreEvent = { symbol: string; startBeat: number; endBeat: number };
 
 /** Returns an event for each step that is neither a rest nor a tie. */
 export function parseBars(bars: readonly string[], stepSeparator: string): ScoreEvent[] {

@@ -69,7 +69,7 @@ export function renderTone(options: ToneOptions): Signal {
 }
 
 /** One resonance of a struck object. `ratio` is its frequency relative to the fundamental. */
-export type Mode = { ratio: number; gain: number; decayS: number };
+type Mode = { ratio: number; gain: number; decayS: number };
 
 /** After six time constants a mode has decayed by 52 dB. */
 const AUDIBLE_TIME_CONSTANT_COUNT = 6;

@@ -9,7 +9,8 @@ import { renderDrawing } from '../drawing/renderDrawing';
 import { addPostures } from '../poses/addPostures';
 import { computePose } from '../poses/computePose';
 import { computeIdleArtState, computeIdlePosture } from '../poses/idleAnimation';
-import { composeTransform, getBodyTransform, type Pose } from '../poses/pose';
+import type { Pose } from '../poses/pose';
+import { transformPose } from '../poses/poseGeometry';
 import type { Posture } from '../poses/posture';
 import type { Rig } from '../poses/rig';
 import { drawRobot } from '../robot/drawRobot';
@@ -34,14 +35,7 @@ export type IllustrationArt = { layers: LayerArt[]; bounds: Bounds };
 /** Rotates the pose itself, because the bounds of a rotated canvas would be less tight. */
 export function computeRotatedPose(rig: Rig, posture: Posture, angleRad: number): Pose {
   'worklet';
-  const pose = computePose(rig, posture);
-  const rotatedPose: number[] = [];
-  for (let bodyIndex = 0; bodyIndex < rig.bodies.length; bodyIndex++) {
-    const { x, y, angle } = getBodyTransform(pose, bodyIndex);
-    const transform = composeTransform({ x: 0, y: 0, angle: angleRad }, x, y, angle);
-    rotatedPose.push(transform.x, transform.y, transform.angle);
-  }
-  return rotatedPose;
+  return transformPose(rig, computePose(rig, posture), { x: 0, y: 0, angle: angleRad });
 }
 
 function drawLayer(canvas: SkCanvas, layer: LayerArt, timeS: number | null): void {

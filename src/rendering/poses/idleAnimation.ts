@@ -3,6 +3,9 @@ import type { Posture } from './posture';
 
 const BREATH_PERIOD_S = 2.8;
 const SWAY_PERIOD_S = 5.3;
+/** The forearms, wings and head lag behind the torso. */
+const LIMB_DELAY_S = 0.35;
+const HEAD_DELAY_S = 0.6;
 const BLINK_INTERVAL_S = 3.7;
 const BLINK_DURATION_S = 0.2;
 const GAZE_PERIOD_S = 7.1;
@@ -25,12 +28,12 @@ export function computeEyeOpenness(timeS: number): number {
 export function computeIdlePosture(timeS: number): Posture {
   'worklet';
   const breath = computeOscillation(timeS, BREATH_PERIOD_S);
-  const delayedBreath = computeOscillation(timeS - 0.35, BREATH_PERIOD_S);
+  const delayedBreath = computeOscillation(timeS - LIMB_DELAY_S, BREATH_PERIOD_S);
   const sway = computeOscillation(timeS, SWAY_PERIOD_S);
   return {
     crouch: 0.07 + 0.07 * breath,
     torsoLean: 0.02 * sway,
-    headTilt: 0.06 * computeOscillation(timeS - 0.6, SWAY_PERIOD_S),
+    headTilt: 0.06 * computeOscillation(timeS - HEAD_DELAY_S, SWAY_PERIOD_S),
     leftArmRaise: 0.06 * breath,
     rightArmRaise: 0.06 * breath,
     leftArmBend: 0.1 * delayedBreath,

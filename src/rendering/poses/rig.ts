@@ -5,6 +5,7 @@ import {
   type Position,
   type SupportPoint,
 } from '@/domain/colliders';
+import type { MotorRole } from '@/domain/partDef';
 import { NO_PARENT, type Skeleton, type SkeletonBody } from '@/domain/skeleton';
 
 import { computeArmGain } from './armRange';
@@ -32,6 +33,9 @@ export type Rig = { bodies: RigBody[]; leanPivot: Position };
 const MAX_HIP_FLEXION_RAD = 0.7;
 const MAX_TENTACLE_LEG_CURL_RAD = 0.16;
 const WAVE_LAG_PER_LINK = 0.13;
+/** A wrist or one link of a tentacle takes this share of a gesture, because the links add up. */
+const ARM_LINK_BEND_FRACTION = 0.25;
+const TENTACLE_LINK_SWAY_FRACTION = 0.3;
 
 /** Returns `body` and its ancestors within the same part, ending at the one on the socket. */
 function listChain(skeleton: Skeleton, body: SkeletonBody): SkeletonBody[] {
@@ -39,12 +43,12 @@ function listChain(skeleton: Skeleton, body: SkeletonBody): SkeletonBody[] {
   return parent?.partIndex === body.partIndex ? [body, ...listChain(skeleton, parent)] : [body];
 }
 
-function listLegGains(skeleton: Skeleton, body: SkeletonBody, role: string): ChannelGain[] {
+function listLegGains(skeleton: Skeleton, body: SkeletonBody, role: MotorRole): ChannelGain[] {
   const motors = listChain(skeleton, body).filter((link) => link.definition.joint.type === 'motor');
   const hip = getItem(motors, motors.length - 1);
   // A leg folds further in the direction in which it rests.
   const direction = Math.sign(hip.restAngleRad) || (hip.isMirrored ? -1 : 1);
-  const flexionByRole: Partial<Record<string, number>> = {
+  const flexionByRole: Partial<Record<MotorRole, number>> = {
     hip: MAX_HIP_FLEXION_RAD,
     knee: -2 * MAX_HIP_FLEXION_RAD,
     ankle: MAX_HIP_FLEXION_RAD,
@@ -57,7 +61,7 @@ function listLegGains(skeleton: Skeleton, body: SkeletonBody, role: string): Cha
   ];
 }
 
-function listArmGains(isLeftArm: boolean, role: string, armGain: number): ChannelGain[] {
+function listArmGains(isLeftArm: boolean, role: MotorRole, armGain: number): ChannelGain[] {
   const raise = isLeftArm ? 'leftArmRaise' : 'rightArmRaise';
   const bend = isLeftArm ? 'leftArmBend' : 'rightArmBend';
   const gain = isLeftArm ? -armGain : armGain;
@@ -67,11 +71,11 @@ function listArmGains(isLeftArm: boolean, role: string, armGain: number): Channe
     case 'elbow':
       return [[bend, gain]];
     default:
-      return [[bend, 0.25 * gain]];
+      return [[bend, ARM_LINK_BEND_FRACTION * gain]];
   }
 }
 
-function listMotorGains(skeleton: Skeleton, body: SkeletonBody, role: string): ChannelGain[] {
+function listMotorGains(skeleton: Skeleton, body: SkeletonBody, role: MotorRole): ChannelGain[] {
   const { slot } = getItem(skeleton.parts, body.partIndex);
   if (slot === 'legs') {
     return listLegGains(skeleton, body, role);
@@ -87,7 +91,7 @@ function listMotorGains(skeleton: Skeleton, body: SkeletonBody, role: string): C
     case 'wing':
       return [['wingLift', body.offset.x < 0 ? -1 : 1]];
     case 'tentacle':
-      return [['sway', -0.3]];
+      return [['sway', -TENTACLE_LINK_SWAY_FRACTION]];
     default:
       return [['sway', -1]];
   }

@@ -4,8 +4,6 @@ import { CENTIMETERS_PER_METER } from '@/domain/colliders';
 
 import type { ArtState } from '../drawing/artState';
 import { renderDrawing } from '../drawing/renderDrawing';
-import { computePose } from '../poses/computePose';
-import { computeIdleArtState, computeIdlePosture } from '../poses/idleAnimation';
 import { getBodyTransform, type Pose } from '../poses/pose';
 import type { BodyArt, RobotArt } from './robotArt';
 
@@ -43,11 +41,4 @@ export function drawRobot(canvas: SkCanvas, art: RobotArt, pose: Pose, state: Ar
   for (const body of art.bodies) {
     drawBody(canvas, body, pose, state);
   }
-}
-
-/** Draws a robot that stands at the origin, breathes and blinks. */
-export function drawIdleRobot(canvas: SkCanvas, art: RobotArt, timeS: number): void {
-  'worklet';
-  const pose = computePose(art.rig, computeIdlePosture(timeS));
-  drawRobot(canvas, art, pose, computeIdleArtState(timeS));
 }

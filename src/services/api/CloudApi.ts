@@ -14,7 +14,7 @@ export type CloudFailure = { status: 'failed'; reason: CloudFailureReason };
 
 export type CloudResult<Value = void> = { status: 'ok'; value: Value } | CloudFailure;
 
-export type CloudPage = 'manual' | 'privacy';
+type CloudPage = 'manual' | 'privacy';
 
 /** The sync server. It holds no state, never retries and never rejects. */
 export type CloudApi = {

@@ -12,7 +12,7 @@ const SILENCE_THRESHOLD_DB = -60;
 const MIN_LEVEL_CEILING_DB = -36;
 const LEVEL_RANGE_DB = MIN_LEVEL_CEILING_DB - SILENCE_THRESHOLD_DB;
 
-export type CaptureBuffer = {
+type CaptureBuffer = {
   /** Stores as much of `chunk` as fits, and returns its level from 0 to 1. */
   appendChunk(chunk: PcmClip): number;
   isFull(): boolean;

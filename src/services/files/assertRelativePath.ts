@@ -1,9 +1,7 @@
-/** Segments of letters, digits, `_`, `-` and `.`. None starts with a dot, which excludes `..`. */
-const RELATIVE_PATH_PATTERN = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/;
+import { relativePathSchema } from '@/domain/records';
 
-/** Paths also arrive in synced records, so they are checked before they reach the file system. */
 export function assertRelativePath(path: string): void {
-  if (!RELATIVE_PATH_PATTERN.test(path)) {
+  if (!relativePathSchema.safeParse(path).success) {
     throw new RangeError(`path "${path}" is not a relative path inside app storage`);
   }
 }

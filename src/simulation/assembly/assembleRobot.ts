@@ -18,8 +18,8 @@ export type RobotAssembly = {
   massKg: number;
 };
 
-/** Small links overshoot their joint limits with less inertia than this, kg·m². */
-const MIN_INERTIA = 0.03;
+/** Small links overshoot their joint limits with less inertia than this. */
+const MIN_INERTIA_KG_M2 = 0.03;
 
 /** Returns the body at `rootIndex` and the descendants that are reached through `isIncluded`. */
 function listSubtree(
@@ -51,7 +51,7 @@ function addRigidBody(world: World, pieces: readonly RestingBody[]): Body {
       restitution: skeletonBody.definition.restitution,
     })),
   );
-  const boundedInertia = Math.max(inertia, MIN_INERTIA);
+  const boundedInertia = Math.max(inertia, MIN_INERTIA_KG_M2);
   return addBody(world, { x, y, angle: 0, mass, inertia: boundedInertia, colliders });
 }
 
@@ -60,7 +60,7 @@ function computePivotInertia(restPose: readonly RestingBody[], index: number): n
     listSubtree(restPose, index, () => true).map((body) => body.massProperties),
   );
   const squaredArm = getSquaredDistance(subtree, getItem(restPose, index).origin);
-  return Math.max(subtree.inertia, MIN_INERTIA) + subtree.mass * squaredArm;
+  return Math.max(subtree.inertia, MIN_INERTIA_KG_M2) + subtree.mass * squaredArm;
 }
 
 /** Adds a robot to an empty `world`, at rest on the height `groundY`. */

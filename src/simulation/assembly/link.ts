@@ -12,7 +12,7 @@ import {
 export type Motor = { joint: RevoluteJoint; ratedTorque: number };
 
 /** A prismatic joint with the stiffness of its spring, N/m. */
-export type Slider = { joint: PrismaticJoint; stiffness: number };
+type Slider = { joint: PrismaticJoint; stiffness: number };
 
 /** A skeleton body in the physics world. Links joined by fixed joints share one `body`. */
 export type Link = {

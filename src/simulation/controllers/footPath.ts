@@ -15,7 +15,7 @@ import type { TwoLinkLeg } from './twoLinkLeg';
 type Gait = MechanismOf<'stepping'>;
 
 /** The state of one foot along its periodic path. */
-export type FootPath = {
+type FootPath = {
   readonly leg: TwoLinkLeg;
   readonly initialTarget: Vector;
   /** Position along the stride, from -0.5 (behind) to 0.5 (ahead). */

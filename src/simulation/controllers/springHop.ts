@@ -34,8 +34,8 @@ type SpringLeg = {
 const MAX_LEG_ANGLE_RAD = 0.6;
 /** In the air, the leg moves this fraction of the way to its landing angle in each step. */
 const SWING_SMOOTHING = 0.25;
-/** The foot lands this much further ahead for each m/s of excess speed, s. */
-const SPEED_CORRECTION_GAIN = 0.06;
+/** The foot lands this much further ahead for each m/s of excess speed. */
+const SPEED_CORRECTION_GAIN_S = 0.06;
 /** Faster than the spring moves, so the slider's motor acts as a constant force. */
 const PUSH_MOTOR_SPEED_MPS = 5;
 const PRELOAD_STEP_COUNT = 9;
@@ -57,12 +57,13 @@ function setSliderForce({ slider }: SpringLeg, forceN: number): void {
   slider.maxMotorForce = Math.abs(forceN);
 }
 
-/** Aims the foot v T / 2 + gain × (v − targetSpeed) ahead of the hip. */
+/** Aims the foot (v + targetSpeed) T / 4 + gain × (v − targetSpeed) ahead of the hip. */
 function aimLeg(state: SimulationState, leg: SpringLeg, targetSpeedMps: number): void {
   const { velocityX } = state.centerOfMass;
   const meanSpeedMps = (velocityX + targetSpeedMps) / 2;
   const reachM =
-    (meanSpeedMps * leg.stanceDurationS) / 2 + SPEED_CORRECTION_GAIN * (velocityX - targetSpeedMps);
+    (meanSpeedMps * leg.stanceDurationS) / 2 +
+    SPEED_CORRECTION_GAIN_S * (velocityX - targetSpeedMps);
   setSliderForce(leg, 0);
   setLegAngle(state, leg, leg.angle + SWING_SMOOTHING * (reachM / leg.lengthM - leg.angle));
 }

@@ -21,6 +21,7 @@ const GAP_TAKEOFF_DISTANCE_M = 0.1;
 const GAP_BRAKING_TIME_S = 0.12;
 /** A runner leaves the ground for fewer steps than this. */
 const MAX_STRIDE_AIRBORNE_STEP_COUNT = 12;
+const COMMANDED_JUMP_FORWARD_SPEED_MPS = 1;
 
 function planJump(
   state: SimulationState,
@@ -32,7 +33,7 @@ function planJump(
   }
   const { velocityX } = state.centerOfMass;
   if (state.isJumpRequested) {
-    return { x: direction, y: JUMP_SPEED_MPS };
+    return { x: direction * COMMANDED_JUMP_FORWARD_SPEED_MPS, y: JUMP_SPEED_MPS };
   }
   const gap = senseGap(state, listFootOffsetXs(state, legs), direction);
   const takeoffDistanceM = GAP_TAKEOFF_DISTANCE_M + GAP_BRAKING_TIME_S * Math.abs(velocityX);

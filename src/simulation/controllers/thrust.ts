@@ -11,6 +11,7 @@ import { getGroundHeight } from '../environment/terrainProfile';
 import type { Controller, SimulationState } from '../simulationState';
 import { applyDistributedForce } from './aerodynamics';
 
+/** Motor speed per radian of tilt, 1/s. */
 const ATTITUDE_GAIN = 10;
 const MAX_ATTITUDE_SPEED_RAD_PER_S = 4;
 /** The attitude motor's torque limit is this length times the thrust. */

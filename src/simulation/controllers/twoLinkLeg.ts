@@ -82,7 +82,7 @@ export function createTwoLinkLegs(
 
 /** Returns the angle between sides `a` and `b` of a triangle, by the law of cosines. */
 function computeInteriorAngle(a: number, b: number, opposite: number): number {
-  return acos(clamp((a * a + b * b - opposite * opposite) / (2 * a * b), -1, 1));
+  return acos((a * a + b * b - opposite * opposite) / (2 * a * b));
 }
 
 /** Drives the ankle to `target`, relative to the hip, and the sole to the world angle `soleAngle`. */

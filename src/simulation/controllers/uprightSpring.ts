@@ -5,8 +5,8 @@ import { getTorsoTilt } from '../assembly/measureRobot';
 import { listMechanisms } from '../capabilities';
 import type { Controller, SimulationState } from '../simulationState';
 
-/** Added during a long jump, whose take-off and landing would topple any tall robot, N·m. */
-const JUMP_BRACING_TORQUE = 60;
+/** Added during a long jump, whose take-off and landing would topple any tall robot. */
+const JUMP_BRACING_TORQUE_NM = 60;
 
 /**
  * τ = −k (θ + leadTime × ω) − c ω, clamped. It is applied through a motor whose target speed is the
@@ -31,7 +31,8 @@ export function createUprightSpringController(state: SimulationState): Controlle
     motor.motorSpeed = (-stiffness * tilt) / damping;
     motor.maxMotorTorque =
       capabilities.torqueBoost *
-      (state.isJumping ? maxTorque + JUMP_BRACING_TORQUE : Math.min(Math.abs(torque), maxTorque));
-    state.forces.uprightTorque = Math.sign(torque) * motor.maxMotorTorque;
+      (state.isJumping
+        ? maxTorque + JUMP_BRACING_TORQUE_NM
+        : Math.min(Math.abs(torque), maxTorque));
   };
 }

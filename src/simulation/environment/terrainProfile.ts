@@ -2,7 +2,7 @@ import { getItem } from '@/domain/arrays';
 import { clamp, type Material, type TerrainPolygonDef } from '@/physics';
 
 /** A straight piece of ground. Coordinates are in meters, y up. */
-export type TerrainSegment = Material & {
+type TerrainSegment = Material & {
   startX: number;
   endX: number;
   startY: number;

@@ -7,9 +7,9 @@ import { buildPartSkeleton, buildSkeleton } from '@/domain/skeleton';
 import { fitBounds } from '@/rendering/bounds';
 import { STATIC_ART_STATE, type ArtState } from '@/rendering/drawing/artState';
 import type { Lighting } from '@/rendering/drawing/drawing';
-import { computeMountedPose } from '@/rendering/poses/computePose';
+import { computeMountedPose, computePose } from '@/rendering/poses/computePose';
 import type { Posture } from '@/rendering/poses/posture';
-import { drawIdleRobot, drawRobot } from '@/rendering/robot/drawRobot';
+import { drawRobot } from '@/rendering/robot/drawRobot';
 import { recordRobotArt } from '@/rendering/robot/robotArt';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
@@ -98,5 +98,5 @@ test('night darkens the shapes that do not glow', () => {
 test('the drawing functions and their data can be sent to the UI thread', () => {
   const art = recordRobotArt(SKIA_GRAPHICS, buildSkeleton(SAMPLE_BUILDS.tracked), 0);
 
-  expect(findWorkletViolations([drawIdleRobot, computeMountedPose, art])).toEqual([]);
+  expect(findWorkletViolations([drawRobot, computePose, computeMountedPose, art])).toEqual([]);
 });

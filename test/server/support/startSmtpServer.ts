@@ -4,8 +4,6 @@ import { SMTPServer } from 'smtp-server';
 
 import { listenOnLoopback } from './listenOnLoopback';
 
-export type TestSmtpServer = Awaited<ReturnType<typeof startSmtpServer>>;
-
 export async function startSmtpServer() {
   const latestMessages = new Map<string, string>();
   const refusedRecipients = new Set<string>();

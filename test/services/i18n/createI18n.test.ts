@@ -1,5 +1,7 @@
 import { createI18n, RESOURCES } from '@/services/i18n/createI18n';
 
+import { TEXTS as SERVER_TEXTS } from '../../../server/locales/languages';
+
 function flattenTexts(resource: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(resource).flatMap(([name, value]) =>
     typeof value === 'string' ? [[prefix + name, value]] : flattenTexts(value, `${prefix}${name}.`),
@@ -18,26 +20,29 @@ function listPlaceholders(resource: object): string[] {
     .sort();
 }
 
-describe('resources', () => {
+describe.each([
+  ['app', RESOURCES],
+  ['server', SERVER_TEXTS],
+])('the texts of the %s', (_name, texts) => {
   test('have the same keys in English and Spanish', () => {
-    expect(listKeys(RESOURCES.es)).toEqual(listKeys(RESOURCES.en));
+    expect(listKeys(texts.es)).toEqual(listKeys(texts.en));
   });
 
   test('have the same placeholders in English and Spanish', () => {
-    expect(listPlaceholders(RESOURCES.es)).toEqual(listPlaceholders(RESOURCES.en));
+    expect(listPlaceholders(texts.es)).toEqual(listPlaceholders(texts.en));
   });
 
   test('have no empty text', () => {
-    expect(flattenTexts(RESOURCES).filter(([, text]) => text.trim() === '')).toEqual([]);
+    expect(flattenTexts(texts).filter(([, text]) => text.trim() === '')).toEqual([]);
   });
+});
 
-  test('have no plural keys, because Hermes lacks Intl.PluralRules', () => {
-    const pluralKeys = listKeys(RESOURCES).filter((key) =>
-      /_(zero|one|two|few|many|other)$/.test(key),
-    );
+test('the app has no plural keys, because Hermes lacks Intl.PluralRules', () => {
+  const pluralKeys = listKeys(RESOURCES).filter((key) =>
+    /_(zero|one|two|few|many|other)$/.test(key),
+  );
 
-    expect(pluralKeys).toEqual([]);
-  });
+  expect(pluralKeys).toEqual([]);
 });
 
 test.each([

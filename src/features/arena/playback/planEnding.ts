@@ -55,9 +55,9 @@ function measureLoopDurationS({ frames }: ArenaRun, finalAngleRad: number): numb
 
 export function planEnding(rig: Rig, run: ArenaRun): Ending {
   const torso = getBodyTransform(getItem(run.frames, run.frames.length - 1), 0);
-  const { isAirborne, torsoTilt } = getItem(run.samples, run.samples.length - 1);
+  const { isAirborne, torsoTiltRad } = getItem(run.samples, run.samples.length - 1);
   const isHovering = run.outcome.flew && isAirborne;
-  const canStand = !isHovering && Math.abs(torsoTilt) < MAX_STANDING_TILT_RAD;
+  const canStand = !isHovering && Math.abs(torsoTiltRad) < MAX_STANDING_TILT_RAD;
   const placement =
     canStand && findStandingPlacement(rig, ARENAS[run.arenaId].environment.terrain, torso);
   return placement

@@ -9,7 +9,7 @@ const PRELOADED_EFFECT_IDS: readonly EffectId[] = ['paint', 'remove', 'snap', 'p
 
 type PoolEntry = { channel: AudioChannel; effectId: EffectId; lastUseIndex: number };
 
-export type EffectPool = {
+type EffectPool = {
   /** Returns the channel that holds `effectId`, or else the least recently used one. */
   acquireChannel(effectId: EffectId): AudioChannel;
   stopAll(): void;

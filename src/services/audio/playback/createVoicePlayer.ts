@@ -3,7 +3,7 @@ import type { RobotVoice } from '../AudioPlayback';
 import type { AudioChannel } from './AudioChannel';
 import { logPlaybackError } from './logPlaybackError';
 
-export type VoicePlayer = {
+type VoicePlayer = {
   /** Calls `onEnd` once, however the voice ends. Call `stop` first to end the previous voice. */
   play(voice: RobotVoice, onEnd: () => void): void;
   stop(): void;

@@ -5,7 +5,7 @@ import { normalizePeak } from './normalizePeak';
 import { fadeEdges, getSampleCount, measurePeak, truncateClip, type PcmClip } from './pcm';
 import { resampleByStep } from './resample';
 
-export const RECORDING_SAMPLE_RATE_HZ = 24_000;
+const RECORDING_SAMPLE_RATE_HZ = 24_000;
 /** Removes DC offset and handling noise, which would use up the headroom. */
 const HIGH_PASS_CUTOFF_HZ = 80;
 /** Without this fade, a DC offset would enter the high-pass filter as a step and leave a click. */

@@ -20,7 +20,7 @@ const FILTERS: Record<SoundFilter, (clip: PcmClip) => Float32Array> = {
   ring: (clip) => applyRingModulation(clip, RING_CARRIER_HZ),
 };
 
-export type RenderedRecording = {
+type RenderedRecording = {
   wavBytes: Uint8Array<ArrayBuffer>;
   /** An integer of at most `MAX_SOUND_DURATION_MS`. */
   durationMs: number;
