@@ -60,6 +60,7 @@ function createScenario(
 }
 
 export const SCENARIOS: Scenario[] = [
+  { name: 'picker', query: { sample: true, screen: 'Arena', profile: 'Mia', robot: 'Clanky' } },
   createScenario('throw', 'Mia', 'Clanky', async (page, captureFrame) => {
     await captureFrame('intro');
     const touch = await startTouch(page, await getStagePoint(page, 0.53, 0.79));

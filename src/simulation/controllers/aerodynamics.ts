@@ -12,7 +12,7 @@ const AIR_DENSITY_KG_PER_M3 = 1.2;
 const BODY_DRAG_AREA_M2 = 0.25;
 
 /** q = ½ ρ v |v|, in N/m² along the airflow. */
-function computeDynamicPressure(airSpeedMps: number): number {
+export function computeDynamicPressure(airSpeedMps: number): number {
   return 0.5 * AIR_DENSITY_KG_PER_M3 * airSpeedMps * Math.abs(airSpeedMps);
 }
 

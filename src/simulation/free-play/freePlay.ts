@@ -8,7 +8,7 @@ import { findLegs, getLiftAction } from './abilities';
 import { DEFAULT_CONDITIONS, GRAVITIES_MPS2, WIND_SPEEDS_MPS, type Conditions } from './conditions';
 import { applyGrab, type Grab } from './grab';
 import { PLAYGROUND_TERRAIN } from './playground';
-import { limitMotion, MIN_THROW_SPEED_MPS } from './rigidMotion';
+import { computeMaxFallSpeed, limitMotion, MIN_THROW_SPEED_MPS } from './rigidMotion';
 import {
   applyStabilizer,
   createStabilizer,
@@ -27,6 +27,7 @@ export type FreePlay = Simulation & {
   readonly hasJetLegs: boolean;
   /** Height of the center of mass above the ground in the rest pose. */
   readonly standingHeightM: number;
+  readonly maxFallSpeedMps: number;
   readonly stabilizer: Stabilizer;
   conditions: Conditions;
   grab: Grab | null;
@@ -65,6 +66,7 @@ export function createFreePlay(parts: readonly PartPlacement[]): FreePlay {
     hasFlippedLegs,
     hasJetLegs: legs?.definition.gait === 'fly',
     standingHeightM: state.centerOfMass.y,
+    maxFallSpeedMps: computeMaxFallSpeed(state.robot.skeleton),
     stabilizer: createStabilizer(state),
     conditions: DEFAULT_CONDITIONS,
     grab: null,
@@ -175,6 +177,6 @@ export function stepFreePlay(freePlay: FreePlay, { direction, isLifting }: Contr
     freePlay.lastBounce = applyBounce(state, input, fallSpeedMps);
     engageStabilizer(stabilizer);
   }
-  limitMotion(state);
+  limitMotion(state, freePlay.maxFallSpeedMps);
   updateFallenStepCount(freePlay);
 }

@@ -1,15 +1,19 @@
 // These functions move all bodies as one rigid body, so they cannot pull a joint apart.
-import { getItem } from '@/domain/arrays';
+import { getItem, sumBy } from '@/domain/arrays';
+import type { Skeleton } from '@/domain/skeleton';
 import { clamp, TIME_STEP_S, updateIslandMotion, type Vector } from '@/physics';
 
 import { measureCenterOfMass } from '../assembly/measureRobot';
-import { applyDistributedForce } from '../controllers/aerodynamics';
+import { listMechanisms } from '../capabilities';
+import { applyDistributedForce, computeDynamicPressure } from '../controllers/aerodynamics';
 import type { SimulationState } from '../simulationState';
 import { WORLD_BOUNDS } from './playground';
 
-export const MAX_SPEED_MPS = 8;
+const MAX_SPEED_MPS = 8;
 /** A faster robot counts as thrown: it tumbles, and keeps its horizontal speed. */
 export const MIN_THROW_SPEED_MPS = 2;
+/** More drag whips a light canopy against its joint limit. */
+const MAX_CANOPY_FORCE_N = 70;
 const MAX_SPIN_RAD_PER_S = 7;
 /** The forces of one step can carry the robot up to 0.5 m above this height. */
 const CEILING_Y = WORLD_BOUNDS.maxY - 0.5;
@@ -69,12 +73,18 @@ export function applyCarryingForce(state: SimulationState, velocity: Vector): Ve
   return force;
 }
 
+/** Drag grows with the square of the speed. Without a canopy, the result is infinite. */
+export function computeMaxFallSpeed(skeleton: Skeleton): number {
+  const areaM2 = sumBy(listMechanisms(skeleton, 'windSurface'), ({ canopyArea }) => canopyArea);
+  return Math.sqrt(MAX_CANOPY_FORCE_N / (areaM2 * computeDynamicPressure(1)));
+}
+
 /** Bounds the speed, the spin and the height, and with them the robot's energy. */
-export function limitMotion(state: SimulationState): void {
+export function limitMotion(state: SimulationState, maxFallSpeedMps: number): void {
   const { y, velocityX, velocityY } = state.centerOfMass;
   const maxClimbRateMps = CEILING_APPROACH_RATE * (CEILING_Y - y);
   const velocity = limitLength(
-    { x: velocityX, y: Math.min(velocityY, maxClimbRateMps) },
+    { x: velocityX, y: clamp(velocityY, -maxFallSpeedMps, maxClimbRateMps) },
     MAX_SPEED_MPS,
   );
   if (velocity.x !== velocityX || velocity.y !== velocityY) {

@@ -18,9 +18,9 @@ const MAX_SPEED_RAD_PER_S = 7;
 /** N·m for each kilogram of the robot. */
 const TORQUE_PER_KG = 10;
 
-const WIGGLE_PERIOD_STEPS = 18;
+const WIGGLE_PERIOD_STEPS = 24;
 const WIGGLE_CYCLE_COUNT = 3;
-const WIGGLE_SPEED_RAD_PER_S = 2.4;
+const WIGGLE_SPEED_RAD_PER_S = 2.8;
 
 export function createStabilizer({ world, robot }: SimulationState): Stabilizer {
   const motor = addAngularMotor(world, { body: robot.torso });

@@ -14,7 +14,7 @@ import { pressButton } from '../../support/userActions';
 import { getFrame, getSceneProps, getTorso, holdButton, renderFreePlay } from './renderFreePlay';
 import { CLOUD_POINT, ROBOT_POINT } from './sessionFixtures';
 
-const INTRO = 'Hold the arrows, or pick me up and throw me!';
+const INTRO = 'Steer me, or pick me up and throw me!';
 const mockHandleCommit = jest.fn();
 
 jest.mock('@/features/free-play/screens/FreePlayScreen', () => {
@@ -112,6 +112,14 @@ describe('a throw', () => {
     const { playedEffectIds, playedVoices } = services.audioPlayback.state;
     expect(playedEffectIds).toEqual(expect.arrayContaining(['pickUp', 'tumble']));
     expect(playedVoices).toHaveLength(1);
+  });
+
+  test('that topples the robot tells a pre-reader how to get it up', async () => {
+    const { services } = await renderFreePlay({ readingMode: 'icons' });
+
+    await throwRobot();
+
+    expect(services.speech.spokenTexts).toContain('Whoops! Tap me to help me up!');
   });
 
   test('is undone by one tap on Get up', async () => {

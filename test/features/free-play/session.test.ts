@@ -5,6 +5,7 @@ import { MAX_STEPS_PER_FRAME } from '@/features/free-play/session/fixedTimestep'
 import { cancelInput, pressControl, releaseControl } from '@/features/free-play/session/input';
 import { advanceSession, createSession, type Session } from '@/features/free-play/session/session';
 
+import { dropRobot, toppleRobot } from '../../simulation/free-play/playgroundFixtures';
 import {
   CLOUD_POINT,
   getWindowPoint,
@@ -186,6 +187,19 @@ test('a slow tap on the robot tosses it', () => {
 
   const { state, standingHeightM } = session.freePlay;
   expect(state.centerOfMass.y).toBeGreaterThan(standingHeightM + 0.7);
+});
+
+test('one tap on a fallen robot stands it up', () => {
+  const session = createWalkerSession();
+  toppleRobot(dropRobot(session.freePlay, 6.5));
+  runSession(session, 1500);
+  expect(session.freePlay.state.hasLostBalance).toBe(true);
+
+  sendTouch(session, 'down', getRobotWindowPoint(session));
+  sendTouch(session, 'up', getRobotWindowPoint(session));
+  runSession(session, 1500);
+
+  expect(session.freePlay.state.hasLostBalance).toBe(false);
 });
 
 test('walking alternates the two footstep cues', () => {

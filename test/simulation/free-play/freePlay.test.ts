@@ -101,9 +101,13 @@ describe('the lift command', () => {
   test('rocks a robot that can neither jump nor fly', () => {
     const freePlay = createTestFreePlay(SAMPLE_BUILDS.tracked);
 
-    runFreePlay(freePlay, 0.08, { isLifting: true });
+    const tiltsRad = Array.from({ length: 20 }, () => {
+      runFreePlay(freePlay, 0.05, { isLifting: true });
+      return getTorsoTilt(freePlay.state.robot);
+    });
 
-    expect(Math.abs(getTorsoTilt(freePlay.state.robot))).toBeGreaterThan(0.05);
+    expect(Math.min(...tiltsRad)).toBeLessThan(-0.05);
+    expect(Math.max(...tiltsRad)).toBeGreaterThan(0.05);
   });
 });
 

@@ -4,7 +4,7 @@ import { EXTREME_BUILDS, generateIrregularParts } from '../../../bench/behavior/
 import { measureRandomPlay } from './randomPlay';
 
 const SEED = 11;
-const IRREGULAR_BUILD_COUNT = 100;
+const IRREGULAR_BUILD_COUNT = 60;
 
 const nextRandom = createSeededRandom(SEED);
 const builds = [

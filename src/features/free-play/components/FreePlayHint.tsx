@@ -13,6 +13,7 @@ import type { Robot } from '@/domain/records';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 
 import type { HintId } from '../hooks/useHint';
+import { StandUpIcon } from './icons';
 import { Pictogram } from './Pictogram';
 
 const HAND_TO_PICTURE_RATIO = 0.62;
@@ -34,6 +35,8 @@ function HintPicture({ hintId, robot }: Props) {
           <IconBadge icon={Pointer} tone="selected" diameter={size * HAND_TO_PICTURE_RATIO} />
         </View>
       );
+    case 'fallen':
+      return <IconBadge icon={StandUpIcon} tone="selected" diameter={size} />;
     case 'cannotJump':
       return <Pictogram pictogramId="trampoline" size={size} />;
     case 'needsWind':

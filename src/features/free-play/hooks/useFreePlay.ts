@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -16,6 +16,7 @@ import {
 
 import { recordFreePlayScene } from '../scene/freePlayScene';
 import type { ControlId, PressType } from '../session/controls';
+import type { Cue } from '../session/cues';
 import { pressControl, releaseControl, setConditions } from '../session/input';
 import { createSession } from '../session/session';
 import { useCueFeedback } from './useCueFeedback';
@@ -28,8 +29,21 @@ export function useFreePlay(robot: Robot) {
   const isMotionReduced = useReducedMotion();
   const [session] = useState(() => createSession(robot.parts));
   const [conditions, setDisplayedConditions] = useState(DEFAULT_CONDITIONS);
-  const { frame, isFallen, zoneId } = useSessionLoop(session, useCueFeedback(robot));
   const { hintId, showHint } = useHint();
+  const playCue = useCueFeedback(robot);
+  const hasExplainedFallRef = useRef(false);
+
+  function handleCue(cue: Cue): void {
+    playCue(cue);
+    if (cue === 'tumble' && !hasExplainedFallRef.current) {
+      hasExplainedFallRef.current = true;
+      showHint('fallen');
+    } else if (cue === 'standUp' && hintId === 'fallen') {
+      showHint(null);
+    }
+  }
+
+  const { frame, isFallen, zoneId } = useSessionLoop(session, handleCue);
   useScreenReaderAnnouncement(zoneId === 'lawn' ? null : t(`zones.${zoneId}`));
   useScreenReaderAnnouncement(isFallen ? t('fallen') : null);
 

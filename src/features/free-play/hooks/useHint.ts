@@ -5,10 +5,14 @@ import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 import type { GravityId, WindId } from '@/simulation/free-play/conditions';
 
-export type HintId = 'intro' | 'cannotJump' | 'needsWind' | 'noLegs' | GravityId | WindId;
+const INSTRUCTION_IDS = ['intro', 'cannotJump', 'needsWind', 'noLegs', 'fallen'] as const;
 
-/** Long enough to speak the longest hint. */
-const HINT_DURATION_MS = 6000;
+/** An instruction, or the robot's comment on a new setting. */
+export type HintId = (typeof INSTRUCTION_IDS)[number] | GravityId | WindId;
+
+/** Each is long enough to speak the longest text of its kind. */
+const INSTRUCTION_DURATION_MS = 6000;
+const COMMENT_DURATION_MS = 3500;
 
 /** Shows and speaks one hint at a time, beginning with the introduction. */
 export function useHint() {
@@ -20,7 +24,9 @@ export function useHint() {
 
   useEffect(() => {
     if (hintId !== null) {
-      const timeoutId = setTimeout(() => showHint(null), HINT_DURATION_MS);
+      const isInstruction = INSTRUCTION_IDS.some((id) => id === hintId);
+      const durationMs = isInstruction ? INSTRUCTION_DURATION_MS : COMMENT_DURATION_MS;
+      const timeoutId = setTimeout(() => showHint(null), durationMs);
       return () => clearTimeout(timeoutId);
     }
   }, [hintId]);

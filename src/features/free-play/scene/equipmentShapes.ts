@@ -87,11 +87,11 @@ export function createAirColumn(radius: number, height: number): LandscapeShape[
   return Array.from({ length: AIR_COLUMN_LAYER_COUNT }, (_, index) => {
     const top = (-height * (index + 1)) / AIR_COLUMN_LAYER_COUNT;
     const path = `M${-radius} 0V${top + 24}Q0 ${top - 24} ${radius} ${top + 24}V0Z`;
-    return { ...createPath(path, 'blue'), opacity: 0.075 };
+    return { ...createPath(path, 'white'), opacity: 0.11 };
   });
 }
 
-export const AIR_CHEVRON = createStroke('M-9 4L0-4L9 4', 'white', 3.6);
+export const AIR_CHEVRON = createStroke('M-9 4L0-4L9 4', 'blue', 3.6);
 
 function createFish(x: number, y: number, color: LandscapeRole, phase: number): LandscapeShape {
   return {

@@ -29,7 +29,7 @@ const PLACEMENTS: Placement[] = [
   ['cloud', -590, CLOUD_HEIGHT_CM - 22],
   ['cloud', -25, CLOUD_HEIGHT_CM],
   ['cloud', 610, CLOUD_HEIGHT_CM],
-  ['tree', -930],
+  ['tree', -905],
   ['tree', -730],
   ['tree', 232],
   ['tree', 860],
@@ -48,7 +48,7 @@ const PLACEMENTS: Placement[] = [
   ['flower', 655],
   ['flower', 740],
   ['flower', 1030],
-  ['bird', -785, 122],
+  ['bird', -785, 128],
   ['bird', 166, 117],
   ['bird', 470],
 ];
