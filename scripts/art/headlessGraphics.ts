@@ -6,5 +6,7 @@ import type { Graphics } from '@/rendering/graphics';
 /** Loads Skia's CanvasKit build for drawing in plain Node. */
 export async function loadHeadlessGraphics(): Promise<Graphics> {
   await LoadSkiaWeb();
-  return { ...headlessSkia, ...headlessSkia.getSkiaExports() };
+  // The CommonJS build has its own copy of the declarations, whose const enums are distinct types.
+  const Skia = headlessSkia.getSkiaExports().Skia as unknown as Graphics['Skia'];
+  return { ...headlessSkia, Skia };
 }
