@@ -31,7 +31,10 @@ async function stepFrames(page: Page, frameCount: number, frameDurationMs: numbe
   }
 }
 
-/** Advances by `durationMs` and one more second. Software WebGL rasterizes only the Arena's last frames. */
+/**
+ * Advances by `durationMs` and one more second. Software WebGL rasterizes only the Arena's last
+ * frames.
+ */
 export async function advanceScene(page: Page, durationMs: number): Promise<void> {
   await setRasterizerDiscard(page, 'enable');
   await stepFrames(page, durationMs / SCENE_FRAME_MS, SCENE_FRAME_MS);

@@ -1,31 +1,32 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-type Props = { size: number; color: string; strokeWidth: number };
+import { CHILD_COLORS } from '@/design-system';
 
-/** The head is filled, with holes for its eyes. */
-const HEAD_PATH =
-  'M-3-8.6h6a2.6 2.6 0 0 1 2.6 2.6v2.4a2.6 2.6 0 0 1-2.6 2.6h-6a2.6 2.6 0 0 1-2.6-2.6v-2.4a2.6 2.6 0 0 1 2.6-2.6zM-3.8-4.8a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0zM.8-4.8a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0z';
+type Props = { size: number; color: string };
 
-/** A robot that topples backwards above a ground line, drawn on lucide's 24-unit grid. */
-export function TippedRobotIcon({ size, color, strokeWidth }: Props) {
-  const lineProps = {
-    fill: 'none',
-    stroke: color,
-    strokeWidth,
-    strokeLinecap: 'round',
-    strokeLinejoin: 'round',
-  } as const;
-
+/**
+ * A tilted, dizzy robot head on lucide's 24-unit grid. It is filled, because outlines blur its
+ * face.
+ */
+export function TippedRobotIcon({ size, color }: Props) {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
-      <G transform="translate(11.4 10.8) rotate(-55)" fill={color}>
-        <Circle cy={-11.4} r={1.5} />
-        <Rect x={-0.6} y={-11} width={1.2} height={3} />
-        <Path d={HEAD_PATH} fillRule="evenodd" />
-        <Rect x={-3.6} y={0} width={7.2} height={6.4} rx={1.8} />
-        <Path d="M3 2l5-1.5M-3 2l-4.5 0M-2 6v4.4M2 6l2.4 4" {...lineProps} />
+      <G transform="translate(12 13.6) rotate(-32)" fill={color}>
+        <Circle cy={-12} r={2.1} />
+        <Rect x={-0.9} y={-11} width={1.8} height={5} />
+        <Rect x={-12} y={-2.8} width={24} height={5.6} rx={1.6} />
+        <Rect x={-9.6} y={-7.6} width={19.2} height={15.2} rx={4.8} />
+        <Rect x={-7.6} y={-5.6} width={15.2} height={11.2} rx={3} fill={CHILD_COLORS.surface} />
+        <Path
+          d="M-5-3.2L-2.2-1.5-5 .2M5-3.2L2.2-1.5 5 .2M-2.7 3q.9-1.2 1.8 0t1.8 0 1.8 0"
+          fill="none"
+          stroke={color}
+          strokeWidth={1.4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </G>
-      <Path d="M2 22.5h20" {...lineProps} />
+      <Path d="M20.5 0l.9 2.1 2.1.9-2.1.9-.9 2.1-.9-2.1-2.1-.9 2.1-.9z" fill={color} />
     </Svg>
   );
 }

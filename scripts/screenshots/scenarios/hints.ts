@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { ArenaId } from '@/domain/records';
 import { EN_RESOURCES } from '@/services/i18n/locales/en/resources';
 import { ES_RESOURCES } from '@/services/i18n/locales/es/resources';

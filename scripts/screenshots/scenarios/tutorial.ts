@@ -19,7 +19,8 @@ export const SCENARIOS: Scenario[] = [
     name: 'first-visit',
     query: { sample: true, screen: 'Showroom', profile: 'Zoë' },
     preparePage: installClock,
-    // Each tap lands on the fingertip, so the last image shows a countdown only if every step is aimed right.
+    // Each tap lands on the fingertip, so the last image shows a countdown only if every step is
+    // aimed right.
     async runSteps(page, captureFrame) {
       await pauseClock(page);
       for (const stepName of STEP_NAMES) {

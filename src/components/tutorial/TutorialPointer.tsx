@@ -3,7 +3,6 @@ import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { AttentionRings, CHILD_COLORS } from '@/design-system';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 
 import { PointingHand } from './PointingHand';
@@ -11,8 +10,6 @@ import { useIsFirstVisit } from './useIsFirstVisit';
 import { useIsIdle } from './useIsIdle';
 
 export type TutorialStepId = ParseKeys<'tutorial'>;
-
-const RING_DIAMETER = 22;
 
 type Props = {
   stepId: TutorialStepId;
@@ -29,9 +26,6 @@ function IdlePointer({ stepId, left = '76%', top = '36%' }: Props) {
   return (
     isIdle && (
       <View testID="tutorial-pointer" style={[styles.fingertip, { left, top }]}>
-        <View style={styles.rings}>
-          <AttentionRings color={CHILD_COLORS.selected} />
-        </View>
         <PointingHand accessibilityLabel={prompt} />
       </View>
     )
@@ -39,8 +33,8 @@ function IdlePointer({ stepId, left = '76%', top = '36%' }: Props) {
 }
 
 /**
- * On a first visit, points at the next step and speaks its prompt once the child has been idle on the
- * focused screen. Touches pass through it, and any touch hides it.
+ * On a first visit, points at the next step and speaks its prompt once the child has been idle on
+ * the focused screen. Touches pass through it, and any touch hides it.
  */
 export function TutorialPointer(props: Props) {
   const isFirstVisit = useIsFirstVisit();
@@ -51,5 +45,4 @@ export function TutorialPointer(props: Props) {
 
 const styles = StyleSheet.create({
   fingertip: { position: 'absolute', width: 1, height: 1, pointerEvents: 'none' },
-  rings: { position: 'absolute', inset: -RING_DIAMETER / 2 },
 });

@@ -4,7 +4,9 @@ import { TouchListenersContext } from './TouchActivityProvider';
 
 const IDLE_TIMEOUT_MS = 8000;
 
-/** True from `IDLE_TIMEOUT_MS` after the caller mounted or the latest touch, until the next touch. */
+/**
+ * True from `IDLE_TIMEOUT_MS` after the caller mounted or the latest touch, until the next touch.
+ */
 export function useIsIdle(): boolean {
   const touchListeners = use(TouchListenersContext);
   const [isIdle, setIsIdle] = useState(false);

@@ -31,8 +31,8 @@ export function explainDiagnosis(
   const { cause, slot } = diagnosis;
   const hasLift = buildSkeleton(parts).parts.some(({ definition }) => definition.thrust > 0);
   if (cause === 'tooHeavyToLift' && !hasLift) {
-    const wings = getPicturedPart(SAMPLE_BUILDS.flyer, 'back');
-    return { ...wings, id: 'noLift', diagnosis, isMissing: true };
+    const liftingPart = getPicturedPart(SAMPLE_BUILDS.wheeled, 'back');
+    return { ...liftingPart, id: 'noLift', diagnosis, isMissing: true };
   }
   const isMissing = cause === 'noLegs';
   const picturedPart = getPicturedPart(isMissing ? SAMPLE_BUILDS.walker : parts, slot);

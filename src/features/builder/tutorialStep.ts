@@ -19,7 +19,9 @@ const PART_STEPS = [
   { slot: 'head', tabStepId: 'openHead', tileStepId: 'pickHead' },
 ] as const;
 
-/** Returns the next tap towards a first robot. `traySlot` is null while the colors hide the tray. */
+/**
+ * Returns the next tap towards a first robot. `traySlot` is null while the colors hide the tray.
+ */
 export function getTutorialStep(
   parts: readonly PartPlacement[],
   traySlot: PartSlot | null,

@@ -30,7 +30,7 @@ test('pictures missing legs for a robot without legs', () => {
   expect(explanation).toMatchObject({ id: 'noLegs', part: { slot: 'legs' }, isMissing: true });
 });
 
-test('pictures missing wings, and not a heavy part, for a robot without any lift', () => {
+test('pictures a missing flying part, and not a heavy part, for a robot without any lift', () => {
   const explanation = explainDiagnosis(walker, { cause: 'tooHeavyToLift', slot: 'torso' });
 
   expect(explanation).toMatchObject({ id: 'noLift', part: { gait: 'fly' }, isMissing: true });

@@ -25,7 +25,10 @@ export async function renderReplay(options?: Parameters<typeof renderArenaRun>[0
   return arena;
 }
 
-/** Puts a finger on the scrubber and holds it. A fraction is 0 at the start of the run and 1 at its end. */
+/**
+ * Puts a finger on the scrubber and holds it. A fraction is 0 at the start of the run and 1 at its
+ * end.
+ */
 export async function startScrubbing(startFraction: number) {
   const { handlerTag } = getByGestureTestId('replay-scrubber');
   async function emitEvent(fraction: number, state: State, oldState?: State) {

@@ -98,7 +98,11 @@ export function ArenaView({ onBack, onSwapPart, ...options }: Props) {
         hasPickerButton={isCompact && explanation !== null && state.replay === null}
         onBack={onBack}
       />
-      <View testID="arena-stage" style={styles.stage} onLayout={onStageLayout}>
+      <View
+        testID="arena-stage"
+        style={[styles.stage, state.replay && styles.replayStage]}
+        onLayout={onStageLayout}
+      >
         {countdownNumber !== null && <Countdown value={countdownNumber} />}
         {state.phase === 'run' && !isLandscape && <EarnedBadges badgeIds={state.earnedBadgeIds} />}
       </View>
@@ -111,6 +115,8 @@ export function ArenaView({ onBack, onSwapPart, ...options }: Props) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
+  // Raises the ground, so that the arrows below it are not covered.
+  replayStage: { marginBottom: SPACING.lg },
   floatingCard: {
     alignSelf: 'center',
     width: '92%',

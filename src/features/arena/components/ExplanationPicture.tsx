@@ -13,6 +13,7 @@ export function ExplanationPicture({ explanation, colorScheme }: Props) {
   const { sizes } = useWindowLayout();
   const hasLabels = useLabelVisibility();
   const { id, part, isFlipped, isMissing } = explanation;
+  const icon = EXPLANATION_ICONS[id];
 
   return (
     <View style={styles.row}>
@@ -22,19 +23,13 @@ export function ExplanationPicture({ explanation, colorScheme }: Props) {
         size={sizes.mainAction}
         isFlipped={isFlipped}
         isMissing={isMissing}
+        cornerIcon={hasLabels ? icon : undefined}
       />
-      <View style={hasLabels && styles.cornerGlyph}>
-        <IconBadge
-          icon={EXPLANATION_ICONS[id]}
-          tone="selected"
-          diameter={hasLabels ? sizes.largeControl / 2 : sizes.largeControl}
-        />
-      </View>
+      {!hasLabels && <IconBadge icon={icon} tone="selected" diameter={sizes.largeControl} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  cornerGlyph: { position: 'absolute', right: -SPACING.xs, bottom: -SPACING.xs },
 });

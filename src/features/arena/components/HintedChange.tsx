@@ -1,3 +1,5 @@
+import ArrowBigLeft from 'lucide-react-native/icons/arrow-big-left';
+import ArrowBigRight from 'lucide-react-native/icons/arrow-big-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Flag from 'lucide-react-native/icons/flag';
@@ -24,6 +26,11 @@ import { truncateDistanceM } from '../resultSummary';
 import type { TestDesign } from '../scene/arenaScene';
 import { PartPicture } from './PartPicture';
 
+/** Tells the two sides of a flip apart even when the part is symmetric. */
+function getFacingIcon(isFlipped: boolean) {
+  return isFlipped ? ArrowBigLeft : ArrowBigRight;
+}
+
 type Props = { design: TestDesign; hint: Hint };
 
 /** The old part, an arrow or the Builder's flip symbol, the new part, and the promised result. */
@@ -34,6 +41,7 @@ export function HintedChange({ design: { parts, colorScheme }, hint }: Props) {
   const { change, outcome, hasReachedFinish } = hint;
   const oldPart = findPlacedPart(parts, change.slot);
   const changeType = getChangeType(parts, change);
+  const isFlip = changeType === 'flip';
   const size = hasLabels ? sizes.control : sizes.largeControl;
 
   return (
@@ -46,8 +54,9 @@ export function HintedChange({ design: { parts, colorScheme }, hint }: Props) {
             size={size}
             isFlipped={oldPart?.isFlipped}
             isMissing={changeType === 'add'}
+            cornerIcon={isFlip ? getFacingIcon(!change.flipped) : undefined}
           />
-          {changeType === 'flip' ? (
+          {isFlip ? (
             <IconBadge icon={FlipHorizontal} tone="info" diameter={sizes.icon} />
           ) : (
             <Icon icon={ArrowRight} />
@@ -57,6 +66,7 @@ export function HintedChange({ design: { parts, colorScheme }, hint }: Props) {
             colorScheme={colorScheme}
             size={size}
             isFlipped={change.flipped}
+            cornerIcon={isFlip ? getFacingIcon(change.flipped) : undefined}
           />
         </View>
         {hasLabels && (

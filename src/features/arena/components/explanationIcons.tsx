@@ -30,7 +30,7 @@ function createPathIcon(pathData: string): IconComponent {
 
 const SeesawIcon = createPathIcon('M2 9l20 9M11 14l-4 7h8zM19 6a3.2 3.2 0 1 0 .01 0');
 const StairsIcon = createPathIcon('M3 20v-5h6v-5h6V5h6v15z');
-const GapIcon = createPathIcon('M1 12h5v9h12v-9h5M12 3v10M9 10l3 3 3-3');
+const GapIcon = createPathIcon('M1 13h6v9M23 13h-6v9M6 6h12M9 3L6 6l3 3M15 3l3 3-3 3');
 
 export const EXPLANATION_ICONS: Record<ExplanationId, IconComponent> = {
   topHeavy: Weight,

@@ -30,7 +30,9 @@ export type ArenaTestOptions = {
 
 export type ArenaTest = ReturnType<typeof useArenaTest>;
 
-/** Runs tests of the design that `robot` has on mount, and stores the result of each completed run. */
+/**
+ * Runs tests of the design that `robot` has on mount, and stores the result of each completed run.
+ */
 export function useArenaTest({
   robot,
   previousParts,

@@ -8,8 +8,8 @@ import type { Task } from '@/simulation/task';
 import type { ArenaAction, ArenaState } from '../arenaState';
 
 /**
- * Searches for a hint from the start of a run that will fail, so that it is usually known before the
- * child asks. The search is cancelled while `isActive` is false, and then starts again.
+ * Searches for a hint from the start of a run that will fail, so that it is usually known before
+ * the child asks. The search is cancelled while `isActive` is false, and then starts again.
  */
 export function useHintSearch(
   parts: readonly PartPlacement[],

@@ -15,8 +15,8 @@ import { sampleTrack } from '../playback/tracks';
 
 /**
  * Plays `timeline` on the UI thread from the moment that it is passed, pausing while `isActive` is
- * false. Calls `onCue` once for each cue, in order, even when frames are dropped. While `replayTimeS`
- * is passed, the scene shows that time of the run and emits no cues.
+ * false. Calls `onCue` once for each cue, in order, even when frames are dropped. While
+ * `replayTimeS` is passed, the scene shows that time of the run and emits no cues.
  */
 export function usePlayback(
   timeline: Timeline | null,

@@ -9,7 +9,9 @@ import { truncateDistanceM } from '../resultSummary';
 
 // Part names vary in gender and number, so a name always stands outside the sentence.
 
-/** Returns the sentence of `explanation` with the name of its pictured part, for a screen reader. */
+/**
+ * Returns the sentence of `explanation` with the name of its pictured part, for a screen reader.
+ */
 export function useExplanationText({ id, part, isMissing }: Explanation): string {
   const { t } = useTranslation('arena');
   const { name } = usePartText()(part.id);

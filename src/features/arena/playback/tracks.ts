@@ -1,7 +1,9 @@
 import { getItem, sumBy } from '@/domain/arrays';
 import { STEPS_PER_SECOND } from '@/physics';
 
-/** A value at regular times from 0. A typed array reaches the UI thread as one copy of its bytes. */
+/**
+ * A value at regular times from 0. A typed array reaches the UI thread as one copy of its bytes.
+ */
 export type Track = { values: Float32Array; samplesPerSecond: number };
 
 export function createTrack(values: readonly number[], samplesPerSecond: number): Track {

@@ -44,7 +44,9 @@ function drawCelebration(
   }
 }
 
-/** Draws the frame at `timeS` in layout points. It keeps no state, so times may come in any order. */
+/**
+ * Draws the frame at `timeS` in layout points. It keeps no state, so times may come in any order.
+ */
 export function drawArena(
   canvas: SkCanvas,
   scene: ArenaScene,

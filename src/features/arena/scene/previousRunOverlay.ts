@@ -17,7 +17,9 @@ import { sampleRobot } from './sampleScene';
 /** The robot before its parts were swapped, which runs translucent beside the new one. */
 export type PreviousRunOverlay = {
   robot: RobotArt;
-  /** Fades the robot as one layer, so that its overlapping bodies do not show through each other. */
+  /**
+   * Fades the robot as one layer, so that its overlapping bodies do not show through each other.
+   */
   layerPaint: SkPaint;
   /** Before the run it stands this far from the start, where the new robot would hide it. */
   idleOffsetCm: number;

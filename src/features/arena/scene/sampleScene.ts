@@ -72,7 +72,9 @@ function samplePlayback(
   };
 }
 
-/** A pure function of `timeS`, the scene's clock. Without a `playback` the robot waits at the start. */
+/**
+ * A pure function of `timeS`, the scene's clock. Without a `playback` the robot waits at the start.
+ */
 export function sampleRobot(
   scene: ArenaScene,
   rig: Rig,

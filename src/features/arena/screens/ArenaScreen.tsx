@@ -25,7 +25,8 @@ export function ArenaScreen({ navigation, route }: ScreenProps<'Arena'>) {
   }
   return (
     <ArenaView
-      // Discards a run whose design is replaced from another device, so that no stale result is stored.
+      // Discards a run whose design is replaced from another device, so that no stale result is
+      // stored.
       key={JSON.stringify([robot.parts, robot.colorScheme])}
       robot={robot}
       previousParts={previousParts}
