@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { CHILD_COLORS } from '@/design-system/tokens/colors';
 import { getPart } from '@/domain/partCatalog';
+import { computeMountedPose } from '@/domain/poses/computePose';
 import { buildPartSkeleton } from '@/domain/skeleton';
 import { createFillPaint } from '@/rendering/drawing/paths';
-import { computeMountedPose } from '@/rendering/poses/computePose';
 import { rasterizeImage } from '@/rendering/rasterizeImage';
 import { recordRobotArt } from '@/rendering/robot/robotArt';
 import { drawFittedRobot } from '@/rendering/robot/robotBounds';

@@ -6,11 +6,10 @@ import {
   type ManualPage,
 } from '@/domain/manual';
 import { PART_CATEGORIES, type PartCategory } from '@/domain/partDef';
-import { buildPartSkeleton } from '@/domain/skeleton';
 
 import { html, type Markup } from '../html';
 import { renderSvg } from './svg/renderSvg';
-import { resolveIllustration, resolveSkeleton } from './svg/resolvePictures';
+import { resolveIllustration, resolvePart } from './svg/resolvePictures';
 
 export const COVER_PICTURE_ID = 'cover';
 
@@ -25,8 +24,7 @@ function renderPageSvg(page: ManualPage): string {
   if (page.type !== 'part') {
     return renderSvg(resolveIllustration(getPageIllustration(page)));
   }
-  const shapes = resolveSkeleton(buildPartSkeleton(page.part), page.colorScheme);
-  return renderSvg(shapes, MIN_PART_PICTURE_SIZE_CM);
+  return renderSvg(resolvePart(page.part, page.colorScheme), MIN_PART_PICTURE_SIZE_CM);
 }
 
 /** The picture of a manual page has the page's id. */

@@ -1,6 +1,6 @@
 import { getAvatarHead, getAvatarId, getAvatarParts } from '@/domain/avatars';
 import type { ColorSchemeId } from '@/domain/colorSchemes';
-import type { Posture } from '@/rendering/poses/posture';
+import type { Posture } from '@/domain/poses/posture';
 import { PartThumbnail, RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 
 const WAVE_POSTURE: Posture = { leftArmRaise: 0.1, rightArmRaise: 0.75, rightArmBend: 1.2 };

@@ -32,7 +32,7 @@ const layerSchema = z.strictObject({
 const propLayerSchema = layerSchema.extend({ prop: z.enum(Object.keys(PROP_JSON_BY_ID)) });
 export type PropLayer = z.infer<typeof propLayerSchema>;
 
-/** The channels of the renderer's `Posture` that a still picture needs. */
+/** The channels of a `Posture` that a still picture needs. */
 const postureChannelSchema = z.enum([
   'torsoLean',
   'headTilt',

@@ -1,9 +1,11 @@
 import { getColorScheme } from '@/domain/colorSchemes';
+import { illustrationSchema } from '@/domain/illustrations';
 import { resolveShapes } from '@/domain/resolveShapes';
 import type { Shape } from '@/domain/shapes';
 
 import { PICTURES } from '../../server/pages/pictures';
 import { estimateBounds } from '../../server/pages/svg/estimateBounds';
+import { resolveIllustration } from '../../server/pages/svg/resolvePictures';
 
 const RECTANGLE: Shape = { type: 'rect', box: [1, 2, 10, 20] };
 
@@ -29,4 +31,23 @@ test('renders every picture with a path and finite coordinates', () => {
     ({ svg }) => !svg.includes('<path') || /NaN|Infinity|undefined/.test(svg),
   );
   expect(invalidPictures.map(({ id }) => id)).toEqual([]);
+});
+
+test('raises a held prop with the arm', () => {
+  function measurePropTopCm(rightArmRaise: number): number {
+    const illustration = illustrationSchema.parse([
+      {
+        colorScheme: 'tomato',
+        parts: { torso: 'torso-egg', armR: 'arm-claw', legs: 'legs-piston' },
+        posture: { rightArmRaise },
+        attachments: [{ prop: 'trophy', colorScheme: 'tomato', slot: 'armR', body: 'forearm' }],
+      },
+    ]);
+    const propShapes = resolveIllustration(illustration).flatMap((robot) =>
+      robot.type === 'group' ? robot.shapes.slice(-1) : [],
+    );
+    return estimateBounds(propShapes).y.min;
+  }
+
+  expect(measurePropTopCm(2)).toBeLessThan(measurePropTopCm(0) - 20);
 });

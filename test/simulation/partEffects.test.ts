@@ -2,10 +2,10 @@ import { getItem } from '@/domain/arrays';
 import type { Mechanism } from '@/domain/mechanisms';
 import { PART_CATALOG } from '@/domain/partCatalog';
 import type { PartDef } from '@/domain/partDef';
+import { getBodyTransform } from '@/domain/poses/pose';
 import { createPlacements } from '@/domain/sampleBuilds';
 import { buildSkeleton } from '@/domain/skeleton';
 import type { PartPlacement } from '@/domain/slots';
-import { getBodyTransform } from '@/rendering/poses/pose';
 
 import { clearSocket, fillSocket, recordSimulation } from '../support/simulationFixtures';
 import {

@@ -8,10 +8,12 @@ import {
   type PropLayer,
   type RobotLayer,
 } from '@/domain/illustrations';
+import type { PartDef } from '@/domain/partDef';
+import { computePose } from '@/domain/poses/computePose';
+import { getBodyTransform, type Pose } from '@/domain/poses/pose';
+import { buildRig } from '@/domain/poses/rig';
 import { resolveShapes, type ResolvedGroup, type ResolvedShape } from '@/domain/resolveShapes';
-import { buildSkeleton, getBodyIndex, type Skeleton, type SkeletonBody } from '@/domain/skeleton';
-
-import { estimateBounds } from './estimateBounds';
+import { buildPartSkeleton, buildSkeleton, getBodyIndex, type Skeleton } from '@/domain/skeleton';
 
 type Transform = Partial<Pick<ResolvedGroup, 'translate' | 'rotate' | 'scale'>>;
 
@@ -20,63 +22,67 @@ function transformShapes(shapes: ResolvedShape[], transform: Transform): Resolve
   return [{ type: 'group', shapes, translate, rotate, scale, clipPath: null, animation: null }];
 }
 
-/** Applies the rest pose of `body` and its ancestors, converted to centimeters with y down. */
-function applyRestPose(
-  skeleton: Skeleton,
-  { offset, restAngleRad, parentIndex }: SkeletonBody,
-  shapes: ResolvedShape[],
-): ResolvedShape[] {
-  const shapesInParent = transformShapes(shapes, {
-    translate: [offset.x * CENTIMETERS_PER_METER, -offset.y * CENTIMETERS_PER_METER],
-    rotate: (-restAngleRad * 180) / Math.PI,
+/** Converts the body's transform in `pose` to centimeters with y down. */
+function attachToBody(shapes: ResolvedShape[], pose: Pose, bodyIndex: number, isMirrored = false) {
+  const { x, y, angle } = getBodyTransform(pose, bodyIndex);
+  return transformShapes(shapes, {
+    translate: [x * CENTIMETERS_PER_METER, -y * CENTIMETERS_PER_METER],
+    rotate: (-angle * 180) / Math.PI,
+    scale: [isMirrored ? -1 : 1, 1],
   });
-  const parent = skeleton.bodies[parentIndex];
-  return parent ? applyRestPose(skeleton, parent, shapesInParent) : shapesInParent;
 }
 
-function attachToBody(skeleton: Skeleton, body: SkeletonBody, shapes: ResolvedShape[]) {
-  const localShapes = body.isMirrored ? transformShapes(shapes, { scale: [-1, 1] }) : shapes;
-  return applyRestPose(skeleton, body, localShapes);
-}
-
-/** Returns the art of a robot or a part in its rest pose. */
-export function resolveSkeleton(skeleton: Skeleton, colorScheme: number): ResolvedShape[] {
-  return skeleton.bodies
-    .toSorted((first, second) => getBodyLayer(skeleton, first) - getBodyLayer(skeleton, second))
-    .flatMap((body) => {
-      const { art } = getItem(skeleton.parts, body.partIndex).definition;
-      const shapes = art[body.definition.art ?? body.definition.name] ?? [];
-      return attachToBody(skeleton, body, resolveShapes(shapes, getColorScheme(colorScheme)));
+function resolveSkeleton(skeleton: Skeleton, pose: Pose, colorScheme: number): ResolvedShape[] {
+  return [...skeleton.bodies.entries()]
+    .sort(([, first], [, second]) => getBodyLayer(skeleton, first) - getBodyLayer(skeleton, second))
+    .flatMap(([bodyIndex, { definition, partIndex, isMirrored }]) => {
+      const { art } = getItem(skeleton.parts, partIndex).definition;
+      const shapes = art[definition.art ?? definition.name] ?? [];
+      const resolvedShapes = resolveShapes(shapes, getColorScheme(colorScheme));
+      return attachToBody(resolvedShapes, pose, bodyIndex, isMirrored);
     });
+}
+
+export function resolvePart(part: PartDef, colorScheme: number): ResolvedShape[] {
+  const skeleton = buildPartSkeleton(part);
+  return resolveSkeleton(skeleton, computePose(buildRig(skeleton), {}), colorScheme);
 }
 
 function resolveProp(layer: PropLayer): ResolvedShape[] {
   return resolveShapes([createPropShape(layer)], getColorScheme(layer.colorScheme));
 }
 
-/** A robot stands on its legs, or sits on its torso when it has none. */
-function estimateGroundYCm({ parts, colorScheme }: RobotLayer): number {
-  const supportingParts = parts.filter(({ slot }) => slot === 'torso' || slot === 'legs');
-  return estimateBounds(resolveSkeleton(buildSkeleton(supportingParts), colorScheme)).y.max;
+/** Moves the pupils. The manual's illustrations use no other channel of `expression`. */
+function applyGaze(shapes: ResolvedShape[], expression: RobotLayer['expression']): ResolvedShape[] {
+  const { gazeX = 0, gazeY = 0 } = expression;
+  return shapes.map((shape) => {
+    if (shape.type === 'path') {
+      return shape;
+    }
+    if (shape.animation?.type !== 'gaze') {
+      return { ...shape, shapes: applyGaze(shape.shapes, expression) };
+    }
+    const { distance } = shape.animation;
+    const pupil = transformShapes(shape.shapes, {
+      translate: [gazeX * distance, gazeY * distance],
+    });
+    return { ...shape, shapes: pupil };
+  });
 }
 
-/** Ignores `posture` and `expression`, which only the app's renderer can apply. */
 function resolveRobot(layer: RobotLayer): ResolvedShape[] {
   const { parts, colorScheme, attachments, translate, rotate, scale, mirrored } = layer;
   const skeleton = buildSkeleton(parts);
-  const robotShapes = resolveSkeleton(skeleton, colorScheme);
+  const pose = computePose(buildRig(skeleton), layer.posture);
+  const robotShapes = applyGaze(resolveSkeleton(skeleton, pose, colorScheme), layer.expression);
   const attachedShapes = skeleton.parts.flatMap((part) =>
     attachments
       .filter(({ slot }) => slot === part.slot)
-      .flatMap((attachment) => {
-        const body = getItem(skeleton.bodies, getBodyIndex(part, attachment.body));
-        return attachToBody(skeleton, body, resolveProp(attachment));
-      }),
+      .flatMap((attachment) =>
+        attachToBody(resolveProp(attachment), pose, getBodyIndex(part, attachment.body)),
+      ),
   );
-  const groundedShapes = transformShapes([...robotShapes, ...attachedShapes], {
-    translate: [0, -estimateGroundYCm(layer)],
-  });
-  return transformShapes(groundedShapes, {
+  return transformShapes([...robotShapes, ...attachedShapes], {
     translate,
     rotate,
     scale: [mirrored ? -scale : scale, scale],

@@ -1,7 +1,7 @@
 import { getItem } from '@/domain/arrays';
+import { addPostures } from '@/domain/poses/addPostures';
 
 import { computeSmoothRamp } from '../landscape/curves';
-import { addPostures } from '../poses/addPostures';
 import { blendPostures, type DancePosture } from './dancePosture';
 import { BOOGIE_MOVES } from './moves/boogieMoves';
 import { CALYPSO_MOVES } from './moves/calypsoMoves';

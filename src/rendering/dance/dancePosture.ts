@@ -1,5 +1,5 @@
-import { addPostures } from '../poses/addPostures';
-import type { Posture } from '../poses/posture';
+import { addPostures } from '@/domain/poses/addPostures';
+import type { Posture } from '@/domain/poses/posture';
 
 /** Adds channels that move the whole robot, so that one without joints dances too. */
 export type DancePosture = Posture & {

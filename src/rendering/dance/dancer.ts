@@ -1,13 +1,13 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import { NIGHT_COLORS } from '@/design-system/tokens/colors';
+import { computePose } from '@/domain/poses/computePose';
 import type { Robot } from '@/domain/records';
 import { buildSkeleton } from '@/domain/skeleton';
 
 import type { ArtState } from '../drawing/artState';
 import { createFillPaint } from '../drawing/paths';
 import type { Graphics } from '../graphics';
-import { computePose } from '../poses/computePose';
 import { computeEyeOpenness } from '../poses/idleAnimation';
 import { drawRobot } from '../robot/drawRobot';
 import { recordRobotArt } from '../robot/robotArt';

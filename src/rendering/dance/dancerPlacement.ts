@@ -1,9 +1,9 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { computePose } from '@/domain/poses/computePose';
+import { composeTransform, getBodyTransform, type Pose } from '@/domain/poses/pose';
 
 import type { Bounds, ViewTransform } from '../bounds';
-import { computePose } from '../poses/computePose';
-import { composeTransform, getBodyTransform, type Pose } from '../poses/pose';
 import type { RobotArt } from '../robot/robotArt';
 import type { DancePosture } from './dancePosture';
 import { imitateLegMotion } from './missingJoints';

@@ -1,5 +1,6 @@
-import type { PostureChannel } from '../poses/posture';
-import type { Rig } from '../poses/rig';
+import type { PostureChannel } from '@/domain/poses/posture';
+import type { Rig } from '@/domain/poses/rig';
+
 import type { DancePosture } from './dancePosture';
 
 const STRETCH_PER_CROUCH = -0.1;

@@ -1,5 +1,6 @@
+import { addPostures } from '@/domain/poses/addPostures';
+
 import { computeSmoothRamp } from '../landscape/curves';
-import { addPostures } from '../poses/addPostures';
 import { computeArc } from './choreography';
 import { blendPostures, type DancePosture } from './dancePosture';
 

@@ -1,18 +1,18 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { addPostures } from '@/domain/poses/addPostures';
+import { computePose } from '@/domain/poses/computePose';
+import type { Pose } from '@/domain/poses/pose';
+import type { Posture } from '@/domain/poses/posture';
+import type { Rig } from '@/domain/poses/rig';
 import type { Point } from '@/domain/shapes';
 
 import type { Bounds, ViewTransform } from '../bounds';
 import { STATIC_ART_STATE, type ArtState } from '../drawing/artState';
 import type { Drawing } from '../drawing/drawing';
 import { renderDrawing } from '../drawing/renderDrawing';
-import { addPostures } from '../poses/addPostures';
-import { computePose } from '../poses/computePose';
 import { computeIdleArtState, computeIdlePosture } from '../poses/idleAnimation';
-import type { Pose } from '../poses/pose';
 import { transformPose } from '../poses/poseGeometry';
-import type { Posture } from '../poses/posture';
-import type { Rig } from '../poses/rig';
 import { drawRobot } from '../robot/drawRobot';
 import type { RobotArt } from '../robot/robotArt';
 

@@ -1,5 +1,6 @@
+import type { Posture } from '@/domain/poses/posture';
+
 import type { ArtState } from '../drawing/artState';
-import type { Posture } from './posture';
 
 const BREATH_PERIOD_S = 2.8;
 const SWAY_PERIOD_S = 5.3;

@@ -1,8 +1,14 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER, type SupportPoint } from '@/domain/colliders';
+import {
+  composeTransform,
+  getBodyTransform,
+  type BodyTransform,
+  type Pose,
+} from '@/domain/poses/pose';
+import type { Rig } from '@/domain/poses/rig';
+
 import type { Bounds } from '../bounds';
-import { composeTransform, getBodyTransform, type BodyTransform, type Pose } from './pose';
-import type { Rig } from './rig';
 
 const FULL_TURN_RAD = 2 * Math.PI;
 

@@ -1,10 +1,10 @@
 import { Image, PixelRatio } from 'react-native';
 
 import type { PartDef } from '@/domain/partDef';
+import type { Posture } from '@/domain/poses/posture';
 import { buildPartSkeleton, buildSkeleton, type Skeleton } from '@/domain/skeleton';
 import type { PartPlacement } from '@/domain/slots';
 
-import type { Posture } from '../poses/posture';
 import { SKIA_GRAPHICS } from '../skiaGraphics';
 import { getThumbnailUri } from './thumbnails';
 

@@ -1,11 +1,11 @@
 // These functions derive the inputs of a robot's animated art from one step of its simulation.
 import { listSupportPoints } from '@/domain/colliders';
+import { getBodyTransform, type Pose } from '@/domain/poses/pose';
 import type { Skeleton } from '@/domain/skeleton';
 import { clamp } from '@/physics';
 
 import { STATIC_ART_STATE } from '../drawing/artState';
 import { computeOscillation } from '../poses/idleAnimation';
-import { getBodyTransform, type Pose } from '../poses/pose';
 
 /** A level takes at least 1/6 s to go from 0 to 1, or back. */
 const MAX_LEVEL_CHANGE_PER_STEP = 0.1;

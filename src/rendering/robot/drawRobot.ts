@@ -1,10 +1,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { getBodyTransform, type Pose } from '@/domain/poses/pose';
 
 import type { ArtState } from '../drawing/artState';
 import { renderDrawing } from '../drawing/renderDrawing';
-import { getBodyTransform, type Pose } from '../poses/pose';
 import type { BodyArt, RobotArt } from './robotArt';
 
 // These functions draw in scene coordinates: centimeters, y down. The pose position (x, y) in

@@ -2,6 +2,7 @@ import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
 import { getColorScheme } from '@/domain/colorSchemes';
 import { getBodyLayer } from '@/domain/drawOrder';
+import { buildRig, type Rig } from '@/domain/poses/rig';
 import { resolveShapes } from '@/domain/resolveShapes';
 import type { Point, Shape } from '@/domain/shapes';
 import type { Skeleton, SkeletonBody } from '@/domain/skeleton';
@@ -12,7 +13,6 @@ import type { Drawing, Lighting } from '../drawing/drawing';
 import { listOutlinePoints } from '../drawing/listOutlinePoints';
 import { recordDrawing } from '../drawing/recordDrawing';
 import type { Graphics } from '../graphics';
-import { buildRig, type Rig } from '../poses/rig';
 
 type RecordedShapes = {
   drawing: Drawing;

@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { getBodyTransform, type Pose } from '@/domain/poses/pose';
 import type { Point } from '@/domain/shapes';
 
 import { computeBounds, fitBounds, rotatePoint, type Bounds } from '../bounds';
 import { STATIC_ART_STATE } from '../drawing/artState';
-import { getBodyTransform, type Pose } from '../poses/pose';
 import { drawRobot } from './drawRobot';
 import type { BodyArt, RobotArt } from './robotArt';
 

@@ -1,9 +1,9 @@
+import { computeMountedPose } from '@/domain/poses/computePose';
+import type { Posture } from '@/domain/poses/posture';
 import type { Skeleton } from '@/domain/skeleton';
 
 import { convertToDataUri } from '../convertToDataUri';
 import type { Graphics } from '../graphics';
-import { computeMountedPose } from '../poses/computePose';
-import type { Posture } from '../poses/posture';
 import { rasterizeImage } from '../rasterizeImage';
 import { recordRobotArt } from './robotArt';
 import { drawFittedRobot } from './robotBounds';

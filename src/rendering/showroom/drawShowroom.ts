@@ -1,9 +1,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import type { Posture } from '@/domain/poses/posture';
+
 import { STATIC_ART_STATE } from '../drawing/artState';
 import type { Drawing } from '../drawing/drawing';
 import { renderDrawing } from '../drawing/renderDrawing';
-import type { Posture } from '../poses/posture';
 import { LANDSCAPE_TILE_WIDTH_CM } from './landscapeShapes';
 import type { Backdrop } from './recordBackdrop';
 import type { Exhibit } from './recordExhibits';

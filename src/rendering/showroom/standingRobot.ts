@@ -1,6 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CHILD_COLORS } from '@/design-system/tokens/colors';
+import { addPostures } from '@/domain/poses/addPostures';
+import { computePose } from '@/domain/poses/computePose';
+import type { Posture } from '@/domain/poses/posture';
 import type { Robot } from '@/domain/records';
 import type { Shape } from '@/domain/shapes';
 import { buildSkeleton } from '@/domain/skeleton';
@@ -9,10 +12,7 @@ import type { Drawing, Lighting } from '../drawing/drawing';
 import { recordDrawing } from '../drawing/recordDrawing';
 import { renderDrawing } from '../drawing/renderDrawing';
 import type { Graphics } from '../graphics';
-import { addPostures } from '../poses/addPostures';
-import { computePose } from '../poses/computePose';
 import { computeIdleArtState, computeIdlePosture } from '../poses/idleAnimation';
-import type { Posture } from '../poses/posture';
 import { drawRobot } from '../robot/drawRobot';
 import { recordRobotArt, type RobotArt } from '../robot/robotArt';
 import { computeArtBounds } from '../robot/robotBounds';

@@ -1,9 +1,9 @@
 import { getItem } from '@/domain/arrays';
+import { getBodyTransform } from '@/domain/poses/pose';
 import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { Timeline } from '@/features/arena/playback/timeline';
 import { sampleScene } from '@/features/arena/scene/sampleScene';
 import { STEPS_PER_SECOND } from '@/physics';
-import { getBodyTransform } from '@/rendering/poses/pose';
 import { computeColliderBounds } from '@/rendering/poses/poseGeometry';
 import { runArenaTest } from '@/simulation/runArenaTest';
 

@@ -1,10 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
 
+import { getBodyTransform } from '@/domain/poses/pose';
 import type { ReadingMode } from '@/domain/records';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { PartPlacement } from '@/domain/slots';
 import type { Frame } from '@/features/free-play/session/frame';
-import { getBodyTransform } from '@/rendering/poses/pose';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
 import { installFakeFrameClock } from '../../support/fakeFrameClock';

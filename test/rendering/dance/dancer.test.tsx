@@ -1,6 +1,7 @@
 import { getItem, sumBy } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
 import { generateRandomParts } from '@/domain/generateRandomParts';
+import { getBodyTransform } from '@/domain/poses/pose';
 import type { Point } from '@/domain/shapes';
 import type { PartPlacement, PlacementSlot } from '@/domain/slots';
 import { computeBounds } from '@/rendering/bounds';
@@ -11,7 +12,6 @@ import { computeDancerPlacement } from '@/rendering/dance/dancerPlacement';
 import { BEATS_PER_MOVE, poseArms } from '@/rendering/dance/moves/danceMove';
 import { applySpecialMove, SPECIAL_MOVE_IDS } from '@/rendering/dance/specialMoves';
 import { STATIC_ART_STATE } from '@/rendering/drawing/artState';
-import { getBodyTransform } from '@/rendering/poses/pose';
 import { drawRobot } from '@/rendering/robot/drawRobot';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 import { MUSIC_IDS } from '@/services/audio/musicLoops';

@@ -1,9 +1,9 @@
 import { getItem } from '@/domain/arrays';
 import { getColorScheme } from '@/domain/colorSchemes';
 import { generateRandomParts } from '@/domain/generateRandomParts';
+import { computePose } from '@/domain/poses/computePose';
 import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { Lighting } from '@/rendering/drawing/drawing';
-import { computePose } from '@/rendering/poses/computePose';
 import { rasterizeImage } from '@/rendering/rasterizeImage';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 import { drawShowroom } from '@/rendering/showroom/drawShowroom';

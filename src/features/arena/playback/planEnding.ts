@@ -1,9 +1,9 @@
 import { getItem } from '@/domain/arrays';
+import { computePose } from '@/domain/poses/computePose';
+import { getBodyTransform, type BodyTransform } from '@/domain/poses/pose';
+import type { Rig } from '@/domain/poses/rig';
 import { STEPS_PER_SECOND } from '@/physics';
-import { computePose } from '@/rendering/poses/computePose';
-import { getBodyTransform, type BodyTransform } from '@/rendering/poses/pose';
 import { listPosedSupportPoints, transformPose } from '@/rendering/poses/poseGeometry';
-import type { Rig } from '@/rendering/poses/rig';
 import { ARENAS } from '@/simulation/environment/arenas';
 import {
   getGroundHeight,

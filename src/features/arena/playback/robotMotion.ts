@@ -1,12 +1,12 @@
 import { getItem } from '@/domain/arrays';
+import { computePose } from '@/domain/poses/computePose';
+import { getBodyTransform, type Pose } from '@/domain/poses/pose';
+import type { Posture } from '@/domain/poses/posture';
+import type { Rig } from '@/domain/poses/rig';
 import { STEPS_PER_SECOND } from '@/physics';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
-import { computePose } from '@/rendering/poses/computePose';
 import { computeIdlePosture, computeOscillation } from '@/rendering/poses/idleAnimation';
-import { getBodyTransform, type Pose } from '@/rendering/poses/pose';
 import { interpolatePoses, transformPose } from '@/rendering/poses/poseGeometry';
-import type { Posture } from '@/rendering/poses/posture';
-import type { Rig } from '@/rendering/poses/rig';
 import type { ArenaRun } from '@/simulation/runArenaTest';
 
 import { planEnding, type Ending } from './planEnding';

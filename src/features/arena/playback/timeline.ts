@@ -1,8 +1,8 @@
+import { buildRig } from '@/domain/poses/rig';
 import type { Skeleton } from '@/domain/skeleton';
 import { clamp, STEPS_PER_SECOND } from '@/physics';
 import { listDustPuffs, listImpacts } from '@/rendering/landscape/effects/contactEvents';
 import type { DustPuff } from '@/rendering/landscape/effects/dust';
-import { buildRig } from '@/rendering/poses/rig';
 import { ARENAS } from '@/simulation/environment/arenas';
 import type { ArenaRun } from '@/simulation/runArenaTest';
 import type { Task } from '@/simulation/task';

@@ -1,4 +1,5 @@
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { computePose } from '@/domain/poses/computePose';
 import type { ArenaId, Robot } from '@/domain/records';
 import { buildSkeleton, getSocket, type Socket } from '@/domain/skeleton';
 import type { PartPlacement } from '@/domain/slots';
@@ -16,7 +17,6 @@ import { createHoop } from '@/rendering/landscape/shapes/balloonShapes';
 import { createDistanceMarks } from '@/rendering/landscape/shapes/markerShapes';
 import { placeShapes } from '@/rendering/landscape/shapes/primitives';
 import { recordSprite, type Sprite } from '@/rendering/landscape/sprites';
-import { computePose } from '@/rendering/poses/computePose';
 import { recordRobotArt, type RobotArt } from '@/rendering/robot/robotArt';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 import { ARENAS, type Arena } from '@/simulation/environment/arenas';

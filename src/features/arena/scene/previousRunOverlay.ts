@@ -1,11 +1,11 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
+import { computePose } from '@/domain/poses/computePose';
 import type { Bounds } from '@/rendering/bounds';
 import { createFillPaint } from '@/rendering/drawing/paths';
 import type { Graphics } from '@/rendering/graphics';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
 import { COMMON_COLORS } from '@/rendering/landscape/palette';
-import { computePose } from '@/rendering/poses/computePose';
 import { drawRobot } from '@/rendering/robot/drawRobot';
 import type { RobotArt } from '@/rendering/robot/robotArt';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';

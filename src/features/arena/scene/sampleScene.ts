@@ -1,14 +1,14 @@
+import { computePose } from '@/domain/poses/computePose';
+import type { Pose } from '@/domain/poses/pose';
+import type { Rig } from '@/domain/poses/rig';
 import type { ArtState } from '@/rendering/drawing/artState';
 import type { CameraTarget } from '@/rendering/landscape/camera';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
-import { computePose } from '@/rendering/poses/computePose';
 import {
   computeEyeOpenness,
   computeIdleArtState,
   computeIdlePosture,
 } from '@/rendering/poses/idleAnimation';
-import type { Pose } from '@/rendering/poses/pose';
-import type { Rig } from '@/rendering/poses/rig';
 import { computeTippedGaze } from '@/rendering/robot/artDrivers';
 
 import { sampleCameraPath } from '../playback/cameraPath';

@@ -1,14 +1,14 @@
+import { computePose } from '@/domain/poses/computePose';
+import type { Pose } from '@/domain/poses/pose';
+import type { PostureChannel } from '@/domain/poses/posture';
 import type { Point } from '@/domain/shapes';
 import type { ArtState } from '@/rendering/drawing/artState';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
-import { computePose } from '@/rendering/poses/computePose';
 import {
   computeIdleArtState,
   computeIdlePosture,
   computeOscillation,
 } from '@/rendering/poses/idleAnimation';
-import type { Pose } from '@/rendering/poses/pose';
-import type { PostureChannel } from '@/rendering/poses/posture';
 
 import { subtractPoints } from './geometry';
 import { sampleReaction, type Reaction } from './reactions';

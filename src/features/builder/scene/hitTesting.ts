@@ -1,8 +1,8 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { getBodyTransform, type Pose } from '@/domain/poses/pose';
 import type { Point } from '@/domain/shapes';
 import type { PlacementSlot } from '@/domain/slots';
-import { getBodyTransform, type Pose } from '@/rendering/poses/pose';
 import type { BodyArt } from '@/rendering/robot/robotArt';
 
 import { computeDistance, projectPoint, unprojectPoint } from './geometry';

@@ -1,13 +1,13 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getPart } from '@/domain/partCatalog';
+import { computeMountedPose } from '@/domain/poses/computePose';
+import type { Pose } from '@/domain/poses/pose';
 import type { Point } from '@/domain/shapes';
 import { buildPartSkeleton } from '@/domain/skeleton';
 import { MATCHING_SLOTS, type PartPlacement, type PlacementSlot } from '@/domain/slots';
 import { STATIC_ART_STATE } from '@/rendering/drawing/artState';
 import type { Graphics } from '@/rendering/graphics';
-import { computeMountedPose } from '@/rendering/poses/computePose';
-import type { Pose } from '@/rendering/poses/pose';
 import { drawRobot } from '@/rendering/robot/drawRobot';
 import { recordRobotArt, type RobotArt } from '@/rendering/robot/robotArt';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';

@@ -1,7 +1,7 @@
 import type { PartDef } from '@/domain/partDef';
 import { listPartTraits } from '@/domain/partTraits';
+import type { Posture } from '@/domain/poses/posture';
 import type { PlacementSlot } from '@/domain/slots';
-import type { Posture } from '@/rendering/poses/posture';
 
 export type Reaction =
   | 'waveLeft'

@@ -1,5 +1,8 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { computePose } from '@/domain/poses/computePose';
+import { composeTransform, getBodyTransform, type Pose } from '@/domain/poses/pose';
+import type { Rig } from '@/domain/poses/rig';
 import type { Point } from '@/domain/shapes';
 import {
   buildSkeleton,
@@ -17,9 +20,6 @@ import {
 } from '@/domain/slots';
 import { computeBounds, expandBounds, type Bounds } from '@/rendering/bounds';
 import type { Graphics } from '@/rendering/graphics';
-import { computePose } from '@/rendering/poses/computePose';
-import { composeTransform, getBodyTransform, type Pose } from '@/rendering/poses/pose';
-import type { Rig } from '@/rendering/poses/rig';
 import { recordRobotArt, type BodyArt, type RobotArt } from '@/rendering/robot/robotArt';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 

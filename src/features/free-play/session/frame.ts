@@ -1,11 +1,11 @@
+import type { Pose } from '@/domain/poses/pose';
+import type { Rig } from '@/domain/poses/rig';
 import { TIME_STEP_S } from '@/physics';
 import type { ArtState } from '@/rendering/drawing/artState';
 import type { CameraTarget } from '@/rendering/landscape/camera';
 import type { DustPuff } from '@/rendering/landscape/effects/dust';
 import { computeEyeOpenness, computeIdleArtState } from '@/rendering/poses/idleAnimation';
-import type { Pose } from '@/rendering/poses/pose';
 import { interpolatePoses } from '@/rendering/poses/poseGeometry';
-import type { Rig } from '@/rendering/poses/rig';
 import {
   approachLevel,
   computeDownwashLevel,

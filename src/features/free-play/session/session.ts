@@ -1,4 +1,5 @@
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { buildRig, type Rig } from '@/domain/poses/rig';
 import type { Point } from '@/domain/shapes';
 import type { PartPlacement } from '@/domain/slots';
 import { TIME_STEP_S, type Vector } from '@/physics';
@@ -15,7 +16,6 @@ import {
 } from '@/rendering/landscape/effects/contactEvents';
 import { PUFF_DURATION_S } from '@/rendering/landscape/effects/dust';
 import { computeColliderBounds } from '@/rendering/poses/poseGeometry';
-import { buildRig, type Rig } from '@/rendering/poses/rig';
 import { readPose } from '@/simulation/assembly/measureRobot';
 import { createFreePlay, stepFreePlay, type FreePlay } from '@/simulation/free-play/freePlay';
 import { readStepSample, type StepSample } from '@/simulation/stepSample';

@@ -1,10 +1,10 @@
 import type { PartDef } from '@/domain/partDef';
+import { computeMountedPose, computePose } from '@/domain/poses/computePose';
+import type { Pose } from '@/domain/poses/pose';
+import type { Posture } from '@/domain/poses/posture';
+import type { Rig } from '@/domain/poses/rig';
 import type { ArtState } from '@/rendering/drawing/artState';
-import { computeMountedPose, computePose } from '@/rendering/poses/computePose';
 import { computeIdleArtState, computeOscillation } from '@/rendering/poses/idleAnimation';
-import type { Pose } from '@/rendering/poses/pose';
-import type { Posture } from '@/rendering/poses/posture';
-import type { Rig } from '@/rendering/poses/rig';
 
 /** How the part moves as a whole. Its joints and its own animations move in every case. */
 export type PartMotion = 'march' | 'hop' | 'roll' | 'hover' | 'rock';

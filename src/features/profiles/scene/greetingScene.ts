@@ -3,17 +3,17 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { CHILD_COLORS } from '@/design-system';
 import { getAvatarParts } from '@/domain/avatars';
 import { COLOR_SCHEME_IDS, type ColorSchemeId } from '@/domain/colorSchemes';
+import { computePose } from '@/domain/poses/computePose';
+import type { Posture } from '@/domain/poses/posture';
 import { buildSkeleton } from '@/domain/skeleton';
 import type { ViewTransform } from '@/rendering/bounds';
 import { createFillPaint } from '@/rendering/drawing/paths';
 import type { Graphics } from '@/rendering/graphics';
-import { computePose } from '@/rendering/poses/computePose';
 import {
   computeIdleArtState,
   computeIdlePosture,
   computeOscillation,
 } from '@/rendering/poses/idleAnimation';
-import type { Posture } from '@/rendering/poses/posture';
 import { drawRobot } from '@/rendering/robot/drawRobot';
 import { recordRobotArt, type RobotArt } from '@/rendering/robot/robotArt';
 

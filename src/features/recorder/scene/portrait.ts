@@ -1,13 +1,13 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getAvatarParts } from '@/domain/avatars';
+import { addPostures } from '@/domain/poses/addPostures';
+import { computeMountedPose } from '@/domain/poses/computePose';
 import type { RobotDesign } from '@/domain/robotRules';
 import { buildSkeleton, findPlacedPart } from '@/domain/skeleton';
 import type { PartPlacement } from '@/domain/slots';
 import { fitBounds, type Bounds, type ViewTransform } from '@/rendering/bounds';
 import type { Graphics } from '@/rendering/graphics';
-import { addPostures } from '@/rendering/poses/addPostures';
-import { computeMountedPose } from '@/rendering/poses/computePose';
 import {
   computeIdleArtState,
   computeIdlePosture,

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, CHILD_COLORS, ConfirmDialog, Icon, useWindowLayout } from '@/design-system';
+import type { Posture } from '@/domain/poses/posture';
 import type { Robot } from '@/domain/records';
 import { useSoundEffect } from '@/hooks/useSoundEffect';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
-import type { Posture } from '@/rendering/poses/posture';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 import { useStores } from '@/state/StoresProvider';
 

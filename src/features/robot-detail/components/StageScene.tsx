@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion, type DerivedValue } from 'react-native-reanimated';
 
 import { getAvatarBackgroundColor } from '@/components/ProfileAvatar';
+import type { Posture } from '@/domain/poses/posture';
 import type { Robot } from '@/domain/records';
 import { useSceneClock } from '@/hooks/useSceneClock';
 import type { ViewTransform } from '@/rendering/bounds';
-import type { Posture } from '@/rendering/poses/posture';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 

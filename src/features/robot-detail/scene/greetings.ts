@@ -1,4 +1,4 @@
-import type { Posture } from '@/rendering/poses/posture';
+import type { Posture } from '@/domain/poses/posture';
 
 export const GREETING_IDS = ['wave', 'jump', 'wiggle'] as const;
 export type GreetingId = (typeof GREETING_IDS)[number];

@@ -2,6 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CHILD_COLORS } from '@/design-system/tokens/colors';
 import { getColorScheme } from '@/domain/colorSchemes';
+import type { Posture } from '@/domain/poses/posture';
 import type { Robot } from '@/domain/records';
 import type { Shape } from '@/domain/shapes';
 import type { ViewTransform } from '@/rendering/bounds';
@@ -11,7 +12,6 @@ import { recordDrawing } from '@/rendering/drawing/recordDrawing';
 import { renderDrawing } from '@/rendering/drawing/renderDrawing';
 import type { Graphics } from '@/rendering/graphics';
 import { mixColors } from '@/rendering/mixColors';
-import type { Posture } from '@/rendering/poses/posture';
 import { recordPedestal } from '@/rendering/showroom/recordPedestal';
 import {
   drawStandingRobot,

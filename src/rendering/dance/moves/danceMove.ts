@@ -1,4 +1,5 @@
-import { MAX_ARM_RAISE_RAD } from '../../poses/armRange';
+import { MAX_ARM_RAISE_RAD } from '@/domain/poses/armRange';
+
 import type { DancePosture } from '../dancePosture';
 
 export const BEATS_PER_MOVE = 8;

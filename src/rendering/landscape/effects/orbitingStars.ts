@@ -1,9 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { composeTransform, getBodyTransform, type Pose } from '@/domain/poses/pose';
 import type { Socket } from '@/domain/skeleton';
 
-import { composeTransform, getBodyTransform, type Pose } from '../../poses/pose';
 import { drawParticle, type EffectArt } from './effectArt';
 
 const STAR_COUNT = 4;

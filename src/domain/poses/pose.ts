@@ -1,4 +1,4 @@
-import { getItem } from '@/domain/arrays';
+import { getItem } from '../arrays';
 
 /** x (m), y (m, up) and counterclockwise angle (rad) of each skeleton body's origin. */
 export type Pose = readonly number[];

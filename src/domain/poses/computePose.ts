@@ -1,5 +1,4 @@
-import { getItem } from '@/domain/arrays';
-
+import { getItem } from '../arrays';
 import { composeTransform, type BodyTransform, type Pose } from './pose';
 import type { Posture } from './posture';
 import type { Rig, RigBody } from './rig';

@@ -1,11 +1,11 @@
 import { listPartsForSlot } from '@/domain/partCatalog';
+import { computePose } from '@/domain/poses/computePose';
+import { getBodyTransform } from '@/domain/poses/pose';
+import type { Posture } from '@/domain/poses/posture';
+import { buildRig } from '@/domain/poses/rig';
 import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { buildSkeleton } from '@/domain/skeleton';
 import type { PartPlacement } from '@/domain/slots';
-import { computePose } from '@/rendering/poses/computePose';
-import { getBodyTransform } from '@/rendering/poses/pose';
-import type { Posture } from '@/rendering/poses/posture';
-import { buildRig } from '@/rendering/poses/rig';
 import { readPose } from '@/simulation/assembly/measureRobot';
 import { createSimulation } from '@/simulation/simulation';
 

@@ -1,9 +1,6 @@
-import { getItem } from '@/domain/arrays';
-import { listSupportPoints } from '@/domain/colliders';
-import type { Point } from '@/domain/shapes';
-import type { Skeleton, SkeletonBody } from '@/domain/skeleton';
-
-import { computeBounds } from '../bounds';
+import { getItem } from '../arrays';
+import { listSupportPoints } from '../colliders';
+import type { Skeleton, SkeletonBody } from '../skeleton';
 import { composeTransform, type BodyTransform } from './pose';
 
 /** The arm raise of a `Posture` that brings any arm to its highest position. */
@@ -21,18 +18,22 @@ function computeTransformFromShoulder(skeleton: Skeleton, body: SkeletonBody): B
   return composeTransform(parent, body.offset.x, body.offset.y, body.restAngleRad);
 }
 
+function computeMidrange(values: readonly number[]): number {
+  return (Math.min(...values) + Math.max(...values)) / 2;
+}
+
 /** Scales gestures so that an arm that already points upwards stays beside the face. */
 export function computeArmGain(skeleton: Skeleton, partIndex: number): number {
   const points = skeleton.bodies
     .filter((body) => body.partIndex === partIndex)
     .flatMap((body) => {
       const transform = computeTransformFromShoulder(skeleton, body);
-      return body.colliders.flatMap(listSupportPoints).map((point): Point => {
-        const { x, y } = composeTransform(transform, point.x, point.y, 0);
-        return [x, -y];
-      });
+      return body.colliders
+        .flatMap(listSupportPoints)
+        .map(({ x, y }) => composeTransform(transform, x, y, 0));
     });
-  const { left, top, right, bottom } = computeBounds(points);
-  const restAngleRad = Math.atan2(Math.abs(left + right), top + bottom);
+  const centerX = computeMidrange(points.map(({ x }) => x));
+  const centerY = computeMidrange(points.map(({ y }) => y));
+  const restAngleRad = Math.atan2(Math.abs(centerX), -centerY);
   return Math.max(MIN_ARM_GAIN, (MAX_ARM_ANGLE_RAD - restAngleRad) / MAX_ARM_RAISE_RAD);
 }

@@ -1,13 +1,12 @@
-import { getItem } from '@/domain/arrays';
+import { getItem } from '../arrays';
 import {
   CENTIMETERS_PER_METER,
   listSupportPoints,
   type Position,
   type SupportPoint,
-} from '@/domain/colliders';
-import type { MotorRole } from '@/domain/partDef';
-import { NO_PARENT, type Skeleton, type SkeletonBody } from '@/domain/skeleton';
-
+} from '../colliders';
+import type { MotorRole } from '../partDef';
+import { NO_PARENT, type Skeleton, type SkeletonBody } from '../skeleton';
 import { computeArmGain } from './armRange';
 import type { PostureChannel } from './posture';
 
