@@ -22,10 +22,12 @@ export function HintedPartCallout({ partId, colorScheme }: Props) {
     </View>
   );
 
-  return <HintCallout message={message} pictogram={pictogram} style={styles.callout} />;
+  return (
+    <HintCallout message={message} pictogram={pictogram} tailEdge="top" style={styles.callout} />
+  );
 }
 
 const styles = StyleSheet.create({
-  callout: { paddingVertical: SPACING.xxs, marginBottom: SPACING.xs },
+  callout: { paddingVertical: SPACING.xxs },
   pictogram: { flexDirection: 'row', alignItems: 'center' },
 });
