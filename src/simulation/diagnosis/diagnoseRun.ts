@@ -32,8 +32,10 @@ export type Diagnosis = { cause: FailureCause; slot: PlacementSlot };
 const FINAL_PHASE_STEP_COUNT = 3 * STEPS_PER_SECOND;
 const MIN_BACKWARD_DISTANCE_M = 0.3;
 const MAX_STALLED_SPEED_MPS = 0.15;
-/** How far feet and wheels extend from the torso's center. */
-const FOOT_REACH_M = 0.55;
+/** How far a toe or a wheel's rim extends from its contact point. */
+const FOOT_REACH_M = 0.275;
+/** Long enough for every foot of a gait to touch the ground. */
+const LAST_CONTACT_STEP_COUNT = STEPS_PER_SECOND / 2;
 const MIN_LOPSIDED_OFFSET_M = 0.06;
 const MIN_TOP_HEAVY_MASS_KG = 4;
 const MIN_TOP_HEAVY_TORSO_MASS_KG = 7;
@@ -41,9 +43,8 @@ const MIN_SLIP_SPEED_MPS = 0.1;
 const MIN_OVERLOADED_MOTOR_LOAD = 0.7;
 
 function isNearGap(terrain: TerrainProfile, x: number): boolean {
-  const reachM = FOOT_REACH_M / 2;
   return terrain.some(
-    ({ isGap, startX, endX }) => isGap && x > startX - reachM && x < endX + reachM,
+    ({ isGap, startX, endX }) => isGap && x > startX - FOOT_REACH_M && x < endX + FOOT_REACH_M,
   );
 }
 
@@ -59,10 +60,13 @@ function listFootContacts({ contacts }: StepSample): ContactSample[] {
   return contacts.filter(({ slot }) => slot === 'legs');
 }
 
-/** Returns the x of each foot that touched the ground in the last step in which any did. */
+/** Returns the x of each foot contact in the last steps that had one. */
 function listLastFootXs(samples: readonly StepSample[]): number[] {
   const contactsByStep = samples.map(listFootContacts).filter((contacts) => contacts.length > 0);
-  return contactsByStep.pop()?.map(({ pointX }) => pointX) ?? [];
+  return contactsByStep
+    .slice(-LAST_CONTACT_STEP_COUNT)
+    .flat()
+    .map(({ pointX }) => pointX);
 }
 
 /** Returns the mean speed of the feet over the ground, weighted by the load on them. */
