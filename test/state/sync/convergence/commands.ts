@@ -146,6 +146,8 @@ export const COMMANDS = {
     device.cloudApi.dropMessage();
   },
   reconnect: ({ device }) => device.networkMonitor.setConnected(true),
+  startThrottling: ({ device }) => device.cloudApi.setThrottled(true),
+  stopThrottling: ({ device }) => device.cloudApi.setThrottled(false),
   restartApp,
   /** The app is killed before it has stored the responses that it last received. */
   async crashApp(context) {

@@ -42,6 +42,8 @@ const COMMAND_WEIGHTS: [CommandName, number][] = [
   ['loseMessage', 8],
   ['disconnect', 3],
   ['reconnect', 6],
+  ['startThrottling', 8],
+  ['stopThrottling', 1],
   ['restartApp', 4],
   ['crashApp', 4],
 ];
@@ -73,6 +75,7 @@ const FIRST_STEPS = [
 
 /** Three rounds upload the records, upload the recordings that they refer to, and download those. */
 const LAST_STEPS = [
+  ...createSteps('stopThrottling'),
   ...createSteps('reconnect', DEVICE_INDEXES, UNDO_DURATION_MS),
   ...createSteps('completeRun', [...DEVICE_INDEXES, ...DEVICE_INDEXES, ...DEVICE_INDEXES]),
 ];

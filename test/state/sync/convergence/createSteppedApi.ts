@@ -10,6 +10,7 @@ type Message = { deliver(): void | Promise<void>; drop(): void };
 /** Holds each sync message until the test moves it, so a seed fixes the interleaving of devices. */
 export function createSteppedApi(api: CloudApi) {
   const messages: Message[] = [];
+  let isThrottled = false;
 
   function holdMessages<Args extends unknown[], Value>(
     sendRequest: (...args: Args) => Promise<CloudResult<Value>>,
@@ -31,7 +32,9 @@ export function createSteppedApi(api: CloudApi) {
     deleteProfile: holdMessages(api.deleteProfile),
     putRobot: holdMessages(api.putRobot),
     uploadSound: holdMessages(api.uploadSound),
-    downloadSound: holdMessages(api.downloadSound),
+    downloadSound: holdMessages(async (token: string, soundId: string) =>
+      isThrottled ? createFailure('timeout') : api.downloadSound(token, soundId),
+    ),
     fetchChanges: holdMessages(api.fetchChanges),
 
     async deliverMessages(maxCount = Infinity): Promise<void> {
@@ -40,6 +43,10 @@ export function createSteppedApi(api: CloudApi) {
         await messages.shift()?.deliver();
         await flushPromises();
       }
+    },
+    /** A throttled connection still carries records, but every download of a sound times out. */
+    setThrottled(nextIsThrottled: boolean): void {
+      isThrottled = nextIsThrottled;
     },
     dropMessage: () => messages.shift()?.drop(),
     /** The run that waits for a message never continues, as when its process is killed. */
