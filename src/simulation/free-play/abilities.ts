@@ -9,7 +9,7 @@ import { listMechanisms } from '../capabilities';
 export type LiftAction = 'fly' | 'jump' | 'wiggle';
 
 /** What moves the robot along the ground. */
-export type Propulsion = 'powered' | 'sail' | 'none';
+type Propulsion = 'powered' | 'sail' | 'none';
 
 const JUMPING_MECHANISMS: MechanismType[] = ['stepping', 'leaping', 'springHop'];
 const DRIVING_MECHANISMS: MechanismType[] = [...JUMPING_MECHANISMS, 'rolling', 'pressureWave'];

@@ -5,7 +5,7 @@ import { buildTerrainProfile, type TerrainSection } from '../environment/terrain
 export type ZoneId = 'lawn' | 'hill' | 'ice' | 'fan' | 'trampoline' | 'steps';
 
 /** A stretch of the playground, in meters. */
-export type Zone = { id: ZoneId; startX: number; endX: number };
+type Zone = { id: ZoneId; startX: number; endX: number };
 
 type ZoneDef = { id: ZoneId; sections: TerrainSection[] };
 

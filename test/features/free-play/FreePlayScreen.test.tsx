@@ -15,6 +15,7 @@ import { getFrame, getSceneProps, getTorso, holdButton, renderFreePlay } from '.
 import { CLOUD_POINT, ROBOT_POINT } from './sessionFixtures';
 
 const INTRO = 'Steer me, or pick me up and throw me!';
+const INTRO_TIMEOUT_MS = 6250;
 const mockHandleCommit = jest.fn();
 
 jest.mock('@/features/free-play/screens/FreePlayScreen', () => {
@@ -135,6 +136,15 @@ describe('a throw', () => {
   });
 });
 
+test('picking the robot up hides the hint, which could cover it', async () => {
+  await renderFreePlay();
+
+  await startManualTouch('playground', ROBOT_POINT);
+  await advanceTime(100);
+
+  expect(screen.queryByText(INTRO)).toBeNull();
+});
+
 test('a touch on the cloud plays the rain', async () => {
   const { services } = await renderFreePlay();
 
@@ -208,7 +218,7 @@ describe('reading modes', () => {
     await renderFreePlay({ parts: EXTREME_BUILDS.lightest });
     expect(screen.getByText(INTRO)).toBeVisible();
 
-    await advanceTime(6250);
+    await advanceTime(INTRO_TIMEOUT_MS);
 
     expect(screen.queryByText(INTRO)).toBeNull();
   });
@@ -243,7 +253,7 @@ describe('a screen reader', () => {
 
 test('draws a walk and a drag without a React commit', async () => {
   await renderFreePlay();
-  await advanceTime(250);
+  await advanceTime(INTRO_TIMEOUT_MS);
   mockHandleCommit.mockClear();
 
   await holdButton('Go right');

@@ -38,7 +38,7 @@ export function useFreePlay(robot: Robot) {
     if (cue === 'tumble' && !hasExplainedFallRef.current) {
       hasExplainedFallRef.current = true;
       showHint('fallen');
-    } else if (cue === 'standUp' && hintId === 'fallen') {
+    } else if (cue === 'pickUp' || cue === 'standUp') {
       showHint(null);
     }
   }
