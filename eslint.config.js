@@ -124,7 +124,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['*.config.ts', '**/*.d.ts'], rules: { 'import/no-default-export': 'off' } },
+  { files: ['**/*.config.ts', '**/*.d.ts'], rules: { 'import/no-default-export': 'off' } },
   {
     files: ['index.ts', '{src,tv}/**/*.{ts,tsx}'],
     rules: {

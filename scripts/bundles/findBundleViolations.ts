@@ -1,13 +1,14 @@
 export type Bundle = {
   app: 'phone' | 'tv';
   sizeBytes: number;
-  /** Relative to the repository root, with forward slashes. */
+  /** Relative to the repository root, except that the TV's own files are relative to `tv/`. */
   sourcePaths: readonly string[];
 };
 
 export const MAX_PHONE_BUNDLE_BYTES = 7_500_000;
 
-const ENTRY_PATHS = { phone: 'index.ts', tv: 'tv/index.ts' };
+/** Every bundle has these. If one is missing, the path format has changed and no prefix can match. */
+const REQUIRED_PATH_PREFIXES = ['src/state/', 'node_modules/react-native/'];
 const DEVELOPMENT_PATH_PREFIXES = ['dev/', 'test/'];
 
 /** tvOS has no build of these packages and no microphone. */
@@ -31,9 +32,10 @@ export function findBundleViolations(
     .filter((sourcePath) => forbiddenPrefixes.some((prefix) => sourcePath.startsWith(prefix)))
     .map((sourcePath) => `contains ${sourcePath}`);
 
-  // Without this, a change in Metro's path format would make every prefix miss.
-  if (!sourcePaths.includes(ENTRY_PATHS[app])) {
-    violations.push(`has a source map that does not list ${ENTRY_PATHS[app]}`);
+  for (const prefix of REQUIRED_PATH_PREFIXES) {
+    if (!sourcePaths.some((sourcePath) => sourcePath.startsWith(prefix))) {
+      violations.push(`has a source map that lists nothing in ${prefix}`);
+    }
   }
   if (app === 'phone' && sizeBytes > MAX_PHONE_BUNDLE_BYTES) {
     violations.push(`has ${sizeBytes} bytes, above the limit of ${MAX_PHONE_BUNDLE_BYTES}`);

@@ -22,8 +22,8 @@ function readBundle(app: Bundle['app'], platform: Platform): Bundle {
   return {
     app,
     sizeBytes: statSync(bundlePath).size,
-    // A source starts with a slash and is relative to the project directory.
-    sourcePaths: sources.map((source) => path.posix.join(PROJECT_DIRECTORIES[app], source)),
+    // Metro starts each source with a slash, and drops the `..` of one outside the project.
+    sourcePaths: sources.map((source) => source.slice(1)),
   };
 }
 

@@ -5,8 +5,8 @@ import {
 } from '../../scripts/bundles/findBundleViolations';
 
 function createTestBundle(app: Bundle['app'], ...sourcePaths: string[]): Bundle {
-  const entryPath = app === 'tv' ? 'tv/index.ts' : 'index.ts';
-  return { app, sizeBytes: MAX_PHONE_BUNDLE_BYTES, sourcePaths: [entryPath, ...sourcePaths] };
+  const commonPaths = ['src/state/createStores.ts', 'node_modules/react-native/index.js'];
+  return { app, sizeBytes: MAX_PHONE_BUNDLE_BYTES, sourcePaths: [...commonPaths, ...sourcePaths] };
 }
 
 test.each([
@@ -46,9 +46,13 @@ test('rejects a phone bundle one byte above 7.5 MB', () => {
 });
 
 test('rejects a source map whose paths have another format', () => {
-  const bundle = { ...createTestBundle('phone'), sourcePaths: ['home/project/index.ts'] };
+  const bundle = {
+    ...createTestBundle('tv'),
+    sourcePaths: ['index.ts', '../src/state/createStores.ts'],
+  };
 
   expect(findBundleViolations(bundle, [])).toEqual([
-    'has a source map that does not list index.ts',
+    'has a source map that lists nothing in src/state/',
+    'has a source map that lists nothing in node_modules/react-native/',
   ]);
 });
