@@ -1,21 +1,22 @@
 import type { ComponentType } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import type { Services } from '@/services/Services';
-import { createStores } from '@/state/createStores';
+import { createStores, type Stores } from '@/state/createStores';
 
 import { createNavigationState } from './createNavigationState';
 import { createPreviewServices } from './createPreviewServices';
 import { getPreviewRoute } from './getPreviewRoute';
-import { parsePreviewQuery, type PreviewQuery } from './previewQuery';
+import { parsePreviewQuery, READING_MODE_EVENT_NAME, type PreviewQuery } from './previewQuery';
 import { getSampleProfile, seedSampleFamily } from './sampleFamily';
 
-const INSETS = {
-  none: { top: 0, right: 0, bottom: 0, left: 0 },
-  phone: { top: 47, right: 0, bottom: 34, left: 0 },
-  compact: { top: 24, right: 0, bottom: 20, left: 0 },
-};
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const NOTCH_INSETS = { ...NO_INSETS, top: 47, bottom: 34 };
+const STATUS_BAR_INSETS = { ...NO_INSETS, top: 24, bottom: 20 };
+/** A window at least this many times taller than wide stands for a phone with a notch. */
+const MIN_NOTCH_ASPECT_RATIO = 2;
 
 const STORAGE_FAULTS = {
   unreadable: { getAllKeys: () => Promise.reject(new Error('Simulated storage read failure')) },
@@ -30,6 +31,16 @@ function applyQueryOverrides(services: Services, query: PreviewQuery): Services 
   };
 }
 
+function toggleReadingMode({ recordStore, sessionStore, profiles }: Stores): void {
+  const { activeProfileId } = sessionStore.getState();
+  for (const { profile } of recordStore.getState().profiles) {
+    if (profile.id === activeProfileId) {
+      const readingMode = profile.readingMode === 'text' ? 'icons' : 'text';
+      profiles.editProfile(profile.id, { readingMode });
+    }
+  }
+}
+
 /** Returns the app as the query string `search` configures it. */
 export async function createPreviewRoot(search: string): Promise<ComponentType> {
   const query = parsePreviewQuery(search);
@@ -42,11 +53,14 @@ export async function createPreviewRoot(search: string): Promise<ComponentType> 
   if (query.profile) {
     stores.session.selectProfile(getSampleProfile(query.profile).id);
   }
+  window.addEventListener(READING_MODE_EVENT_NAME, () => toggleReadingMode(stores));
   const navigationState = createNavigationState(getPreviewRoute(query));
 
   return function PreviewRoot() {
+    const { width, height } = useWindowDimensions();
+    const insets = height / width >= MIN_NOTCH_ASPECT_RATIO ? NOTCH_INSETS : STATUS_BAR_INSETS;
     return (
-      <SafeAreaInsetsContext value={INSETS[query.insets ?? 'none']}>
+      <SafeAreaInsetsContext value={query.insets ? insets : NO_INSETS}>
         <App services={services} stores={stores} initialNavigationState={navigationState} />
       </SafeAreaInsetsContext>
     );

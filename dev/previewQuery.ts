@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { ARENA_IDS } from '@/domain/records';
 
+/** Dispatching this event on `window` switches the active profile to the other reading mode. */
+export const READING_MODE_EVENT_NAME = 'togglereadingmode';
+
 const flagSchema = z.string().transform(() => true as const);
 
 const previewQuerySchema = z
@@ -10,7 +13,8 @@ const previewQuerySchema = z
     sample: flagSchema,
     /** On the TV, changes the account that `sample` provides. */
     account: z.enum(['signedOut', 'loading', 'empty']),
-    insets: z.enum(['phone', 'compact']),
+    /** Simulates the safe-area insets of a device with the window's shape. */
+    insets: flagSchema,
     /** Replaces the browser's language. */
     locale: z.string(),
     /** Makes every storage read, or every write, fail. */

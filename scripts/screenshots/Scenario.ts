@@ -8,6 +8,8 @@ export type Scenario = {
   query: PreviewQuery;
   /** Opens the TV app. Such a scenario runs only at the TV sizes, and no other does. */
   isTv?: boolean;
+  /** Turns Reduce Motion off. It is on by default, so that no image shows a transition half done. */
+  hasMotion?: boolean;
   /** Runs before the preview opens, for example to set the clock or add an init script. */
   preparePage?: (page: Page) => Promise<unknown>;
   /** Brings the page into the state to capture. `captureFrame` saves an intermediate image. */

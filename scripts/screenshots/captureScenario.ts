@@ -1,6 +1,4 @@
-import path from 'node:path';
-
-import type { Browser, Page } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 
 import {
   TOUCH_DEVICE_OPTIONS,
@@ -10,56 +8,47 @@ import {
 } from '../../e2e/support/browser';
 import { collectPageErrors, openPreview } from '../../e2e/support/preview';
 import { openTvPreview } from '../../e2e/support/tv';
+import { captureState, type CaptureOptions } from './captureState';
 import type { Scenario } from './Scenario';
+import { waitForEntranceAnimations } from './waitForFrames';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const ENTRANCE_ANIMATION_DURATION_MS = 600;
-/** A spring advances at most 64 ms per frame, so slow rendering needs frames as well as time. */
-const ENTRANCE_ANIMATION_FRAME_COUNT = 10;
-/** Bounds the wait for a frame, which never arrives while a scenario has paused the clock. */
-const FRAME_TIMEOUT_MS = 800;
-/** A higher ratio slows software rendering too much for animated scenes. */
-const PHONE_PIXEL_RATIO = 1.5;
-
-export async function waitForEntranceAnimations(page: Page) {
-  await page.waitForTimeout(ENTRANCE_ANIMATION_DURATION_MS);
-  for (let frameIndex = 0; frameIndex < ENTRANCE_ANIMATION_FRAME_COUNT; frameIndex += 1) {
-    await Promise.race([
-      page.evaluate(() => new Promise(requestAnimationFrame)),
-      page.waitForTimeout(FRAME_TIMEOUT_MS),
-    ]);
-  }
-}
+const DEVICES = {
+  phone: { pageOptions: TOUCH_DEVICE_OPTIONS, openApp: openPreview },
+  tv: { pageOptions: TV_DEVICE_OPTIONS, openApp: openTvPreview },
+};
 
 /** Writes the scenario's images, also when a step fails, and returns the errors that occurred. */
 export async function captureScenario(
   browser: Browser,
-  scenario: Scenario,
-  viewportName: ViewportName,
+  { name, query, isTv = false, hasMotion = false, preparePage, runSteps }: Scenario,
+  viewportNames: ViewportName[],
 ): Promise<string[]> {
-  const viewport = VIEWPORTS[viewportName];
-  const deviceScaleFactor = viewport.width > VIEWPORTS.phone.width ? 1 : PHONE_PIXEL_RATIO;
-  const deviceOptions = scenario.isTv ? TV_DEVICE_OPTIONS : TOUCH_DEVICE_OPTIONS;
-  const openApp = scenario.isTv ? openTvPreview : openPreview;
-  const insets = viewportName === 'phone' ? 'phone' : 'compact';
-  const page = await browser.newPage({ ...deviceOptions, viewport, deviceScaleFactor });
+  const baseViewportName = isTv ? 'tv' : 'phone';
+  const options: CaptureOptions = {
+    baseViewportName,
+    viewportNames: viewportNames.filter((viewportName) => viewportName.startsWith('tv') === isTv),
+    hasReadingModes: !isTv && query.profile !== undefined,
+  };
+  if (options.viewportNames.length === 0) {
+    return [];
+  }
+  const { pageOptions, openApp } = DEVICES[baseViewportName];
+  const page = await browser.newPage({
+    ...pageOptions,
+    viewport: VIEWPORTS[baseViewportName],
+    reducedMotion: hasMotion ? 'no-preference' : 'reduce',
+  });
   const errorMessages = collectPageErrors(page);
 
-  async function saveImage(imageName: string) {
-    const imagePath = path.join(OUTPUT_DIRECTORY, viewportName, `${imageName}.png`);
-    await page.screenshot({ path: imagePath });
-    console.log(imagePath);
-  }
-
   try {
-    await scenario.preparePage?.(page);
-    await openApp(page, { insets, ...scenario.query });
-    await scenario.runSteps?.(page, (suffix) => saveImage(`${scenario.name}-${suffix}`));
+    await preparePage?.(page);
+    await openApp(page, { insets: true, ...query });
+    await runSteps?.(page, (suffix) => captureState(page, `${name}-${suffix}`, options));
     await waitForEntranceAnimations(page);
   } catch (error) {
     errorMessages.push(String(error));
   }
-  await saveImage(scenario.name);
+  await captureState(page, name, options);
   await page.close();
   return errorMessages;
 }

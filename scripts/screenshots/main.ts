@@ -44,13 +44,10 @@ function writeContactSheets(filter: string) {
 async function captureScenarios(scenarios: Scenario[], viewportNames: ViewportName[]) {
   await ensurePreviewServer();
   const browser = await chromium.launch(getLaunchOptions());
-  for (const viewportName of viewportNames) {
-    const isTvViewport = viewportName.startsWith('tv');
-    for (const scenario of scenarios.filter(({ isTv = false }) => isTv === isTvViewport)) {
-      for (const errorMessage of await captureScenario(browser, scenario, viewportName)) {
-        console.error(`${scenario.name}: ${errorMessage}`);
-        process.exitCode = 1;
-      }
+  for (const scenario of scenarios) {
+    for (const errorMessage of await captureScenario(browser, scenario, viewportNames)) {
+      console.error(`${scenario.name}: ${errorMessage}`);
+      process.exitCode = 1;
     }
   }
   await browser.close();
@@ -59,7 +56,10 @@ async function captureScenarios(scenarios: Scenario[], viewportNames: ViewportNa
 async function main() {
   const { values, positionals: filters } = parseArgs({
     allowPositionals: true,
-    options: { size: { type: 'string', default: 'phone,tv' }, locale: { type: 'string' } },
+    options: {
+      size: { type: 'string', default: Object.keys(VIEWPORTS).join() },
+      locale: { type: 'string' },
+    },
   });
   const viewportNames = values.size.split(',');
   if (!viewportNames.every(isViewportName)) {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { PreviewQuery } from '../../../dev/previewQuery';
 import { answerGateOnTv, enterCodeOnTv, pressKeys, selectControl } from '../../../e2e/support/tv';
-import { waitForEntranceAnimations } from '../captureScenario';
+import { waitForEntranceAnimations } from '../waitForFrames';
 import type { Scenario } from '../Scenario';
 
 /** Still scenes, because software rendering is slow at these sizes. */
