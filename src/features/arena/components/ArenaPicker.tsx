@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FreePlayPictogram } from '@/components/FreePlayPictogram';
+import { ArenaPictogram } from '@/components/ArenaPictogram';
 import {
   AppText,
   CHILD_COLORS,
@@ -12,10 +14,6 @@ import {
   useWindowLayout,
 } from '@/design-system';
 import { ARENA_IDS, type ArenaId } from '@/domain/records';
-
-import { useOpenFreePlay } from '../hooks/useOpenFreePlay';
-import { ArenaPictogram } from './ArenaPictogram';
-import { FreePlayPictogram } from './FreePlayPictogram';
 
 const RING_WIDTH = 3;
 const RING_GAP = 2;
@@ -59,13 +57,12 @@ function PickerTile({ label, isSelected, onPress, children }: TileProps) {
   );
 }
 
-type Props = { selectedId: ArenaId; onSelect: (arenaId: ArenaId) => void };
+type Props = { selectedId: ArenaId; onSelect: (arenaId: ArenaId) => void; onOpenFreePlay: () => void };
 
 /** The five scenes and free play: one row of tiles, or two in the side panel. */
-export function ArenaPicker({ selectedId, onSelect }: Props) {
+export function ArenaPicker({ selectedId, onSelect, onOpenFreePlay }: Props) {
   const { t } = useTranslation('arena');
   const { isLandscape } = useWindowLayout();
-  const openFreePlay = useOpenFreePlay();
 
   return (
     <View
@@ -83,7 +80,7 @@ export function ArenaPicker({ selectedId, onSelect }: Props) {
           <ArenaPictogram arenaId={arenaId} />
         </PickerTile>
       ))}
-      <PickerTile label={t('freePlay')} onPress={openFreePlay}>
+      <PickerTile label={t('freePlay')} onPress={onOpenFreePlay}>
         <FreePlayPictogram />
       </PickerTile>
     </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HintRobotFace } from '@/components/HintRobotFace';
 import {
   AppText,
   AttentionRings,
@@ -11,8 +12,6 @@ import {
   TapTarget,
   useWindowLayout,
 } from '@/design-system';
-
-import { HintRobotFace } from './HintRobotFace';
 
 type Props = { isRequested: boolean; onPress: () => void };
 
