@@ -32,6 +32,8 @@ export function StoresProvider({ stores, children }: Props) {
     const subscription = AppState.addEventListener('change', (appState) => {
       // iOS timers follow the wall clock, so setting it back in Settings delays the purge timer.
       stores.robots.purgeExpiredRobots();
+      // A background app may be killed, and a parent may return after freeing space.
+      void stores.flushWrites();
       if (appState === 'active') {
         handleAppOpen(stores);
       }

@@ -18,8 +18,8 @@ export const cloudStateSchema = z.object({
   /** The queued profile deletions. */
   deletedProfileIds: z.array(z.uuid()),
   isRecordingUploadEnabled: z.boolean(),
-  /** The account's value at the last pull. Absent until the first pull after a parent's choice. */
-  soundsRemovedAt: timestampSchema.nullable().optional(),
+  /** The account's value at the last pull. */
+  soundsRemovedAt: timestampSchema.nullable(),
   /** The end of the last run without a failure, by this device's clock. */
   lastSyncedAt: timestampSchema.nullable(),
 });
@@ -36,6 +36,7 @@ export const INITIAL_DEVICE_DATA: DeviceData = {
     cursor: null,
     deletedProfileIds: [],
     isRecordingUploadEnabled: false,
+    soundsRemovedAt: null,
     lastSyncedAt: null,
   },
 };

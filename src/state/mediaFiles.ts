@@ -5,7 +5,7 @@ import type { ProfileData } from './profileData';
 export const MEDIA_DIRECTORY = 'profiles';
 
 /** The file of a Sound or Sticker record. */
-export type MediaFile = { recordId: string; path: string };
+type MediaFile = { recordId: string; path: string };
 
 export function getProfileDirectory(profileId: string): string {
   return `${MEDIA_DIRECTORY}/${profileId}`;

@@ -17,7 +17,7 @@ export const draftSchema = z.object({
   /** Only the fields that differ from the saved robot, or from `EMPTY_DESIGN` for a new one. */
   changes: robotSchema.pick({ parts: true, colorScheme: true, soundId: true }).partial(),
 });
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 export const deletionSchema = z.object({
   robotId: z.uuid(),

@@ -1,6 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { AppState } from 'react-native';
 
 import {
   useDeletions,
@@ -8,15 +7,18 @@ import {
   useDraftRobotId,
   useHasUnsavedChanges,
   useRobotCount,
+  useSaveError,
   useShowroomRobots,
   useSound,
 } from '@/state/hooks';
 import { StoresProvider } from '@/state/StoresProvider';
 
+import { emitAppStateChange } from '../support/emitAppStateChange';
 import { MINIMAL_PARTS } from '../support/recordFactories';
 import {
   addDraftRecording,
   createSeededServices,
+  DISK_FULL_ERROR,
   launchDevice,
   OTHER_ROBOT,
   PROFILE,
@@ -29,12 +31,12 @@ beforeEach(() => {
 });
 
 async function renderStoreHook<Result>(useResult: () => Result) {
-  const { stores } = await launchDevice(createSeededServices([OTHER_ROBOT, ROBOT]));
+  const { stores, storage } = await launchDevice(createSeededServices([OTHER_ROBOT, ROBOT]));
   stores.session.selectProfile(PROFILE.id);
   const wrapper = ({ children }: { children: ReactNode }) => (
     <StoresProvider stores={stores}>{children}</StoresProvider>
   );
-  return { stores, ...renderHook(useResult, { wrapper }) };
+  return { stores, storage, ...renderHook(useResult, { wrapper }) };
 }
 
 test('lists the robots of the active profile by slot', async () => {
@@ -115,13 +117,24 @@ describe('StoresProvider', () => {
   });
 
   test('ends an undo period on return from changing the clock', async () => {
-    const addEventListener = jest.spyOn(AppState, 'addEventListener');
     const { stores, result } = await renderStoreHook(useDeletions);
     act(() => stores.robots.deleteRobot(ROBOT.id));
 
     jest.setSystemTime(Date.now() - 60_000);
-    act(() => addEventListener.mock.lastCall?.[1]('active'));
+    await emitAppStateChange('active');
 
     expect(result.current).toEqual([]);
+  });
+
+  test('retries a failed write when the app enters the background', async () => {
+    const { stores, storage, result } = await renderStoreHook(useSaveError);
+    storage.setWriteError(DISK_FULL_ERROR);
+    stores.robots.renameRobot(ROBOT.id, 'Widget');
+    await act(stores.flushWrites);
+    storage.setWriteError(null);
+
+    await emitAppStateChange('background');
+
+    expect(result.current).toBeNull();
   });
 });

@@ -10,7 +10,8 @@ export type AccountResult = { status: 'ok' } | { status: 'failed'; reason: SyncF
 
 const STORAGE_FAILURE: AccountResult = { status: 'failed', reason: 'storage' };
 
-async function isTokenStoreUpdated(update: Promise<void>): Promise<boolean> {
+/** Resolves to false when `update` rejects. */
+async function awaitTokenStoreUpdate(update: Promise<void>): Promise<boolean> {
   try {
     await update;
     return true;
@@ -29,8 +30,8 @@ export function createAccountActions(context: ActionContext, coordinator: SyncCo
     void cloudApi.deleteSession(token);
   }
 
-  async function forgetCredentials(): Promise<AccountResult> {
-    if (!(await isTokenStoreUpdated(tokenStore.deleteCredentials()))) {
+  async function clearCredentials(): Promise<AccountResult> {
+    if (!(await awaitTokenStoreUpdate(tokenStore.deleteCredentials()))) {
       return STORAGE_FAILURE;
     }
     syncStore.setState({ credentials: null, isRunning: false, failure: null });
@@ -79,23 +80,23 @@ export function createAccountActions(context: ActionContext, coordinator: SyncCo
       credentials: Credentials,
       isRecordingUploadEnabled: boolean,
     ): Promise<AccountResult> {
-      context.updateCloudState({ isRecordingUploadEnabled, soundsRemovedAt: undefined });
+      context.updateCloudState({ isRecordingUploadEnabled });
       const isStored =
         (await context.flushWrites()) &&
-        (await isTokenStoreUpdated(tokenStore.writeCredentials(credentials)));
+        (await awaitTokenStoreUpdate(tokenStore.writeCredentials(credentials)));
       if (!isStored) {
         revokeSession(credentials);
         return STORAGE_FAILURE;
       }
       syncStore.setState({ credentials, isOnline: true, failure: null });
-      coordinator.requestRun();
+      coordinator.requestRunAfterRecordingChoice();
       return { status: 'ok' };
     },
 
     /** Also works offline. The records stay, except in `downloadOnly` mode. */
     async signOut(): Promise<AccountResult> {
       const { credentials } = syncStore.getState();
-      const result = await forgetCredentials();
+      const result = await clearCredentials();
       if (result.status === 'ok' && credentials) {
         revokeSession(credentials);
       }
@@ -108,7 +109,7 @@ export function createAccountActions(context: ActionContext, coordinator: SyncCo
       if (result.status === 'failed') {
         return result;
       }
-      const signOutResult = await forgetCredentials();
+      const signOutResult = await clearCredentials();
       resetSyncProgress(context);
       return signOutResult;
     },
@@ -125,8 +126,7 @@ export function createAccountActions(context: ActionContext, coordinator: SyncCo
       await coordinator.waitUntilIdle();
       const result = await sendRequest(cloudApi.deleteSounds);
       if (result.status === 'ok') {
-        context.updateCloudState({ soundsRemovedAt: undefined });
-        coordinator.requestRun();
+        coordinator.requestRunAfterRecordingChoice();
       }
       return result;
     },

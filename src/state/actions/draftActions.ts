@@ -23,7 +23,7 @@ import {
 import { updateSoundRetention } from '../soundRetention';
 import type { ActionContext } from './actionContext';
 
-export type SaveDraftResult =
+type SaveDraftResult =
   { status: 'saved'; robot: Robot } | { status: 'incomplete' } | { status: 'showroomFull' };
 
 /**

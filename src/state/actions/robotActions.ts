@@ -7,8 +7,7 @@ import { findSound, insertRobot, replaceRobot } from '../profileData';
 import type { ActionContext } from './actionContext';
 import { commitWithFile, type FileFailure } from './commitWithFile';
 
-export type DuplicateResult =
-  { status: 'saved'; robot: Robot } | { status: 'showroomFull' } | FileFailure;
+type DuplicateResult = { status: 'saved'; robot: Robot } | { status: 'showroomFull' } | FileFailure;
 
 export function createRobotActions(context: ActionContext) {
   const { fileStore, idGenerator } = context;

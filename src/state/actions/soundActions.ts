@@ -8,7 +8,7 @@ import { commitWithFile, type FileFailure } from './commitWithFile';
 import { applyDraftEdit } from './draftActions';
 
 export type Recording = Pick<Sound, 'durationMs' | 'filter'> & { wavBytes: Uint8Array };
-export type SaveRecordingResult = { status: 'saved'; sound: Sound } | FileFailure;
+type SaveRecordingResult = { status: 'saved'; sound: Sound } | FileFailure;
 
 /** Saving and removing change the robot's draft. The robot itself changes when that is saved. */
 export function createSoundActions(context: ActionContext) {

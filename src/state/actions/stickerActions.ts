@@ -6,7 +6,7 @@ import type { RobotSticker } from '../profileData';
 import type { ActionContext } from './actionContext';
 import { commitWithFile, type FileFailure } from './commitWithFile';
 
-export type SaveStickerResult = { status: 'saved'; sticker: RobotSticker } | FileFailure;
+type SaveStickerResult = { status: 'saved'; sticker: RobotSticker } | FileFailure;
 
 export function createStickerActions(context: ActionContext) {
   const { fileStore, idGenerator } = context;

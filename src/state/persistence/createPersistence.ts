@@ -29,6 +29,16 @@ export function createPersistence(
     }
   }
 
+  /**
+   * A deletion is queued in one row before the profile's row is removed. A profile that outlived a
+   * crash in between would gain new robots, and lose them when the deletion is uploaded.
+   */
+  function completeProfileDeletions(): void {
+    recordStore.setState(({ profiles, device: { cloud } }) => ({
+      profiles: profiles.filter(({ profile }) => !cloud.deletedProfileIds.includes(profile.id)),
+    }));
+  }
+
   async function loadRecords(): Promise<Hydration> {
     const [storedData] = await Promise.all([readStoredData(services), loadCredentials()]);
     if (storedData === 'newerVersion') {
@@ -38,6 +48,7 @@ export function createPersistence(
     recordStore.setState(storedData.state);
     recordStore.subscribe(writer.enqueueChanges);
     writer.enqueueRepairs();
+    completeProfileDeletions();
     return { status: 'ready' };
   }
 

@@ -34,6 +34,7 @@ async function runSteps(run: SyncRun): Promise<void> {
 export function createSyncCoordinator(context: ActionContext) {
   const { syncStore, sessionStore } = context;
   let isRunRequested = false;
+  let hasNewRecordingChoice = false;
   let activeRuns: Promise<void> | null = null;
 
   function getUsableCredentials(): Credentials | null {
@@ -47,7 +48,8 @@ export function createSyncCoordinator(context: ActionContext) {
     if (!credentials) {
       return;
     }
-    const run = createSyncRun(context, credentials);
+    const run = createSyncRun(context, credentials, hasNewRecordingChoice);
+    hasNewRecordingChoice = false;
     try {
       await runSteps(run);
     } catch (error) {
@@ -70,14 +72,25 @@ export function createSyncCoordinator(context: ActionContext) {
     syncStore.setState({ isRunning: false });
   }
 
+  /** Starts a run, or schedules one more after the current one. Does nothing while signed out. */
+  function requestRun(): void {
+    if (getUsableCredentials()) {
+      isRunRequested = true;
+      syncStore.setState({ isRunning: true });
+      activeRuns ??= executeRequestedRuns();
+    }
+  }
+
   return {
-    /** Starts a run, or schedules one more after the current one. Does nothing while signed out. */
-    requestRun(): void {
-      if (getUsableCredentials()) {
-        isRunRequested = true;
-        syncStore.setState({ isRunning: true });
-        activeRuns ??= executeRequestedRuns();
-      }
+    requestRun,
+
+    /**
+     * The parent's choice overrides a removal of recordings that this run finds. If the run fails,
+     * the removal wins, because a later run cannot tell which came first.
+     */
+    requestRunAfterRecordingChoice(): void {
+      hasNewRecordingChoice = true;
+      requestRun();
     },
 
     /** Resolves when no run is active or scheduled. Never rejects. */

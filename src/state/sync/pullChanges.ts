@@ -44,10 +44,12 @@ function applyRecords(run: SyncRun, changes: CloudChanges): void {
 
 /** A parent removed the recordings on some device, so this one must not upload them again. */
 function applySoundRemoval(run: SyncRun, { soundsRemovedAt }: CloudChanges): void {
-  const knownValue = run.getCloudState().soundsRemovedAt;
-  if (knownValue === undefined) {
+  if (soundsRemovedAt === run.getCloudState().soundsRemovedAt) {
+    return;
+  }
+  if (soundsRemovedAt === null || run.isAfterRecordingChoice) {
     run.updateCloudState({ soundsRemovedAt });
-  } else if (knownValue !== soundsRemovedAt) {
+  } else {
     run.updateCloudState({ soundsRemovedAt, isRecordingUploadEnabled: false });
   }
 }

@@ -16,7 +16,11 @@ export class RunAbortedError extends Error {}
 export type SyncRun = ReturnType<typeof createSyncRun>;
 
 /** The context of one run, which belongs to one sign-in and is aborted when that ends. */
-export function createSyncRun(context: ActionContext, credentials: Credentials) {
+export function createSyncRun(
+  context: ActionContext,
+  credentials: Credentials,
+  isAfterRecordingChoice: boolean,
+) {
   let failure: SyncFailureReason | null = null;
 
   function abortIfSignInEnded(): void {
@@ -38,6 +42,7 @@ export function createSyncRun(context: ActionContext, credentials: Credentials) 
   return {
     ...context,
     accountId: credentials.accountId,
+    isAfterRecordingChoice,
     abortIfSignInEnded,
     recordFailure,
     getFailure: () => failure,

@@ -2,9 +2,17 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { UNDO_DURATION_MS } from '@/domain/robotRules';
 import { getCurrentTimestamp } from '@/domain/timestamps';
+import { getProfileKey } from '@/state/persistence/storageKeys';
 
 import { createTestResult } from '../../support/recordFactories';
-import { addSavedRecording, getProfileData, PROFILE, ROBOT, startNewRobot } from '../testDevice';
+import {
+  addSavedRecording,
+  DISK_FULL_ERROR,
+  getProfileData,
+  PROFILE,
+  ROBOT,
+  startNewRobot,
+} from '../testDevice';
 import { advanceClock, deleteAndPurgeRobot, launchSyncedDevices } from './syncDevice';
 
 test('uploads no deletion during the undo period', async () => {
@@ -127,4 +135,18 @@ test('does not restore a profile that is deleted while a pull is in progress', a
   await phone.waitUntilIdle();
 
   expect(phone.listProfiles()).toEqual([]);
+});
+
+test('removes at launch a profile whose deletion was queued but not completed', async () => {
+  const { phone } = await launchSyncedDevices();
+  await phone.stores.account.signOut();
+  const removeItem = jest.spyOn(phone.storage, 'removeItem').mockRejectedValue(DISK_FULL_ERROR);
+  phone.stores.profiles.deleteProfile(PROFILE.id);
+  await phone.waitUntilIdle();
+  removeItem.mockRestore();
+
+  await phone.launchAndSync();
+
+  expect(phone.listProfiles()).toEqual([]);
+  expect(phone.storage.rows.has(getProfileKey(PROFILE.id))).toBe(false);
 });

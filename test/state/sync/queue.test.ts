@@ -1,9 +1,10 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { MAX_PROFILES_PER_ACCOUNT } from '@/domain/syncProtocol';
+import { getCurrentTimestamp } from '@/domain/timestamps';
 
 import { addSavedRecording, OTHER_ROBOT, PROFILE, ROBOT, startNewRobot } from '../testDevice';
-import { launchSyncedDevices } from './syncDevice';
+import { advanceClock, launchSyncedDevices } from './syncDevice';
 
 test('uploads only the robot that was saved', async () => {
   const { phone } = await launchSyncedDevices();
@@ -77,6 +78,20 @@ test('keeps the queue through a restart', async () => {
 
   await tablet.runSync();
   expect(tablet.findRobot()?.name).toBe('Bolt');
+});
+
+test('keeps SyncMeta through a restart', async () => {
+  advanceClock(60_000);
+  const lastSyncedAt = getCurrentTimestamp();
+  const { phone } = await launchSyncedDevices();
+  phone.networkMonitor.setConnected(false);
+  phone.stores.robots.renameRobot(ROBOT.id, 'Bolt');
+  await phone.waitUntilIdle();
+  advanceClock(60_000);
+
+  await phone.launchAndSync();
+
+  expect(phone.readSyncMeta()).toEqual({ profileId: PROFILE.id, lastSyncedAt, status: 'pending' });
 });
 
 test('is syncing during a run', async () => {

@@ -157,3 +157,17 @@ test('follows the choice at a sign-in that comes after a removal', async () => {
 
   expect((await fetchCloudCopy()).soundIds).toEqual([sound.id]);
 });
+
+test('uploads no recording after a removal that follows a sign-in whose run failed', async () => {
+  const { phone, tablet, createCredentials, fetchCloudCopy } = await launchWithRecording();
+  await phone.stores.account.signOut();
+  phone.cloudApi.setFault('timeout');
+  await phone.stores.account.signIn(createCredentials(), true);
+  await phone.waitUntilIdle();
+  phone.cloudApi.setFault(null);
+
+  await tablet.stores.account.removeRecordings();
+  await phone.runSync();
+
+  expect((await fetchCloudCopy()).soundIds).toEqual([]);
+});

@@ -6,7 +6,7 @@ import type { CloudApi } from '@/services/api/CloudApi';
 import type { Credentials } from '@/services/token/TokenStore';
 import { createStores } from '@/state/createStores';
 import type { ProfileData } from '@/state/profileData';
-import { getSyncMeta, type SyncStatus } from '@/state/sync/syncMeta';
+import { getSyncMeta, type SyncMeta, type SyncStatus } from '@/state/sync/syncMeta';
 import type { SyncFailureReason, SyncMode } from '@/state/sync/syncStore';
 
 import { unwrapResult } from '../../fakes/cloud/cloudResults';
@@ -35,6 +35,11 @@ export function createSyncDevice<Api extends CloudApi>(
   const listRobots = () => listProfileData().flatMap((data) => data.robots);
   const findRobot = (robotId = ROBOT.id) => listRobots().find((robot) => robot.id === robotId);
 
+  function readSyncMeta(): SyncMeta {
+    const { recordStore, syncStore } = device.stores;
+    return getSyncMeta(recordStore.getState(), syncStore.getState(), PROFILE.id);
+  }
+
   async function waitUntilIdle(): Promise<void> {
     await device.stores.sync.waitUntilIdle();
     await device.stores.flushWrites();
@@ -58,12 +63,8 @@ export function createSyncDevice<Api extends CloudApi>(
     startApp,
     listProfiles: () => listProfileData().map((data) => data.profile),
     getFailure: (): SyncFailureReason | null => device.stores.syncStore.getState().failure,
-    getStatus: (): SyncStatus =>
-      getSyncMeta(
-        device.stores.recordStore.getState(),
-        device.stores.syncStore.getState(),
-        PROFILE.id,
-      ).status,
+    readSyncMeta,
+    getStatus: (): SyncStatus => readSyncMeta().status,
 
     async launchAndSync(): Promise<void> {
       await startApp();
