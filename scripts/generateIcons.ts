@@ -2,49 +2,37 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { CHILD_COLORS } from '@/design-system/tokens/colors';
-import { getPart } from '@/domain/partCatalog';
-import { computeMountedPose } from '@/domain/poses/computePose';
-import { buildPartSkeleton } from '@/domain/skeleton';
-import { createFillPaint } from '@/rendering/drawing/paths';
 import { rasterizeImage } from '@/rendering/rasterizeImage';
-import { recordRobotArt } from '@/rendering/robot/robotArt';
-import { drawFittedRobot } from '@/rendering/robot/robotBounds';
 
+import { drawMascot, MASCOT_FRAME_SIZE } from './art/drawMascot';
 import { loadHeadlessGraphics } from './art/headlessGraphics';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const SIZE_PX = 1024;
 const CENTER_PX = SIZE_PX / 2;
-const PART_ID = 'head-screen';
-const COLOR_SCHEME = 0;
-const DISC_TO_PART_RATIO = 1.2;
 
-/** `partScale` is the part's share of the width. Android masks all but the central 61%. */
+/** `frameScale` is the mascot's share of the width. Android shows only the central two thirds. */
 const IMAGES = [
-  { fileName: 'icon.png', backgroundColor: CHILD_COLORS.selected, partScale: 0.74 },
-  { fileName: 'adaptive-icon.png', backgroundColor: 'transparent', partScale: 0.5 },
-  { fileName: 'splash.png', backgroundColor: 'transparent', partScale: 0.78 },
+  { fileName: 'icon.png', frameScale: 1, cornerRadiusPx: 0 },
+  { fileName: 'adaptive-icon.png', frameScale: 0.62, cornerRadiusPx: 0 },
+  { fileName: 'splash.png', frameScale: 0.92, cornerRadiusPx: CENTER_PX },
 ];
 
 async function main() {
   const graphics = await loadHeadlessGraphics();
-  const art = recordRobotArt(graphics, buildPartSkeleton(getPart(PART_ID)), COLOR_SCHEME);
-  const discPaint = createFillPaint(graphics, CHILD_COLORS.backgroundStrong);
+  const { Skia, ClipOp } = graphics;
+  const imageRect = Skia.XYWHRect(0, 0, SIZE_PX, SIZE_PX);
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
-  for (const { fileName, backgroundColor, partScale } of IMAGES) {
-    const minPx = CENTER_PX * (1 - partScale);
-    const maxPx = CENTER_PX * (1 + partScale);
-    const frame = { left: minPx, top: minPx, right: maxPx, bottom: maxPx };
+  for (const { fileName, frameScale, cornerRadiusPx } of IMAGES) {
+    const scale = (frameScale * SIZE_PX) / MASCOT_FRAME_SIZE;
+    const outline = Skia.RRectXY(imageRect, cornerRadiusPx, cornerRadiusPx);
     const image = rasterizeImage(graphics, SIZE_PX, SIZE_PX, (canvas) => {
-      canvas.clear(graphics.Skia.Color(backgroundColor));
-      canvas.drawCircle(
-        CENTER_PX,
-        CENTER_PX,
-        CENTER_PX * partScale * DISC_TO_PART_RATIO,
-        discPaint,
-      );
-      drawFittedRobot(canvas, art, computeMountedPose(art.rig, {}), frame);
+      canvas.clipRRect(outline, ClipOp.Intersect, true);
+      canvas.drawColor(Skia.Color(CHILD_COLORS.selected));
+      canvas.translate(CENTER_PX, CENTER_PX);
+      canvas.scale(scale, scale);
+      drawMascot(canvas, graphics);
     });
     writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), image.encodeToBytes());
   }

@@ -6,20 +6,16 @@ import { PNG } from 'pngjs';
 
 import { CHILD_COLORS } from '@/design-system/tokens/colors';
 import { getAvatarParts } from '@/domain/avatars';
-import { getPart } from '@/domain/partCatalog';
-import { computeMountedPose } from '@/domain/poses/computePose';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import { buildPartSkeleton } from '@/domain/skeleton';
 import { createFillPaint } from '@/rendering/drawing/paths';
 import type { Graphics } from '@/rendering/graphics';
 import { rasterizeImage } from '@/rendering/rasterizeImage';
-import { recordRobotArt } from '@/rendering/robot/robotArt';
-import { drawFittedRobot } from '@/rendering/robot/robotBounds';
 import { drawShowroom } from '@/rendering/showroom/drawShowroom';
 import { recordBackdrop } from '@/rendering/showroom/recordBackdrop';
 import { recordExhibits } from '@/rendering/showroom/recordExhibits';
 import { computeShowroomLayout } from '@/rendering/showroom/showroomLayout';
 
+import { drawMascot, MASCOT_FRAME_SIZE } from './art/drawMascot';
 import { loadHeadlessGraphics } from './art/headlessGraphics';
 
 const OUTPUT_DIRECTORY = 'assets/images/tv';
@@ -30,8 +26,8 @@ const DRAWING_HEIGHT = 400;
 const PNG_COLOR_TYPE_RGB = 2;
 
 const APP_NAME = 'Boltlings';
-const LOGO = { partId: 'head-screen', centerY: 150, discRadius: 110, partRadius: 90 };
-const WORDMARK = { fontSize: 76, baselineY: 338 };
+const MASCOT = { centerY: 158, frameSize: 270 };
+const WORDMARK = { bandTop: 284, fontSize: 72, baselineY: 360 };
 
 const TOP_SHELF_ROBOTS = [6, 3, 5, 0, 7, 2, 4].map((colorScheme, showroomSlot) => ({
   parts: colorScheme === 0 ? SAMPLE_BUILDS.walker : getAvatarParts(colorScheme),
@@ -42,22 +38,18 @@ const TOP_SHELF_CENTER_SLOT = 3;
 
 function drawLogo(canvas: SkCanvas, graphics: Graphics, width: number): void {
   const { Skia } = graphics;
-  const { partId, centerY, discRadius, partRadius } = LOGO;
   const centerX = width / 2;
-  const art = recordRobotArt(graphics, buildPartSkeleton(getPart(partId)), 0);
+  const mascotScale = MASCOT.frameSize / MASCOT_FRAME_SIZE;
   canvas.clear(Skia.Color(CHILD_COLORS.selected));
-  canvas.drawCircle(
-    centerX,
-    centerY,
-    discRadius,
-    createFillPaint(graphics, CHILD_COLORS.backgroundStrong),
+  canvas.save();
+  canvas.translate(centerX, MASCOT.centerY);
+  canvas.scale(mascotScale, mascotScale);
+  drawMascot(canvas, graphics);
+  canvas.restore();
+  canvas.drawRect(
+    Skia.XYWHRect(0, WORDMARK.bandTop, width, DRAWING_HEIGHT),
+    createFillPaint(graphics, CHILD_COLORS.text),
   );
-  drawFittedRobot(canvas, art, computeMountedPose(art.rig, {}), {
-    left: centerX - partRadius,
-    top: centerY - partRadius,
-    right: centerX + partRadius,
-    bottom: centerY + partRadius,
-  });
 
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
     Skia.Data.fromBytes(readFileSync(FONT_PATH)),
@@ -71,7 +63,7 @@ function drawLogo(canvas: SkCanvas, graphics: Graphics, width: number): void {
     APP_NAME,
     textX,
     WORDMARK.baselineY,
-    createFillPaint(graphics, CHILD_COLORS.text),
+    createFillPaint(graphics, CHILD_COLORS.background),
     font,
   );
 }
