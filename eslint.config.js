@@ -3,6 +3,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
+const { workletDeclarationOrder } = require('./scripts/lint/workletDeclarationOrder');
+
 const CORE_LAYERS = ['domain', 'physics', 'simulation'];
 const SHARED_LAYERS = [...CORE_LAYERS, 'design-system', 'rendering', 'services', 'state'];
 
@@ -85,6 +87,17 @@ const ITERATOR_HELPER_CALL = {
   message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
 };
 
+const WORKLET_PARAMETER = ':function[body.body.0.directive="worklet"] > .params';
+const NON_LITERAL_DEFAULT =
+  '[type="AssignmentPattern"][right.type!="Literal"][right.argument.type!="Literal"]';
+
+const WORKLET_DEFAULT_PARAMETER = {
+  selector: `${WORKLET_PARAMETER}${NON_LITERAL_DEFAULT}, ${WORKLET_PARAMETER} ${NON_LITERAL_DEFAULT}`,
+  message: 'Use a literal. The UI runtime evaluates a default before it unpacks the closure.',
+};
+
+const SYNTAX_FAILING_ON_DEVICES = [ITERATOR_HELPER_CALL, WORKLET_DEFAULT_PARAMETER];
+
 const DETERMINISM_MESSAGE = 'Its result differs between platforms or runs.';
 
 /** IEEE 754 or ECMAScript defines the exact result of these; the others call the C library. */
@@ -127,10 +140,12 @@ module.exports = defineConfig([
   { files: ['**/*.config.ts', '**/*.d.ts'], rules: { 'import/no-default-export': 'off' } },
   {
     files: ['index.ts', '{src,tv}/**/*.{ts,tsx}'],
+    plugins: { boltlings: { rules: { 'worklet-declaration-order': workletDeclarationOrder } } },
     rules: {
       'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
       'no-restricted-properties': ['error', ...MEMBERS_MISSING_IN_HERMES],
-      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
+      'no-restricted-syntax': ['error', ...SYNTAX_FAILING_ON_DEVICES],
+      'boltlings/worklet-declaration-order': 'error',
       '@typescript-eslint/no-restricted-imports': [
         'error',
         ...['lucide-react-native', '@expo-google-fonts/nunito'].map((name) => ({
@@ -172,7 +187,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
-        ITERATOR_HELPER_CALL,
+        ...SYNTAX_FAILING_ON_DEVICES,
         {
           selector: '[operator="**"], [operator="**="]',
           message: `Multiply instead of using **. ${DETERMINISM_MESSAGE}`,

@@ -8,7 +8,12 @@ import { createFakeFileStore } from '../../test/fakes/createFakeFileStore';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
 import { createFakeTokenStore } from '../../test/fakes/createFakeTokenStore';
 import type { PreviewQuery } from '../previewQuery';
-import { getSampleProfile, getSampleRobot, SAMPLE_RECORDS } from '../sampleFamily';
+import {
+  addSimulatedResult,
+  getSampleProfile,
+  getSampleRobot,
+  SAMPLE_RECORDS,
+} from '../sampleFamily';
 import { TEST_LOGIN_CODE, TEST_LOGIN_DOMAIN } from '../testLogin';
 
 const SAMPLE_EMAIL = `parent@${TEST_LOGIN_DOMAIN}`;
@@ -21,7 +26,9 @@ export async function createSampleAccount(state: PreviewQuery['account']) {
   const { token } = cloud.signIn(SAMPLE_EMAIL);
   for (const { profile, robots } of state === 'empty' ? [] : SAMPLE_RECORDS) {
     await unwrapResult(phoneApi.putProfile(token, profile));
-    await Promise.all(robots.map((robot) => unwrapResult(phoneApi.putRobot(token, robot))));
+    await Promise.all(
+      robots.map((robot) => unwrapResult(phoneApi.putRobot(token, addSimulatedResult(robot)))),
+    );
   }
   if (state === 'loading') {
     tvApi.pauseResponses();

@@ -2,9 +2,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { ACTION_TOAST_TYPE, type ActionToast } from '@/components/toast/actionToast';
+import type { ActionToast } from '@/components/toast/actionToast';
 import { ActionToastCard } from '@/components/toast/ActionToastCard';
 import { useWindowLayout } from '@/design-system';
+
+/** Also the default type, because the library renders that one before the first toast. */
+const ACTION_TOAST_TYPE = 'action';
 
 const TOAST_CONFIG: ToastConfig = {
   // The library only moves a hidden toast off screen, where a screen reader could still reach it.
@@ -23,6 +26,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
+      type={ACTION_TOAST_TYPE}
       topOffset={insets.top + headerHeight}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, PARENT_COLORS, SPACING } from '@/design-system';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 const ICON_SIZE = 24;
 const ICON_STROKE_WIDTH = 2;
@@ -20,10 +20,7 @@ type Props = { variant: keyof typeof VARIANTS; message: string };
 /** A row of a `SettingsGroup` that reports an outcome. Screen readers announce it. */
 export function NoticeRow({ variant, message }: Props) {
   const { icon, iconColor, textColor } = VARIANTS[variant];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useScreenReaderAnnouncement(message);
 
   return (
     <View style={styles.row}>

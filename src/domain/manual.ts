@@ -14,13 +14,26 @@ export const TOPIC_CHAPTER_IDS = ['gizmos', 'tools', 'ethics'] as const;
 export const CHAPTER_IDS = [...PART_SLOTS, ...TOPIC_CHAPTER_IDS];
 export type ChapterId = (typeof CHAPTER_IDS)[number];
 
-const TOOLSET_IDS = ['builder', 'arena', 'badges'] as const;
+const TOOLSET_IDS = ['builder', 'arena', 'badges', 'replay', 'freePlay'] as const;
 export type ToolsetId = (typeof TOOLSET_IDS)[number];
 
 export const TOOL_IDS = {
-  builder: ['tray', 'flip', 'remove', 'colors', 'seesaw', 'microphone', 'dice', 'undo', 'save'],
-  arena: ['scenes', 'go', 'flag', 'retry', 'swapPart'],
+  builder: [
+    'tray',
+    'flip',
+    'remove',
+    'book',
+    'colors',
+    'seesaw',
+    'microphone',
+    'dice',
+    'undo',
+    'save',
+  ],
+  arena: ['scenes', 'go', 'flag', 'retry', 'hint', 'swapPart', 'previousRun'],
   badges: BADGE_IDS,
+  replay: ['replay', 'centerOfMass', 'weightArrow', 'liftArrow', 'windArrow', 'groundArrow'],
+  freePlay: ['freePlay', 'steer', 'jump', 'grab', 'gravity', 'wind'],
 } as const;
 export type ToolId = (typeof TOOL_IDS)[ToolsetId][number];
 

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { CHILD_COLORS, useWindowLayout } from '@/design-system';
+import { CHILD_COLORS, isTabletSize, useWindowLayout } from '@/design-system';
 import { CloudAccountScreen } from '@/features/account/screens/CloudAccountScreen';
 import { CloudConsentScreen } from '@/features/account/screens/CloudConsentScreen';
 import { CloudRestoreScreen } from '@/features/account/screens/CloudRestoreScreen';
@@ -24,25 +26,32 @@ import { ShowroomScreen } from '@/features/showroom/screens/ShowroomScreen';
 import { StickerMakerScreen } from '@/features/stickers/screens/StickerMakerScreen';
 
 import type { RouteParams } from './routes';
+import { ScreenScope } from './ScreenScope';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 /** From iOS 26 the back swipe starts anywhere on the screen and competes with rightward drags. */
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
+function renderScreenScope({ children }: { children: ReactNode }) {
+  return <ScreenScope>{children}</ScreenScope>;
+}
+
 export function AppStack() {
-  const { isTablet } = useWindowLayout();
+  // A tablet's window can be as narrow as a phone's, and Android letterboxes a locked one.
+  const canRotate = useWindowLayout().isTablet || isTabletSize(Dimensions.get('screen'));
   const isMotionReduced = useReducedMotion();
 
   return (
     <Stack.Navigator
       initialRouteName="ProfilePicker"
+      screenLayout={renderScreenScope}
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'fade' : 'default',
         contentStyle: { backgroundColor: CHILD_COLORS.background },
-        // Android's manifest has one orientation for all devices, so tablets unlock it at run time.
-        orientation: isTablet ? 'default' : 'portrait_up',
+        // Android's manifest has one orientation for all devices, so phones lock it at run time.
+        orientation: canRotate ? 'default' : 'portrait_up',
       }}
     >
       <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />

@@ -1,7 +1,7 @@
-import { Canvas, Picture, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { useState } from 'react';
+import { Canvas, Picture, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 type Props = {
   /**
@@ -13,6 +13,17 @@ type Props = {
   inputs: readonly { get: () => unknown }[];
 };
 
+/** Memoized, because each render of a Skia canvas rebuilds its native recorder. */
+const PictureCanvas = memo(function PictureCanvas(props: { picture: DerivedValue<SkPicture> }) {
+  return (
+    <View style={styles.container}>
+      <Canvas style={styles.canvas}>
+        <Picture picture={props.picture} />
+      </Canvas>
+    </View>
+  );
+});
+
 /** Fills its parent with an animated Skia scene that causes no React render per frame. */
 export function SceneCanvas({ drawScene, inputs }: Props) {
   const [recorder] = useState(() => Skia.PictureRecorder());
@@ -23,13 +34,7 @@ export function SceneCanvas({ drawScene, inputs }: Props) {
     return recorder.finishRecordingAsPicture();
   }, [drawScene, ...inputs]);
 
-  return (
-    <View style={styles.container}>
-      <Canvas style={styles.canvas}>
-        <Picture picture={picture} />
-      </Canvas>
-    </View>
-  );
+  return <PictureCanvas picture={picture} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import type { Profile, Robot } from '@/domain/records';
 
 import { unwrapResult } from '../fakes/cloud/cloudResults';
 import { createFakeCloud } from '../fakes/createFakeCloud';
-import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createFakeTokenStore } from '../fakes/createFakeTokenStore';
 import { installFakeFrameClock } from './fakeFrameClock';
 import { renderApp } from './renderApp';
@@ -14,6 +14,7 @@ export const EMAIL = 'sam@family.test';
 
 type Options = Omit<NonNullable<Parameters<typeof renderApp>[0]>, 'services'> & {
   isSignedIn?: boolean;
+  serviceOverrides?: Partial<FakeServices>;
 };
 
 /** Completes the requests in progress. TanStack Query reports their results from a timer. */
@@ -27,13 +28,18 @@ export async function pressAndFlush(name: string | RegExp, role?: string): Promi
 }
 
 /** Renders the app on a fake cloud and a fake frame clock. The account is that of `EMAIL`. */
-export async function renderWithCloud({ isSignedIn = false, ...options }: Options) {
+export async function renderWithCloud({
+  isSignedIn = false,
+  serviceOverrides,
+  ...options
+}: Options) {
   installFakeFrameClock();
   const cloud = createFakeCloud();
   const credentials = isSignedIn ? { ...cloud.signIn(EMAIL), email: EMAIL } : null;
   const services = createFakeServices({
     cloudApi: cloud.createApi(),
     tokenStore: createFakeTokenStore(credentials),
+    ...serviceOverrides,
   });
   const app = await renderApp({ ...options, services });
   await flushRequests();

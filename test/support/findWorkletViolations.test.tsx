@@ -31,6 +31,12 @@ test('reports a class instance inside captured data', () => {
   expect(violations).toEqual(['root.events.0.time is an instance of Date']);
 });
 
+test('reports a class instance inside a shared value', () => {
+  expect(findWorkletViolations(makeMutable(new Date(0)))).toEqual([
+    'root.value is an instance of Date',
+  ]);
+});
+
 test('reports a root function that is not a worklet', () => {
   expect(findWorkletViolations(getPlainValue)).toEqual(['root is not a worklet']);
 });

@@ -8,7 +8,7 @@ type NamedValue = [name: string, value: unknown];
 function isShareableOnDevice(value: object): boolean {
   const isSkiaHostObject = value === Skia || 'CanvasKit' in value;
   const isBuiltIn = ArrayBuffer.isView(value) || value instanceof RegExp;
-  return isSkiaHostObject || isBuiltIn || isSharedValue(value) || value === scheduleOnRN;
+  return isSkiaHostObject || isBuiltIn || value === scheduleOnRN;
 }
 
 function isPlainObject(value: object): boolean {
@@ -29,6 +29,9 @@ function listCapturedValues(worklet: WorkletFunction): NamedValue[] {
 function listChildValues(value: object): NamedValue[] | null {
   if (typeof value === 'function') {
     return isWorkletFunction(value) ? listCapturedValues(value) : null;
+  }
+  if (isSharedValue(value)) {
+    return [['value', value.get()]];
   }
   if (value instanceof Map || value instanceof Set) {
     return Object.entries([...value]);

@@ -1,4 +1,7 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getItem } from '@/domain/arrays';
 
@@ -36,4 +39,20 @@ export async function failParentGate(failureCount = 1): Promise<void> {
     await answerGateStep(false);
     await answerGateStep(false);
   }
+}
+
+/** `fireGestureHandler` always completes a gesture, so it cannot leave a finger down. */
+async function emitGestureState(cardLabel: string, oldState: State, state: State) {
+  const { handlerTag } = getByGestureTestId(cardLabel);
+  await act(async () => {
+    DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, oldState, state });
+  });
+}
+
+export function touchCard(cardLabel: string): Promise<void> {
+  return emitGestureState(cardLabel, State.UNDETERMINED, State.BEGAN);
+}
+
+export function releaseCard(cardLabel: string): Promise<void> {
+  return emitGestureState(cardLabel, State.BEGAN, State.FAILED);
 }

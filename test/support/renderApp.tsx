@@ -1,4 +1,5 @@
 import { renderAsync, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -8,6 +9,7 @@ import { createStores, type Stores } from '@/state/createStores';
 
 import { createNavigationState } from '../../dev/createNavigationState';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { recordCommit } from './commitCounter';
 import { seedProfile } from './seedStorage';
 import { TEST_INSETS } from './testInsets';
 
@@ -54,11 +56,13 @@ export async function renderApp({
     stores.session.selectProfile(activeProfile?.id ?? null);
     await renderAsync(
       <SafeAreaInsetsContext value={TEST_INSETS}>
-        <App
-          services={services}
-          stores={stores}
-          initialNavigationState={route && createNavigationState(route)}
-        />
+        <Profiler id="app" onRender={recordCommit}>
+          <App
+            services={services}
+            stores={stores}
+            initialNavigationState={route && createNavigationState(route)}
+          />
+        </Profiler>
       </SafeAreaInsetsContext>,
     );
     return { services, stores, restartApp };

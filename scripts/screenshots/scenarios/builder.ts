@@ -1,75 +1,59 @@
 import type { Page } from '@playwright/test';
 
-import { getSocket, openTab } from '../../../e2e/support/builder';
 import { startTouch, tapButton } from '../../../e2e/support/touch';
+import { matchLabel } from '../matchLabel';
 import type { Scenario } from '../Scenario';
 
-const REACTION_DURATION_MS = 1700;
-const QUERY = { sample: true, screen: 'Builder' } as const;
-
-async function captureAfterReaction(
-  page: Page,
-  captureFrame: (suffix: string) => Promise<void>,
-  suffix: string,
-) {
-  await page.waitForTimeout(REACTION_DURATION_MS);
-  await captureFrame(suffix);
-}
+const QUERY = { sample: true, screen: 'Builder', profile: 'Mia' } as const;
+const SAVE_LABEL = matchLabel(({ builder }) => builder.save);
+const RANDOMIZE_LABEL = matchLabel(({ builder }) => builder.randomize);
+const ARM_SOCKET_LABEL = matchLabel(({ builder }) => `${builder.sockets.armR}: .*`);
+const ARM_TAB_LABEL = matchLabel(({ builder }) => builder.tabs.arm);
+const REMOVE_LABEL = matchLabel(({ builder }) => builder.removePart);
+const COLORS_LABEL = matchLabel(({ builder }) => builder.colors);
+const SCHEME_LABEL = matchLabel(({ builder }) => builder.colorSchemes.lagoon);
+const BACK_LABEL = matchLabel(({ common }) => common.back);
+/** Inside the stage at every size. */
+const DRAG_POINT = { x: 320, y: 400 };
 
 function getTileAt(page: Page, index: number) {
   return page.getByTestId('part-tray').getByRole('button').nth(index);
 }
 
-function createNewRobotScenario(name: string, profile: string): Scenario {
-  return {
-    name,
-    query: { ...QUERY, profile },
+export const SCENARIOS: Scenario[] = [
+  {
+    name: 'new',
+    query: QUERY,
     async runSteps(page, captureFrame) {
-      await captureAfterReaction(page, captureFrame, 'empty');
-      await tapButton(page, 'Save');
-      await captureAfterReaction(page, captureFrame, 'needs-torso');
+      await captureFrame('empty');
+      await tapButton(page, SAVE_LABEL);
+      await captureFrame('needs-torso');
       await getTileAt(page, 0).tap();
-      await tapButton(page, 'Save');
-      await captureAfterReaction(page, captureFrame, 'needs-second-part');
-      await tapButton(page, 'Surprise robot');
-      await page.waitForTimeout(REACTION_DURATION_MS);
+      await tapButton(page, SAVE_LABEL);
+      await captureFrame('needs-second-part');
+      await tapButton(page, RANDOMIZE_LABEL);
     },
-  };
-}
-
-function createEditScenario(name: string, profile: string, robot: string): Scenario {
-  return {
-    name,
-    query: { ...QUERY, profile, robot },
+  },
+  {
+    name: 'edit',
+    query: { ...QUERY, robot: 'Clanky' },
     async runSteps(page, captureFrame) {
-      const tap = await startTouch(page, getSocket(page, 'Right arm'));
-      await tap.release();
-      await openTab(page, 'Arms');
-      await captureAfterReaction(page, captureFrame, 'selected');
-      await tapButton(page, /^Remove/);
+      const armSocket = page.getByRole('button', { name: ARM_SOCKET_LABEL });
+      await (await startTouch(page, armSocket)).release();
+      await page.getByRole('tab', { name: ARM_TAB_LABEL }).tap();
+      await captureFrame('selected');
+      await tapButton(page, REMOVE_LABEL);
 
-      const legsBox = await getSocket(page, 'Legs').boundingBox();
       const drag = await startTouch(page, getTileAt(page, 1));
-      if (legsBox) {
-        await drag.moveTo({ x: legsBox.x + 1.6 * legsBox.width, y: legsBox.y + legsBox.height });
-      }
-      await captureAfterReaction(page, captureFrame, 'dragging');
-      await drag.moveTo(getSocket(page, 'Right arm'));
+      await drag.moveTo(DRAG_POINT);
+      await captureFrame('dragging');
+      await drag.moveTo(armSocket);
       await drag.release();
 
-      if ((await page.getByRole('radio').count()) === 0) {
-        await tapButton(page, 'Colours');
-      }
-      await page.getByRole('radio', { name: 'Lagoon turquoise' }).tap();
-      await captureAfterReaction(page, captureFrame, 'colors');
-      await tapButton(page, 'Back');
+      await tapButton(page, COLORS_LABEL);
+      await page.getByRole('radio', { name: SCHEME_LABEL }).tap();
+      await captureFrame('colors');
+      await tapButton(page, BACK_LABEL);
     },
-  };
-}
-
-export const SCENARIOS: Scenario[] = [
-  createNewRobotScenario('new-text', 'Mia'),
-  createNewRobotScenario('new-icons', 'Theo'),
-  createEditScenario('edit-text', 'Mia', 'Clanky'),
-  createEditScenario('edit-icons', 'Theo', 'Pip'),
+  },
 ];

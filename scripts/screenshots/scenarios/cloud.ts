@@ -12,7 +12,6 @@ import type { Scenario } from '../Scenario';
 import { STUB_CREDENTIALS, stubApi, type StubOptions } from '../stubApi';
 
 const SIGNED_IN = { isSignedIn: true };
-const CLANKY = { profile: 'Mia', robot: 'Clanky' };
 
 function createScenario(
   name: string,
@@ -77,7 +76,6 @@ export const SCENARIOS: Scenario[] = [
     runSteps: enterEmailAndCode,
   },
 
-  createScenario('group-signed-out', { screen: 'ParentArea' }),
   createScenario('group-signed-in', { screen: 'ParentArea' }, {}, async (page, captureFrame) => {
     await signInOnPhone(page, STUB_CREDENTIALS.email);
     await page.context().setOffline(true);
@@ -128,17 +126,15 @@ export const SCENARIOS: Scenario[] = [
   createScenario('guide-signed-out', { screen: 'TvGuide' }),
   createScenario('guide-signed-in', { screen: 'TvGuide' }, SIGNED_IN),
 
-  { name: 'restore-offer', query: { screen: 'ProfileEditor' } },
   createRestoreScenario('restore-running', { fault: 'pending' }),
   createRestoreScenario('restore-nothing-found', {}),
   createRestoreScenario('restore-failed', { fault: 'network' }),
   createScenario('restore-done', { screen: 'CloudRestore' }, SIGNED_IN),
 
   createScenario('icon-idle', { screen: 'Showroom', profile: 'Mia' }, SIGNED_IN),
-  createScenario('icon-pending', { screen: 'RobotDetail', ...CLANKY }),
   createScenario(
     'icon-syncing',
-    { screen: 'Dance', ...CLANKY },
+    { screen: 'Dance', profile: 'Mia', robot: 'Clanky' },
     { ...SIGNED_IN, fault: 'pending' },
   ),
   createScenario(

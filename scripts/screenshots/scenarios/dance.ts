@@ -11,7 +11,7 @@ function selectMusic(page: Page, name: string) {
 export const SCENARIOS: Scenario[] = [
   { name: 'calypso', query: { ...QUERY, robot: 'Blub' } },
   {
-    name: 'boogie-icons',
+    name: 'boogie',
     query: { ...QUERY, profile: 'Theo', robot: 'Pip' },
     runSteps: (page) => selectMusic(page, 'Boogie'),
   },

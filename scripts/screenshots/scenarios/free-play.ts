@@ -39,13 +39,12 @@ async function getStagePoint(page: Page, fractionX: number, fractionY: number) {
 
 function createScenario(
   name: string,
-  profile: string,
   robot: string,
   runSteps: NonNullable<Scenario['runSteps']>,
 ): Scenario {
   return {
     name,
-    query: { sample: true, screen: 'Arena', profile, robot },
+    query: { sample: true, screen: 'Arena', profile: 'Mia', robot },
     preparePage: installClock,
     async runSteps(page, captureFrame) {
       await pauseClock(page);
@@ -60,8 +59,7 @@ function createScenario(
 }
 
 export const SCENARIOS: Scenario[] = [
-  { name: 'picker', query: { sample: true, screen: 'Arena', profile: 'Mia', robot: 'Clanky' } },
-  createScenario('throw', 'Mia', 'Clanky', async (page, captureFrame) => {
+  createScenario('throw', 'Clanky', async (page, captureFrame) => {
     await captureFrame('intro');
     const touch = await startTouch(page, await getStagePoint(page, 0.53, 0.79));
     await touch.moveTo(await getStagePoint(page, 0.7, 0.45));
@@ -74,21 +72,21 @@ export const SCENARIOS: Scenario[] = [
     await touch.release();
     await advanceFreePlay(page, 4000);
   }),
-  createScenario('trampoline', 'Mia', 'Blub', async (page) => {
+  createScenario('trampoline', 'Blub', async (page) => {
     await pressButton(page, 'right', 2400);
     await pressButton(page, 'lift', 1500);
   }),
-  createScenario('heavy', 'Mia', 'Rumble', async (page) => {
+  createScenario('heavy', 'Rumble', async (page) => {
     await selectGravity(page, 'heavy');
     await holdButton(page, 'left');
     await advanceFreePlay(page, 3000);
   }),
-  createScenario('flight', 'Mia', 'Zoom', async (page) => {
+  createScenario('flight', 'Zoom', async (page) => {
     await pressButton(page, 'wind');
     await holdButton(page, 'lift');
     await advanceFreePlay(page, 2000);
   }),
-  createScenario('moon-icons', 'Theo', 'Beep', async (page) => {
+  createScenario('moon', 'Boing', async (page) => {
     await selectGravity(page, 'moon');
     await pressButton(page, 'lift', 900);
   }),

@@ -1,9 +1,8 @@
-import type { ArenaId } from '@/domain/records';
-import { EN_RESOURCES } from '@/services/i18n/locales/en/resources';
-import { ES_RESOURCES } from '@/services/i18n/locales/es/resources';
+import type { Page } from '@playwright/test';
 
-import { getSocket } from '../../../e2e/support/builder';
-import { startTouch } from '../../../e2e/support/touch';
+import type { ArenaId } from '@/domain/records';
+
+import { matchLabel } from '../matchLabel';
 import type { Scenario } from '../Scenario';
 import { advanceScene, installClock, pauseClock, tapAndAdvance } from '../steppedClock';
 
@@ -12,48 +11,36 @@ type Steps = NonNullable<Scenario['runSteps']>;
 /** Covers the countdown and the run. */
 const TEST_DURATION_MS = 13_500;
 
-/** Matches a label in either language. */
-function matchLabel(selectLabel: (resources: typeof EN_RESOURCES) => string): RegExp {
-  return new RegExp(`^(${[EN_RESOURCES, ES_RESOURCES].map(selectLabel).join('|')})$`);
-}
-
 const GO_LABEL = matchLabel(({ arena }) => arena.go);
 const HINT_LABEL = matchLabel(({ arena }) => arena.hint.request);
 const REPLAY_LABEL = matchLabel(({ arena }) => arena.replay.open);
 const SWAP_LABEL = matchLabel(({ arena }) => arena.swapPart);
 const SAVE_LABEL = matchLabel(({ builder }) => builder.save);
 const TEST_LABEL = matchLabel(({ robotDetail }) => robotDetail.test);
-const HINTED_LABEL = matchLabel(({ builder }) =>
-  builder.hintedPart.label.replace('{{label}}', '[^:]*'),
-);
+const HINTED_LABEL = matchLabel(({ builder }) => builder.hintedPart.label);
+const LEGS_SOCKET_LABEL = matchLabel(({ builder }) => `${builder.sockets.legs}: .*`);
+const FLIP_LABEL = matchLabel(({ builder }) => builder.flipPart);
 
-const showHint: Steps = async (page, captureFrame) => {
+async function showHint(page: Page) {
+  await tapAndAdvance(page, GO_LABEL, TEST_DURATION_MS);
+  await tapAndAdvance(page, HINT_LABEL);
+}
+
+const showReplay: Steps = async (page, captureFrame) => {
   await tapAndAdvance(page, GO_LABEL, TEST_DURATION_MS);
   await captureFrame('explanation');
   await tapAndAdvance(page, HINT_LABEL);
-};
-
-const showReplay: Steps = async (page, captureFrame) => {
-  await showHint(page, captureFrame);
   await captureFrame('hint');
-  await tapAndAdvance(page, REPLAY_LABEL, 5000);
-  await captureFrame('playing');
-  // A paused replay draws its frame only once, so `advanceScene` would discard it.
-  await (await startTouch(page, page.getByRole('slider'))).release();
-  await page.clock.resume();
+  await tapAndAdvance(page, REPLAY_LABEL, 2000);
 };
 
 const followHint: Steps = async (page, captureFrame) => {
-  await showHint(page, captureFrame);
-  await captureFrame('hint');
+  await showHint(page);
   await tapAndAdvance(page, SWAP_LABEL, 250);
-  await captureFrame('builder');
+  await captureFrame('tile');
   await tapAndAdvance(page, HINTED_LABEL);
-  await captureFrame('applied');
   await tapAndAdvance(page, SAVE_LABEL);
-  await tapAndAdvance(page, TEST_LABEL, 250);
-  await captureFrame('countdown');
-  await advanceScene(page, 4000);
+  await tapAndAdvance(page, TEST_LABEL, 3500);
   await captureFrame('run');
   await advanceScene(page, 7500);
 };
@@ -71,13 +58,13 @@ const showSearch: Steps = async (page) => {
   await tapAndAdvance(page, HINT_LABEL);
 };
 
-const showFlipHint: Steps = async (page, captureFrame) => {
+const showFlipHint: Steps = async (page) => {
   await advanceScene(page, 0);
-  await tapAndAdvance(page, getSocket(page, 'Legs'));
-  await tapAndAdvance(page, /^Flip/);
+  await tapAndAdvance(page, LEGS_SOCKET_LABEL);
+  await tapAndAdvance(page, FLIP_LABEL);
   await tapAndAdvance(page, SAVE_LABEL);
   await tapAndAdvance(page, TEST_LABEL);
-  await showHint(page, captureFrame);
+  await showHint(page);
 };
 
 function createScenario(name: string, query: Scenario['query'], runSteps: Steps): Scenario {

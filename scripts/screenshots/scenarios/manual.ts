@@ -19,17 +19,15 @@ export const SCENARIOS: Scenario[] = [
     name: 'contents',
     query: { ...QUERY, screen: 'ManualContents' },
     async runSteps(page, captureFrame) {
-      await scrollText(page, 1000);
-      await captureFrame('end');
-      await scrollText(page, -1000);
+      await captureFrame('start');
+      await scrollText(page, 2000);
     },
   },
   { name: 'chapter-legs', query: { ...QUERY, screen: 'ManualChapter', chapter: 'legs' } },
   { name: 'chapter-gizmos', query: { ...QUERY, screen: 'ManualChapter', chapter: 'gizmos' } },
-  { name: 'part', query: { ...PAGE_QUERY, page: 'back-butterfly' } },
   {
-    name: 'reading',
-    query: { ...PAGE_QUERY, page: 'head-fishbowl' },
+    name: 'part-read-aloud',
+    query: { ...PAGE_QUERY, page: 'back-butterfly' },
     // A headless browser has no voice, so a real utterance would end at once.
     preparePage: (page) => page.addInitScript('speechSynthesis.speak = () => {};'),
     runSteps: (page) => tapButton(page, 'Read this page to me'),
@@ -38,13 +36,16 @@ export const SCENARIOS: Scenario[] = [
     name: 'gizmo',
     query: { ...PAGE_QUERY, page: 'gizmo-tentacle' },
     async runSteps(page, captureFrame) {
-      await scrollText(page, 540);
-      await captureFrame('experiment');
-      await scrollText(page, 640);
-      await captureFrame('family');
-      await scrollText(page, -2000);
+      await captureFrame('start');
+      await scrollText(page, 900);
     },
   },
-  { name: 'tools', query: { ...PAGE_QUERY, page: 'tools-builder' } },
+  {
+    name: 'tools-arena',
+    query: { ...PAGE_QUERY, page: 'tools-arena' },
+    runSteps: (page) => scrollText(page, 2000),
+  },
+  { name: 'tools-replay', query: { ...PAGE_QUERY, page: 'tools-replay' } },
+  { name: 'tools-free-play', query: { ...PAGE_QUERY, page: 'tools-freePlay' } },
   { name: 'ethics', query: { ...PAGE_QUERY, page: 'ethics-kindness' } },
 ];

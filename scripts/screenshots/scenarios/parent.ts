@@ -5,9 +5,7 @@ import { MAX_GATE_FAILURES } from '@/domain/gateLock';
 import { failParentGate, findGateCard } from '../../../e2e/support/parentGate';
 import { startTouch, tapButton } from '../../../e2e/support/touch';
 import type { Scenario } from '../Scenario';
-
-const HOLD_FRAME_COUNT = 3;
-const HOLD_FRAME_INTERVAL_MS = 350;
+import { installClock, pauseClock } from '../steppedClock';
 
 async function openGate(page: Page, failureCount = 0) {
   await tapButton(page, /For grown-ups|Para adultos/);
@@ -19,19 +17,15 @@ async function openGate(page: Page, failureCount = 0) {
 export const SCENARIOS: Scenario[] = [
   { name: 'gate-open', query: { sample: true }, runSteps: (page) => openGate(page) },
   {
-    name: 'gate-second-step',
+    name: 'gate-hold',
     query: { sample: true },
-    runSteps: async (page, captureFrame) => {
+    preparePage: installClock,
+    runSteps: async (page) => {
       await openGate(page);
       const card = await findGateCard(page, true);
       await card.tap({ trial: true });
-      const touch = await startTouch(page, card);
-      for (let frameIndex = 0; frameIndex < HOLD_FRAME_COUNT; frameIndex += 1) {
-        await page.waitForTimeout(HOLD_FRAME_INTERVAL_MS);
-        await captureFrame(`hold-${frameIndex}`);
-      }
-      await page.getByTestId('hold-progress').waitFor({ state: 'hidden' });
-      await touch.release();
+      await pauseClock(page);
+      await startTouch(page, card);
     },
   },
   {

@@ -7,7 +7,6 @@ import { seedProfile } from '../../../test/support/seedStorage';
 import type { Scenario } from '../Scenario';
 
 const NICKNAMES = ['Ava', 'Maximiliano', 'Noor', 'Kai', 'Mia', 'Theo', 'Nguyễn', 'Zoë', 'Sam'];
-const KEYBOARD_HEIGHT = 336;
 
 const CREATE_QUERY = { sample: true, screen: 'ProfileEditor' } as const;
 const EDIT_QUERY = { ...CREATE_QUERY, profile: 'Mia' } as const;
@@ -32,28 +31,11 @@ export const SCENARIOS: Scenario[] = [
   { name: 'create', query: CREATE_QUERY },
   { name: 'edit', query: EDIT_QUERY },
   {
-    name: 'nickname-empty',
-    query: CREATE_QUERY,
-    runSteps: (page) => tapButton(page, /^(Save|Guardar)$/),
-  },
-  {
-    name: 'nickname-symbol',
+    name: 'nickname-refused',
     query: CREATE_QUERY,
     runSteps: async (page) => {
       await page.getByRole('radio', { name: /Blue bird|Pájaro azul/ }).tap();
       await page.getByRole('textbox').fill('Leo!');
-    },
-  },
-  {
-    name: 'nickname-too-long-above-keyboard',
-    query: CREATE_QUERY,
-    runSteps: async (page) => {
-      const { width, height } = await page.evaluate(() => ({
-        width: innerWidth,
-        height: innerHeight,
-      }));
-      await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
-      await page.getByRole('textbox').fill('Maximilianus1');
     },
   },
   {

@@ -5,52 +5,45 @@ import manualContent from '@assets/manual/en.json';
 import { getTile } from '../../../e2e/support/builder';
 import { tapButton } from '../../../e2e/support/touch';
 import type { Scenario } from '../Scenario';
+import { installClock, pauseClock, tapAndAdvance } from '../steppedClock';
+import { waitForFrames } from '../waitForFrames';
 
-const TEXT_QUERY = { sample: true, screen: 'Recorder', profile: 'Mia', robot: 'Clanky' } as const;
-const ICONS_QUERY = { ...TEXT_QUERY, profile: 'Theo', robot: 'Pip' };
+const QUERY = { sample: true, screen: 'Recorder', profile: 'Mia', robot: 'Clanky' } as const;
 const TORSO_NAME = manualContent.parts['torso-boiler'].name;
-/** Long enough for the level bars to fill. */
-const MID_CAPTURE_DELAY_MS = 1200;
+/** Enough for the level bars to fill. */
+const MID_CAPTURE_FRAME_COUNT = 12;
 
 async function startCapture(page: Page) {
   await tapButton(page, 'Continue');
   await tapButton(page, 'Record');
 }
 
-/** Waits for the capture to reach its duration limit. */
-function selectRobotFilter(page: Page) {
-  return page.getByRole('radio', { name: 'Robot' }).tap();
-}
-
 export const SCENARIOS: Scenario[] = [
+  { name: 'asking', query: QUERY },
   {
-    name: 'text',
-    query: TEXT_QUERY,
-    async runSteps(page, captureFrame) {
-      await page.getByRole('button', { name: 'Continue' }).tap({ trial: true });
-      await captureFrame('asking');
+    name: 'recording',
+    query: QUERY,
+    preparePage: installClock,
+    async runSteps(page) {
       await tapButton(page, 'Continue');
-      await page.getByRole('button', { name: 'Record', exact: true }).tap({ trial: true });
-      await captureFrame('ready');
-      await tapButton(page, 'Record');
-      await page.waitForTimeout(MID_CAPTURE_DELAY_MS);
-      await captureFrame('recording');
-      await selectRobotFilter(page);
+      await page.getByRole('button', { name: 'Record', exact: true }).waitFor();
+      await pauseClock(page);
+      await tapAndAdvance(page, /^Record$/);
+      await waitForFrames(page, MID_CAPTURE_FRAME_COUNT);
     },
   },
   {
-    name: 'icons',
-    query: ICONS_QUERY,
+    name: 'review',
+    query: { ...QUERY, profile: 'Theo', robot: 'Pip' },
     async runSteps(page, captureFrame) {
       await startCapture(page);
-      await selectRobotFilter(page);
-      await page.waitForTimeout(MID_CAPTURE_DELAY_MS);
-      await captureFrame('review');
+      await page.getByRole('radio', { name: 'Robot' }).tap();
+      await captureFrame('filters');
       await tapButton(page, 'Back');
     },
   },
   {
-    name: 'headless',
+    name: 'ready-headless',
     query: { sample: true, screen: 'Builder', profile: 'Theo' },
     async runSteps(page) {
       await getTile(page, TORSO_NAME).tap();
@@ -60,13 +53,13 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'denied',
-    query: { ...TEXT_QUERY, robot: 'Boing', microphone: 'denied' },
+    query: { ...QUERY, robot: 'Boing', microphone: 'denied' },
     runSteps: (page) => tapButton(page, 'Continue'),
   },
-  { name: 'blocked', query: { ...ICONS_QUERY, robot: 'Beep', microphone: 'blocked' } },
+  { name: 'blocked', query: { ...QUERY, robot: 'Zoom', microphone: 'blocked' } },
   {
     name: 'nothing-heard',
-    query: { ...TEXT_QUERY, robot: 'Blub', microphone: 'silent' },
+    query: { ...QUERY, robot: 'Blub', microphone: 'silent' },
     async runSteps(page) {
       await startCapture(page);
       await page.getByText('Too quiet').waitFor();
@@ -74,7 +67,7 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'interrupted',
-    query: { ...TEXT_QUERY, robot: 'Wobble', microphone: 'interrupted' },
+    query: { ...QUERY, robot: 'Wobble', microphone: 'interrupted' },
     async runSteps(page) {
       await startCapture(page);
       await page.getByText('Oops').waitFor();
@@ -82,7 +75,7 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'write-failed',
-    query: TEXT_QUERY,
+    query: QUERY,
     async runSteps(page) {
       // The preview keeps its files in Cache Storage.
       await page.evaluate(
@@ -94,12 +87,10 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'reset',
-    query: TEXT_QUERY,
-    async runSteps(page, captureFrame) {
+    query: QUERY,
+    async runSteps(page) {
       await startCapture(page);
       await tapButton(page, 'Keep');
-      await page.getByRole('button', { name: 'Record a sound' }).tap({ trial: true });
-      await captureFrame('builder');
       await tapButton(page, 'Record a sound');
       await tapButton(page, "Go back to the robot's own sound");
     },

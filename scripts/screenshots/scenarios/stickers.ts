@@ -29,15 +29,7 @@ export const SCENARIOS: Scenario[] = [
     query: QUERY,
     async runSteps(page, captureFrame) {
       await page.getByRole('switch', { name: /^Show the name/ }).tap();
-      await sendSticker(page);
-      await page.getByAltText('Shared image').waitFor();
-      await captureFrame('share-sheet');
-      await tapButton(page, 'Close');
-      const listButton = page.getByRole('button', { name: 'All stickers' });
-      // In landscape the list is always visible.
-      if (await listButton.isVisible()) {
-        await listButton.tap();
-      }
+      await tapButton(page, 'All stickers');
       const stockTile = page.getByRole('radio', { name: /asleep on the moon/ });
       await stockTile.tap({ trial: true });
       await captureFrame('list');
@@ -56,7 +48,7 @@ export const SCENARIOS: Scenario[] = [
   },
   { name: 'failed', query: { ...QUERY, capture: 'failed' }, runSteps: sendSticker },
   {
-    name: 'icons-preparing',
+    name: 'preparing',
     query: { ...QUERY, profile: 'Theo', robot: 'Beep', capture: 'pending' },
     async runSteps(page) {
       await page.getByRole('radio', { name: 'Jumping' }).tap();

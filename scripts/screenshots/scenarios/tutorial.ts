@@ -1,34 +1,33 @@
+import type { Page } from '@playwright/test';
+
 import type { Scenario } from '../Scenario';
 import { advanceScene, installClock, pauseClock, tapAndAdvance } from '../steppedClock';
 
 const IDLE_DURATION_MS = 8000;
-const STEP_NAMES = [
-  'showroom',
-  'torso',
-  'legs-tab',
-  'legs',
-  'head-tab',
-  'head',
-  'save',
-  'test',
-  'go',
-];
+/** The frame name of each step before Go. A step that looks like an earlier one has none. */
+const STEP_FRAME_NAMES = ['showroom', 'tile', 'tab', null, null, null, 'save', 'test'];
+
+async function waitForPointer(page: Page) {
+  await page.clock.fastForward(IDLE_DURATION_MS);
+  await advanceScene(page, 0);
+}
 
 export const SCENARIOS: Scenario[] = [
   {
     name: 'first-visit',
     query: { sample: true, screen: 'Showroom', profile: 'Zoë' },
     preparePage: installClock,
-    // Each tap lands on the fingertip, so the last image shows a countdown only if every step is
-    // aimed right.
+    // Each tap lands on the fingertip, so the Arena opens only if every step hits its control.
     async runSteps(page, captureFrame) {
       await pauseClock(page);
-      for (const stepName of STEP_NAMES) {
-        await page.clock.fastForward(IDLE_DURATION_MS);
-        await advanceScene(page, 0);
-        await captureFrame(stepName);
+      for (const frameName of STEP_FRAME_NAMES) {
+        await waitForPointer(page);
+        if (frameName !== null) {
+          await captureFrame(frameName);
+        }
         await tapAndAdvance(page, page.getByTestId('tutorial-pointer'));
       }
+      await waitForPointer(page);
     },
   },
 ];

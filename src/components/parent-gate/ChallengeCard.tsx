@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { PARENT_COLORS, RADII } from '@/design-system';
+import { createActivationProps, PARENT_COLORS, RADII } from '@/design-system';
 import type { GateCard } from '@/domain/gateChallenge';
 
 import { CardShapes } from './CardShapes';
@@ -9,7 +9,6 @@ import { HoldProgressOutline } from './HoldProgressOutline';
 
 /** In points. Larger than a card, so that only leaving the card ends a hold. */
 const MAX_FINGER_TRAVEL = 200;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type Props = {
   card: GateCard;
@@ -36,9 +35,7 @@ export function ChallengeCard(props: Props) {
         accessible
         role="button"
         accessibilityLabel={accessibilityLabel}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onActivate}
-        onAccessibilityTap={onActivate}
+        {...createActivationProps(onActivate)}
         style={styles.card}
       >
         <View style={[styles.face, isHeld && styles.heldFace]}>

@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 import { AppText, Icon, PARENT_COLORS, RADII, SPACING, useWindowLayout } from '@/design-system';
 import { getItem } from '@/domain/arrays';
 import type { GateStep } from '@/domain/gateChallenge';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 import { ChallengeCard } from './ChallengeCard';
 import { formatCardLabel, formatInstruction } from './gateTexts';
@@ -29,10 +29,7 @@ export function ChallengeStep({ step, failureMessage, onAnswer }: Props) {
   const instruction = formatInstruction(t, getItem(step.cards, step.targetIndex));
   const announcement = failureMessage ? `${failureMessage} ${instruction}` : instruction;
   const rowHeight = clamp((height - RESERVED_HEIGHT) / ROW_COUNT, MIN_ROW_HEIGHT, MAX_ROW_HEIGHT);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useScreenReaderAnnouncement(announcement);
 
   return (
     <View style={styles.step}>

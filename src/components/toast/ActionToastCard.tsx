@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -12,6 +11,7 @@ import {
   useLabelVisibility,
   useWindowLayout,
 } from '@/design-system';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 import type { ActionToast } from './actionToast';
 
@@ -21,10 +21,7 @@ const BADGE_SCALE = 0.75;
 export function ActionToastCard({ icon, tone, message, isMessageRequired, action }: ActionToast) {
   const { sizes } = useWindowLayout();
   const hasLabels = useLabelVisibility();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useScreenReaderAnnouncement(message);
 
   return (
     <View style={styles.card}>

@@ -2,8 +2,6 @@ import Toast from 'react-native-toast-message';
 
 import type { IconComponent, Tone } from '@/design-system';
 
-export const ACTION_TOAST_TYPE = 'action';
-
 export type ActionToast = {
   icon: IconComponent;
   /** Fill of the disc behind `icon`. */
@@ -23,12 +21,7 @@ function displayLatestToast() {
     Toast.hide();
     return;
   }
-  Toast.show({
-    type: ACTION_TOAST_TYPE,
-    props: toast,
-    autoHide: false,
-    onHide: () => removeToast(toast),
-  });
+  Toast.show({ props: toast, autoHide: false, onHide: () => removeToast(toast) });
 }
 
 function removeToast(toast: ActionToast) {

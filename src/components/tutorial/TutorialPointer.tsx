@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 
 import { PointingHand } from './PointingHand';
@@ -34,13 +34,13 @@ function IdlePointer({ stepId, left = '76%', top = '36%' }: Props) {
 
 /**
  * On a first visit, points at the next step and speaks its prompt once the child has been idle on
- * the focused screen. Touches pass through it, and any touch hides it.
+ * the active screen. Touches pass through it, and any touch hides it.
  */
 export function TutorialPointer(props: Props) {
   const isFirstVisit = useIsFirstVisit();
-  const isFocused = useIsFocused();
+  const isActive = useIsScreenActive();
 
-  return isFirstVisit && isFocused && <IdlePointer key={props.stepId} {...props} />;
+  return isFirstVisit && isActive && <IdlePointer key={props.stepId} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { use, useEffect, useState } from 'react';
 
 import { TouchListenersContext } from './TouchActivityProvider';
 
-const IDLE_TIMEOUT_MS = 8000;
+export const IDLE_TIMEOUT_MS = 8000;
 
 /**
  * True from `IDLE_TIMEOUT_MS` after the caller mounted or the latest touch, until the next touch.

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -11,6 +11,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { ScreenFocusContext } from '../theme/ScreenContexts';
 import { useThemeColors } from '../theme/ThemeScope';
 import { RADII } from '../tokens/dimensions';
 import { DURATIONS_MS } from '../tokens/motion';
@@ -30,19 +31,20 @@ type Props = { color?: string; borderRadius?: number };
 export function AttentionRings({ color, borderRadius = RADII.pill }: Props) {
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
+  const isScreenFocused = use(ScreenFocusContext);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const cycleProgress = useSharedValue(0);
   const isMeasured = size.width > 0 && size.height > 0;
 
   useEffect(() => {
-    if (isMotionReduced || !isMeasured) {
+    if (isMotionReduced || !isMeasured || !isScreenFocused) {
       return;
     }
     const timing = { duration: DURATIONS_MS.attentionCycle, easing: Easing.linear };
     cycleProgress.set(0);
     cycleProgress.set(withRepeat(withTiming(1, timing), -1));
     return () => cancelAnimation(cycleProgress);
-  }, [cycleProgress, isMeasured, isMotionReduced]);
+  }, [cycleProgress, isMeasured, isMotionReduced, isScreenFocused]);
 
   return (
     <View

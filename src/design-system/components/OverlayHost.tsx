@@ -1,7 +1,7 @@
 import {
   createContext,
   use,
-  useEffect,
+  useLayoutEffect,
   useState,
   type Dispatch,
   type ReactNode,
@@ -14,15 +14,21 @@ const SetModalCountContext = createContext<Dispatch<SetStateAction<number>> | nu
 type Props = { overlay: ReactNode; children: ReactNode };
 
 /**
- * Renders `overlay` above `children`, and hides `children` from screen readers while a
- * `ModalOverlay` is mounted in it. Android has no equivalent of `accessibilityViewIsModal`.
+ * Renders `overlay` above `children`, and hides `children` from touches and screen readers while a
+ * `ModalOverlay` is mounted in it. Android has no equivalent of `accessibilityViewIsModal`, and its
+ * gestures pass through a scrim that is still fading in.
  */
 export function OverlayHost({ overlay, children }: Props) {
   const [modalCount, setModalCount] = useState(0);
+  const hasModal = modalCount > 0;
 
   return (
     <>
-      <View style={styles.content} collapsable={false} aria-hidden={modalCount > 0}>
+      <View
+        style={[styles.content, hasModal && styles.inert]}
+        collapsable={false}
+        aria-hidden={hasModal}
+      >
         {children}
       </View>
       <SetModalCountContext value={setModalCount}>{overlay}</SetModalCountContext>
@@ -34,7 +40,7 @@ export function OverlayHost({ overlay, children }: Props) {
 export function useModalRegistration(): void {
   const setModalCount = use(SetModalCountContext);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     setModalCount?.((count) => count + 1);
     return () => setModalCount?.((count) => count - 1);
   }, [setModalCount]);
@@ -42,4 +48,5 @@ export function useModalRegistration(): void {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  inert: { pointerEvents: 'none' },
 });

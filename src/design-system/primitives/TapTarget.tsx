@@ -5,13 +5,14 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PressFeedbackContext } from '../theme/PressFeedbackContext';
+import { PressGuardContext } from '../theme/ScreenContexts';
 import { useThemeName } from '../theme/ThemeScope';
 import { SPRINGS } from '../tokens/motion';
+import { createActivationProps } from './createActivationProps';
 
 /** The gesture's default of 500 ms would reject the long taps of young children. */
 const MAX_TAP_DURATION_MS = 60_000;
 const DEFAULT_PRESSED_SCALE = 0.92;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type Props = Pick<ViewProps, 'role' | 'style' | 'testID' | 'onLayout' | 'accessibilityHint'> & {
   accessibilityLabel: string;
@@ -45,6 +46,7 @@ export function TapTarget({
   ...viewProps
 }: Props) {
   const feedback = use(PressFeedbackContext);
+  const canPress = use(PressGuardContext);
   const theme = useThemeName();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -57,7 +59,7 @@ export function TapTarget({
   };
 
   const handlePress = () => {
-    if (!isDisabled) {
+    if (!isDisabled && canPress()) {
       onPress();
     }
   };
@@ -87,10 +89,7 @@ export function TapTarget({
         aria-disabled={isDisabled}
         aria-selected={isSelected}
         aria-checked={isChecked}
-        // TalkBack sends the `activate` action; VoiceOver calls `onAccessibilityTap`.
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handlePress}
-        onAccessibilityTap={handlePress}
+        {...createActivationProps(handlePress)}
         // Marks the touch as handled, so that an enclosing ScrollView keeps the keyboard open.
         onStartShouldSetResponder={() => !isDisabled}
         style={[style, isDisabled && styles.disabled, scaleStyle]}

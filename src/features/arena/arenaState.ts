@@ -31,7 +31,7 @@ export type ArenaState = {
   hintRequestCount: number;
   /** Present while the replay of the result phase is open. */
   replay: ReplayState | null;
-  /** In a short window the scene picker and the explanation take turns. */
+  /** In a short window, replaces the explanation with the scene picker. */
   isPickerRequested: boolean;
 };
 

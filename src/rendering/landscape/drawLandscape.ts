@@ -37,9 +37,9 @@ function drawLayer(
   const { visibleBounds, anchorX, anchorY } = view;
   const offsetX = anchorX * (1 - layer.parallax) + state.wind * layer.windDrift;
   const offsetY = anchorY * (1 - layer.parallax);
-  const reachCm = BACKDROP_PERIOD_CM / 2 + MAX_OVERHANG_CM;
-  const firstIndex = Math.ceil((visibleBounds.left - reachCm - offsetX) / BACKDROP_PERIOD_CM);
-  const lastIndex = Math.floor((visibleBounds.right + reachCm - offsetX) / BACKDROP_PERIOD_CM);
+  const extentCm = BACKDROP_PERIOD_CM / 2 + MAX_OVERHANG_CM;
+  const firstIndex = Math.ceil((visibleBounds.left - extentCm - offsetX) / BACKDROP_PERIOD_CM);
+  const lastIndex = Math.floor((visibleBounds.right + extentCm - offsetX) / BACKDROP_PERIOD_CM);
   for (let tileIndex = firstIndex; tileIndex <= lastIndex; tileIndex++) {
     const tileX = offsetX + tileIndex * BACKDROP_PERIOD_CM;
     drawSprites(canvas, layer.sprites, visibleBounds, state, tileX, offsetY);

@@ -71,8 +71,8 @@ export function drawFlag(
   state: ArtState,
 ): void {
   'worklet';
-  const reachCm = (COLUMN_COUNT + 1) * SQUARE_SIZE_CM;
-  if (flag.x + reachCm < visibleBounds.left || flag.x - reachCm > visibleBounds.right) {
+  const extentCm = (COLUMN_COUNT + 1) * SQUARE_SIZE_CM;
+  if (flag.x + extentCm < visibleBounds.left || flag.x - extentCm > visibleBounds.right) {
     return;
   }
   canvas.save();

@@ -27,7 +27,7 @@ export type ShowroomForeground = {
   drawSlotArt: (canvas: SkCanvas, art: SlotArt) => void;
 };
 
-export type ShowroomFrame = {
+type ShowroomFrame = {
   layout: ShowroomLayout;
   pedestalCount: number;
   /** The empty slot that shows the outline of a robot. */

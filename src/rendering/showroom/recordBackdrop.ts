@@ -22,7 +22,7 @@ import { recordPedestal } from './recordPedestal';
 import { PEDESTAL_SIZE, SLOT_WIDTH_CM, type ShowroomLayout } from './showroomLayout';
 import { SHOWROOM_PALETTES, type ShowroomShape } from './showroomPalettes';
 
-export type LandscapeLayer = {
+type LandscapeLayer = {
   tile: Drawing;
   /** The layer's speed as a fraction of the wall's. */
   parallax: number;

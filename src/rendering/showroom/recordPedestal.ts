@@ -6,7 +6,7 @@ import type { Graphics } from '../graphics';
 
 type Role = 'pedestalTop' | 'pedestalSide' | 'pedestalShade' | 'pedestalRim' | 'shadow';
 
-export type PedestalSize = { radiusCm: number; heightCm: number };
+type PedestalSize = { radiusCm: number; heightCm: number };
 
 /** The vertical radius of the ellipse as which the top face appears. */
 export const PEDESTAL_DEPTH_CM = 13;

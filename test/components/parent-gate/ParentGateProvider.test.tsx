@@ -1,8 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { useParentApproval } from '@/components/parent-gate/useParentApproval';
 import { TapTarget } from '@/design-system';
@@ -14,6 +12,8 @@ import {
   findGateCardLabel,
   listGateCardLabels,
   passParentGate,
+  releaseCard,
+  touchCard,
 } from '../../support/parentGate';
 import { createTestProfile } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
@@ -40,16 +40,6 @@ async function openGate(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
-/** `fireGestureHandler` always completes a gesture, so it cannot leave a finger down. */
-async function emitGestureState(cardLabel: string, oldState: State, state: State) {
-  const { handlerTag } = getByGestureTestId(cardLabel);
-  await act(async () => {
-    DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, oldState, state });
-  });
-}
-
-const touchCard = (label: string) => emitGestureState(label, State.UNDETERMINED, State.BEGAN);
-const releaseCard = (label: string) => emitGestureState(label, State.BEGAN, State.FAILED);
 const advanceTime = (durationMs: number) => act(async () => jest.advanceTimersByTime(durationMs));
 
 async function holdCards(cardLabels: string[], durationMs = 2000) {
@@ -81,9 +71,13 @@ describe('a request', () => {
   });
 
   test('is approved only once when it is made twice', async () => {
-    await openGate();
+    await renderApp();
+    const { onAccessibilityTap } = screen.getByLabelText('Request').props;
 
-    await fireEventAsync.press(screen.getByLabelText('Request', { includeHiddenElements: true }));
+    await act(async () => {
+      onAccessibilityTap();
+      onAccessibilityTap();
+    });
     await passParentGate();
 
     expect(onResult.mock.calls).toEqual([[false], [true]]);

@@ -3,6 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { Robot } from '@/domain/records';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 
+import { emitAppStateChange } from '../../support/emitAppStateChange';
 import {
   advanceTime,
   installFakeFrameClock,
@@ -91,6 +92,15 @@ test('disappears at a touch', async () => {
   await touchScreen();
 
   expect(queryPointer()).toBeNull();
+});
+
+test('stops speaking when the app enters the background', async () => {
+  const { services } = await renderProfile(1);
+  await advanceTime(IDLE_TIMEOUT_MS);
+
+  await emitAppStateChange('background');
+
+  expect(services.speech.getActiveText()).toBeNull();
 });
 
 test('takes no touches', async () => {

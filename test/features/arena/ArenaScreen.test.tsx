@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 import { COUNTDOWN_TICK_MS } from '@/features/arena/hooks/useArenaTest';
-import { truncateDistanceM } from '@/features/arena/resultSummary';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { runArenaTest } from '@/simulation/runArenaTest';
 
@@ -84,6 +84,15 @@ describe('during a run', () => {
     expect(getLastTest()).toBeNull();
   });
 
+  test('continues through a rotation', async () => {
+    const { getLastTest } = await renderArenaRun({}, 9000);
+
+    setWindowSize({ width: 1180, height: 820 });
+    await advanceTime(2000);
+
+    expect(getLastTest()).not.toBeNull();
+  });
+
   test('closes when the robot is deleted', async () => {
     const { robot, stores } = await renderArenaRun({}, 1000);
 
@@ -91,6 +100,15 @@ describe('during a run', () => {
 
     expect(screen.queryByTestId('ArenaScreen')).toBeNull();
   });
+});
+
+test.each(['Back', 'Swap part'])('ignores %s directly after Back', async (secondName) => {
+  await renderArenaRun();
+  const buttons = ['Back', secondName].map((name) => screen.getByRole('button', { name }));
+
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+
+  expect(screen.getByTestId('RobotDetailScreen')).toBeVisible();
 });
 
 describe('the scene picker', () => {
@@ -105,6 +123,15 @@ describe('the scene picker', () => {
     await advanceTime(COUNTDOWN_DURATION_MS + RUN_DURATION_MS - elapsedMs);
 
     expect(screen.getByRole('button', { name: 'Go!' })).toBeOnTheScreen();
+    expect(getLastTest()).toBeNull();
+  });
+
+  test('pauses a run while free play is open', async () => {
+    const { getLastTest } = await renderArenaRun({}, 9000);
+
+    await pressButton('Free play');
+    await advanceTime(3000);
+
     expect(getLastTest()).toBeNull();
   });
 

@@ -7,23 +7,10 @@ import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
 import { renderArenaRun } from '../../support/arena';
+import { startCommitCounter } from '../../support/commitCounter';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import { renderReplay, startScrubbing } from './replayActions';
-
-const mockHandleCommit = jest.fn();
-
-jest.mock('@/features/arena/screens/ArenaScreen', () => {
-  const { Profiler } = jest.requireActual('react');
-  const { ArenaScreen } = jest.requireActual('@/features/arena/screens/ArenaScreen');
-  return {
-    ArenaScreen: (props: object) => (
-      <Profiler id="arena" onRender={mockHandleCommit}>
-        <ArenaScreen {...props} />
-      </Profiler>
-    ),
-  };
-});
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
@@ -45,12 +32,12 @@ test('draws new frames during a run without a React commit', async () => {
   await renderArenaRun({ frameDurationMs: 16 }, 250);
   const { picture } = getArena().UNSAFE_getByType(Picture).props;
   const initialPicture: unknown = picture.get();
-  mockHandleCommit.mockClear();
+  const getCommitCount = startCommitCounter();
 
   await advanceTime(1500);
 
   expect(picture.get() === initialPicture).toBe(false);
-  expect(mockHandleCommit).not.toHaveBeenCalled();
+  expect(getCommitCount()).toBe(0);
 });
 
 test.each([20, 200])('ends a run after 10 s when a frame takes %d ms', async (frameDurationMs) => {
@@ -82,12 +69,12 @@ describe('the replay', () => {
     await renderReplay();
     await advanceTime(500);
     const initialPicture = getPicture();
-    mockHandleCommit.mockClear();
+    const getCommitCount = startCommitCounter();
 
     await advanceTime(3000);
 
     expect(getPicture() === initialPicture).toBe(false);
-    expect(mockHandleCommit).not.toHaveBeenCalled();
+    expect(getCommitCount()).toBe(0);
   });
 
   test('follows the scrubber without a React commit', async () => {
@@ -95,14 +82,14 @@ describe('the replay', () => {
     const scrub = await startScrubbing(0);
     await advanceTime(500);
     const initialPicture = getPicture();
-    mockHandleCommit.mockClear();
+    const getCommitCount = startCommitCounter();
 
     for (const fraction of [0.2, 0.7, 1.2, 0.4]) {
       await scrub.moveTo(fraction);
     }
 
     expect(getPicture() === initialPicture).toBe(false);
-    expect(mockHandleCommit).not.toHaveBeenCalled();
+    expect(getCommitCount()).toBe(0);
   });
 
   test('shares only worklets and plain data with the UI thread', async () => {

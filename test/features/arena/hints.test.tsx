@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import { truncateDistanceM } from '@/features/arena/resultSummary';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { searchHint, type Hint } from '@/simulation/diagnosis/searchHint';
 import { runArenaTest } from '@/simulation/runArenaTest';
@@ -10,6 +10,7 @@ import { COUNTDOWN_DURATION_MS, renderArenaRun, RUN_DURATION_MS } from '../../su
 import { emitAppStateChange } from '../../support/emitAppStateChange';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { createTestResult } from '../../support/recordFactories';
+import { stubSlowSearch } from '../../support/stubSlowSearch';
 import { pressButton, setWindowSize } from '../../support/userActions';
 
 jest.mock('@/simulation/diagnosis/searchHint', () => ({
@@ -22,20 +23,6 @@ function stubSearchResult(hint: Hint | null): void {
   jest.mocked(searchHint).mockImplementationOnce(function* () {
     return hint;
   });
-}
-
-/** Replaces the next search by one that takes one step in each chunk until `isFinished` is set. */
-function stubSlowSearch() {
-  const search = { stepCount: 0, isFinished: false };
-  jest.mocked(searchHint).mockImplementationOnce(function* () {
-    while (!search.isFinished) {
-      search.stepCount += 1;
-      jest.spyOn(performance, 'now').mockReturnValueOnce(Infinity);
-      yield;
-    }
-    return null;
-  });
-  return search;
 }
 
 afterEach(uninstallFakeFrameClock);
@@ -66,7 +53,7 @@ describe('the explanation', () => {
     expect(screen.queryByRole('button', { name: 'Give me a hint' })).toBeNull();
   });
 
-  test('takes turns with the scene picker on a short phone', async () => {
+  test('alternates with the scene picker on a short phone', async () => {
     setWindowSize({ width: 360, height: 640 });
     await renderArenaRun();
     expect(screen.queryByRole('radio', { name: 'Gap' })).toBeNull();

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
-import { pressAndroidBackButton, pressButton } from '../../support/userActions';
+import { pressAndroidBackButton, pressButton, setWindowSize } from '../../support/userActions';
 import { getScrubber, renderReplay, startScrubbing } from './replayActions';
 
 /** Returns the time of the run that the canvas draws. */
@@ -12,6 +12,10 @@ function getDrawnTimeS(): number {
   const canvas = within(screen.getByTestId('ArenaScreen')).UNSAFE_getByType(SceneCanvas);
   const [playback, timeS] = canvas.props.inputs;
   return timeS.get() - playback.get().startTimeS;
+}
+
+function pressBack(): Promise<void> {
+  return Platform.OS === 'android' ? pressAndroidBackButton() : pressButton('Back');
 }
 
 afterEach(uninstallFakeFrameClock);
@@ -83,7 +87,17 @@ test('does not store the result again', async () => {
 test('returns to the result on Back', async () => {
   await renderReplay();
 
-  await (Platform.OS === 'android' ? pressAndroidBackButton() : pressButton('Back'));
+  await pressBack();
 
   expect(screen.getByRole('button', { name: 'Swap part' })).toBeOnTheScreen();
+});
+
+test('does not intercept Back in free play', async () => {
+  setWindowSize({ width: 1180, height: 820 });
+  await renderReplay();
+  await pressButton('Free play');
+
+  await pressBack();
+
+  expect(screen.queryByTestId('FreePlayScreen')).toBeNull();
 });

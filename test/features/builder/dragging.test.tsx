@@ -2,8 +2,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { addPoints, interpolatePoint } from '@/features/builder/scene/geometry';
-import type { ScreenProps } from '@/navigation/routes';
 
+import { startCommitCounter } from '../../support/commitCounter';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import { pressButton } from '../../support/userActions';
 import { renderBuilder, tapTile } from './renderBuilder';
@@ -19,21 +19,8 @@ import {
 } from './touchActions';
 
 const { walker } = SAMPLE_BUILDS;
-const mockRecordCommit = jest.fn();
 
 jest.useFakeTimers();
-jest.mock('@/features/builder/screens/BuilderScreen', () => {
-  const { Profiler } = jest.requireActual('react');
-  const { BuilderScreen } = jest.requireActual('@/features/builder/screens/BuilderScreen');
-  function ProfiledBuilderScreen(props: ScreenProps<'Builder'>) {
-    return (
-      <Profiler id="Builder" onRender={mockRecordCommit}>
-        <BuilderScreen {...props} />
-      </Profiler>
-    );
-  }
-  return { BuilderScreen: ProfiledBuilderScreen };
-});
 
 describe('a drag from the tray', () => {
   test('places a part that is dropped near its socket', async () => {
@@ -190,8 +177,7 @@ describe('the UI thread', () => {
     await renderBuilder({ savedParts: walker });
     const headPoint = getSocketPoint('Head');
     await advanceAnimations(500);
-    expect(mockRecordCommit).toHaveBeenCalled();
-    mockRecordCommit.mockClear();
+    const getCommitCount = startCommitCounter();
 
     const drag = await startTileDrag('head-cat');
     for (let frameIndex = 1; frameIndex <= 60; frameIndex++) {
@@ -199,7 +185,7 @@ describe('the UI thread', () => {
       await advanceAnimations(17);
     }
 
-    expect(mockRecordCommit).not.toHaveBeenCalled();
+    expect(getCommitCount()).toBe(0);
   });
 
   test.each(['workshop', 'drag-head-cat'])(

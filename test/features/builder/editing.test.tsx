@@ -153,7 +153,7 @@ describe('an unknown part', () => {
     );
   });
 
-  test('gives way to a part in its slot', async () => {
+  test('is replaced by a part in its slot', async () => {
     const { getPartIds } = await renderBuilder({ savedParts: [...walker, unknownPlacement] });
 
     await tapTile('Backs', 'Rocket');
@@ -175,7 +175,7 @@ describe('a screen reader', () => {
     },
   );
 
-  test('hears which part was added', async () => {
+  test('announces which part was added', async () => {
     await renderBuilder();
 
     await tapTile('Heads', 'Kitty');

@@ -81,7 +81,7 @@ describe('Save', () => {
 });
 
 describe('a refused save', () => {
-  test('of a lone torso points at the head, legs and back sockets', async () => {
+  test('of a lone torso highlights the head, legs and back sockets', async () => {
     await renderBuilder();
     await tapTile('Bodies', 'Boiler');
 
@@ -140,7 +140,7 @@ describe('Back', () => {
     expect(screen.getByTestId('RobotDetailScreen')).toBeVisible();
   });
 
-  test('asks aloud in icons mode', async () => {
+  test('speaks the question in icons mode', async () => {
     const { services } = await renderEditedRobot('icons');
 
     await pressButton('Back');
@@ -189,7 +189,7 @@ describe('Back', () => {
   });
 
   if (Platform.OS === 'android') {
-    test('from the system button asks too', async () => {
+    test('from the system button opens the dialog', async () => {
       await renderEditedRobot();
 
       await pressAndroidBackButton();

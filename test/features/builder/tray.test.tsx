@@ -42,7 +42,7 @@ test.each([
   expect(screen.queryAllByText('Boiler')).toHaveLength(testCase.expectedCount);
 });
 
-test('gives way to all nine swatches on a phone', async () => {
+test('is replaced by all nine swatches on a phone', async () => {
   await renderBuilder();
 
   await pressButton('Colours');

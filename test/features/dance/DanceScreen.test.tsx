@@ -11,6 +11,7 @@ import { computeTimelinePosture } from '@/rendering/dance/danceTimeline';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
 import { generateTestId } from '../../fakes/createFakeIdGenerator';
+import { startCommitCounter } from '../../support/commitCounter';
 import { DANCE_BUILDS } from '../../support/danceBuilds';
 import {
   advanceTime,
@@ -23,20 +24,6 @@ import { createTestProfile, createTestRobot, createTestSound } from '../../suppo
 import { renderApp } from '../../support/renderApp';
 import { renderScenePixels } from '../../support/renderScenePixels';
 import { pressButton, setWindowSize } from '../../support/userActions';
-
-const mockHandleCommit = jest.fn();
-
-jest.mock('@/features/dance/screens/DanceScreen', () => {
-  const { Profiler } = jest.requireActual('react');
-  const actualModule = jest.requireActual('@/features/dance/screens/DanceScreen');
-  return {
-    DanceScreen: (props: object) => (
-      <Profiler id="dance" onRender={mockHandleCommit}>
-        <actualModule.DanceScreen {...props} />
-      </Profiler>
-    ),
-  };
-});
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -213,13 +200,13 @@ describe('rendering', () => {
     await advanceTime(500);
     const { picture } = within(screen.getByTestId('DanceScreen')).UNSAFE_getByType(Picture).props;
     const initialPicture: unknown = picture.get();
-    mockHandleCommit.mockClear();
+    const getCommitCount = startCommitCounter();
 
     playback.emitMusicPosition(300);
     await advanceTime(3000);
 
     expect(picture.get() === initialPicture).toBe(false);
-    expect(mockHandleCommit).not.toHaveBeenCalled();
+    expect(getCommitCount()).toBe(0);
   });
 
   test('shares only worklets and plain data with the UI thread', async () => {

@@ -6,6 +6,7 @@ import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { EXTREME_BUILDS } from '../../../bench/behavior/builds';
 import { createLightBuild } from '../../simulation/free-play/playgroundFixtures';
 import { renderArena } from '../../support/arena';
+import { startCommitCounter } from '../../support/commitCounter';
 import { emitAppStateChange } from '../../support/emitAppStateChange';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
@@ -16,19 +17,6 @@ import { CLOUD_POINT, ROBOT_POINT } from './sessionFixtures';
 
 const INTRO = 'Steer me, or pick me up and throw me!';
 const INTRO_TIMEOUT_MS = 6250;
-const mockHandleCommit = jest.fn();
-
-jest.mock('@/features/free-play/screens/FreePlayScreen', () => {
-  const { Profiler } = jest.requireActual('react');
-  const { FreePlayScreen } = jest.requireActual('@/features/free-play/screens/FreePlayScreen');
-  return {
-    FreePlayScreen: (props: object) => (
-      <Profiler id="free-play" onRender={mockHandleCommit}>
-        <FreePlayScreen {...props} />
-      </Profiler>
-    ),
-  };
-});
 
 function performAccessibilityAction(name: string, actionName: string) {
   return fireEventAsync(screen.getByRole('button', { name }), 'accessibilityAction', {
@@ -57,12 +45,13 @@ test("opens from the Arena's scene picker, and returns to it", async () => {
   expect(await screen.findByRole('radio', { name: 'Gap' })).toBeChecked();
 });
 
-test('leaves when the robot is deleted', async () => {
-  const { stores, robot } = await renderFreePlay();
+test('closes together with the Arena when the robot is deleted', async () => {
+  const { stores, robot } = await renderArena();
+  await pressButton('Free play');
 
   await act(async () => stores.robots.deleteRobot(robot.id));
 
-  expect(screen.queryByTestId('FreePlayScreen')).toBeNull();
+  expect(screen.getByTestId('ShowroomScreen')).toBeVisible();
 });
 
 describe('the hold buttons', () => {
@@ -80,6 +69,14 @@ describe('the hold buttons', () => {
     expect(getTorso().x).toBeCloseTo(x, 1);
   });
 
+  test('play a sound at the touch', async () => {
+    const { services } = await renderFreePlay();
+
+    await holdButton('Go left');
+
+    expect(services.audioPlayback.state.playedEffectIds).toEqual(['press']);
+  });
+
   test('steer and fly with two fingers at once', async () => {
     await renderFreePlay({ parts: SAMPLE_BUILDS.flyer });
 
@@ -95,7 +92,7 @@ describe('the hold buttons', () => {
     ['Wiggle', SAMPLE_BUILDS.tracked, "I can't jump, but I can bounce on the trampoline!"],
     ['Go right', createLightBuild('legs-yacht'), 'My sail needs wind. Tap the windsock!'],
     ['Go left', EXTREME_BUILDS.lightest, 'No legs! Pick me up and throw me!'],
-  ])('explain why a robot cannot obey %s', async (label, parts, expectedHint) => {
+  ])('show a hint when %s does not move the robot', async (label, parts, expectedHint) => {
     await renderFreePlay({ parts });
 
     await holdButton(label);
@@ -241,7 +238,7 @@ describe('a screen reader', () => {
     expect(getTorso().x).toBeGreaterThan(0.3);
   });
 
-  test('throws the robot and hears where it went', async () => {
+  test('throws the robot and announces the zone that it enters', async () => {
     await renderFreePlay();
 
     await performAccessibilityAction('Throw Clanky', 'throwRight');
@@ -254,7 +251,7 @@ describe('a screen reader', () => {
 test('draws a walk and a drag without a React commit', async () => {
   await renderFreePlay();
   await advanceTime(INTRO_TIMEOUT_MS);
-  mockHandleCommit.mockClear();
+  const getCommitCount = startCommitCounter();
 
   await holdButton('Go right');
   await advanceTime(750);
@@ -263,7 +260,7 @@ test('draws a walk and a drag without a React commit', async () => {
   await advanceTime(750);
 
   expect(getTorso().y).toBeGreaterThan(2);
-  expect(mockHandleCommit).not.toHaveBeenCalled();
+  expect(getCommitCount()).toBe(0);
 });
 
 test('shares only worklets and plain data with the UI thread', async () => {

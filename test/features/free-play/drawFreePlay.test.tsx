@@ -71,7 +71,7 @@ test('the trampoline compresses at a bounce', () => {
   expect(countDifferentPixels(pixels, renderFrame({}))).toBeGreaterThan(500);
 });
 
-test('a fallen robot sees stars', () => {
+test('stars are drawn above a fallen robot', () => {
   const pixels = renderFrame({ drivers: { ...drivers, fallenLevel: 1 } });
 
   expect(countDifferentPixels(pixels, renderFrame({}))).toBeGreaterThan(100);

@@ -3,6 +3,7 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 import type { Stores } from '@/state/createStores';
 
 import { emitAppStateChange } from '../../support/emitAppStateChange';
+import { passParentGate } from '../../support/parentGate';
 import { createTestProfile, createTestRobots } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
@@ -115,6 +116,23 @@ describe('the nickname', () => {
   });
 });
 
+test('keeps updatedAt when an unchanged profile is saved', async () => {
+  const { stores } = await openExistingProfile();
+
+  await pressButton('Save');
+
+  expect(listProfiles(stores)).toEqual([PROFILE]);
+});
+
+test('returns to the picker when another device deletes the profile', async () => {
+  const { stores } = await openExistingProfile();
+  await typeNickname('Mimi');
+
+  await act(async () => stores.profiles.deleteProfile(PROFILE.id));
+
+  expect(screen.getByTestId('ProfilePickerScreen')).toBeOnTheScreen();
+});
+
 describe('going back', () => {
   test('asks nothing when nothing has changed', async () => {
     await openExistingProfile();
@@ -156,13 +174,41 @@ describe('entering the background', () => {
     expect(screen.getByTestId('ProfilePickerScreen')).toBeOnTheScreen();
   });
 
-  test('keeps typed text', async () => {
-    await openExistingProfile();
-    await typeNickname('Mimi');
+  describe('with typed text', () => {
+    async function leaveAppAfterTyping() {
+      const app = await openExistingProfile();
+      await typeNickname('Mimi');
+      await emitAppStateChange('background');
+      return app;
+    }
 
-    await emitAppStateChange('background');
+    test('keeps the text', async () => {
+      await leaveAppAfterTyping();
 
-    expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Mimi');
+      expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Mimi');
+    });
+
+    test('closes the parent area below the editor', async () => {
+      await leaveAppAfterTyping();
+
+      await pressButton('Back');
+      await pressButton('Discard');
+
+      expect(screen.getByTestId('ProfilePickerScreen')).toBeOnTheScreen();
+    });
+
+    test.each([
+      ['keeps', 'closed', () => pressButton('Close'), [PROFILE]],
+      ['deletes', 'passed', passParentGate, []],
+    ])('%s the profile when a new gate is %s', async (_verb, _result, answerGate, expected) => {
+      const { stores } = await leaveAppAfterTyping();
+      await pressButton('Delete this builder');
+      await pressButton('Delete');
+
+      await answerGate();
+
+      expect(listProfiles(stores)).toEqual(expected);
+    });
   });
 });
 

@@ -5,26 +5,13 @@ import { getColorScheme } from '@/domain/colorSchemes';
 import { createPlacements } from '@/domain/sampleBuilds';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
+import { startCommitCounter } from '../../support/commitCounter';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import { countColorPixels, countDifferentPixels } from '../../support/pixels';
 import { renderScenePixels } from '../../support/renderScenePixels';
 import { pressButton } from '../../support/userActions';
 import { layOutStage, renderRecorder } from './renderRecorder';
-
-const mockHandleCommit = jest.fn();
-
-jest.mock('@/features/recorder/screens/RecorderScreen', () => {
-  const { Profiler } = jest.requireActual('react');
-  const { RecorderScreen } = jest.requireActual('@/features/recorder/screens/RecorderScreen');
-  return {
-    RecorderScreen: (props: object) => (
-      <Profiler id="recorder" onRender={mockHandleCommit}>
-        <RecorderScreen {...props} />
-      </Profiler>
-    ),
-  };
-});
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
@@ -50,6 +37,15 @@ test('opens the microphone on Record', async () => {
   const { microphone } = await renderRecorder();
 
   await pressButton('Record');
+
+  expect(microphone.state.isCapturing).toBe(true);
+});
+
+test('keeps the microphone open after a double tap on Record', async () => {
+  const { microphone } = await renderRecorder();
+
+  await pressButton('Record');
+  await pressButton('Stop');
 
   expect(microphone.state.isCapturing).toBe(true);
 });
@@ -109,14 +105,14 @@ test('shows levels and the countdown without a React commit', async () => {
   const { microphone } = await renderRecorder();
   await layOutStage();
   await pressButton('Record');
-  mockHandleCommit.mockClear();
+  const getCommitCount = startCommitCounter();
 
   for (const level of [0.2, 1, 0.6, 0.9]) {
     await act(async () => microphone.emitLevel(level));
     await advanceTime(250);
   }
 
-  expect(mockHandleCommit).not.toHaveBeenCalled();
+  expect(getCommitCount()).toBe(0);
 });
 
 test.each([

@@ -2,11 +2,12 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { ReadingMode } from '@/domain/records';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { MIN_CAPTURE_DURATION_MS } from '@/features/recorder/hooks/useCapture';
 import type { MicrophonePermission } from '@/services/audio/Microphone';
 
 import { createFakeMicrophone } from '../../fakes/createFakeMicrophone';
 import { createFakeServices } from '../../fakes/createFakeServices';
-import { installFakeFrameClock } from '../../support/fakeFrameClock';
+import { advanceTime, installFakeFrameClock } from '../../support/fakeFrameClock';
 import { createTestProfile, createTestRobot } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
@@ -39,5 +40,6 @@ export async function layOutStage(): Promise<void> {
 
 export async function recordSound(): Promise<void> {
   await pressButton('Record');
+  await advanceTime(MIN_CAPTURE_DURATION_MS);
   await pressButton('Stop');
 }

@@ -3,6 +3,7 @@ import type { PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useAnimatedReaction, useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
+import { startCommitCounter } from '../../support/commitCounter';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import {
@@ -16,19 +17,6 @@ import {
 import { pressButton, setWindowSize } from '../../support/userActions';
 
 const DRAG_EVENT_COUNT = 30;
-const mockHandleCommit = jest.fn();
-
-jest.mock('@/features/showroom/screens/ShowroomScreen', () => {
-  const { Profiler } = jest.requireActual('react');
-  const { ShowroomScreen } = jest.requireActual('@/features/showroom/screens/ShowroomScreen');
-  return {
-    ShowroomScreen: (props: object) => (
-      <Profiler id="showroom" onRender={mockHandleCommit}>
-        <ShowroomScreen {...props} />
-      </Profiler>
-    ),
-  };
-});
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
@@ -73,11 +61,11 @@ test('snaps a short drag to the next pedestal', async () => {
 test('commits once, not once per frame, while scrolling by one pedestal', async () => {
   await renderShowroom({ robotCount: 60, frameDurationMs: 16 });
   await advanceTime(100);
-  mockHandleCommit.mockClear();
+  const getCommitCount = startCommitCounter();
 
   await dragShowroom(-60);
 
-  expect(mockHandleCommit).toHaveBeenCalledTimes(1);
+  expect(getCommitCount()).toBe(1);
 });
 
 test('scrolls by the increment action of a screen reader', async () => {

@@ -63,6 +63,20 @@ test('keeps the pose while the sticker is being prepared', async () => {
   expect(screen.getByRole('radio', { name: 'Waving' })).toBeChecked();
 });
 
+test('keeps the pose when a second finger taps another one together with Send', async () => {
+  await renderStickerMaker();
+  await loadStickerImage();
+  const poseTile = screen.getByRole('radio', { name: 'Jumping' });
+
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    fireEvent.press(poseTile);
+  });
+  await passParentGate();
+
+  expect(screen.getByRole('radio', { name: 'Waving' })).toBeChecked();
+});
+
 test('opens no share sheet after leaving the screen during the capture', async () => {
   const { services } = await renderStickerMaker();
   const resumeCapture = services.stickerCapture.pause();

@@ -1,7 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { COLOR_SCHEMES } from '@/domain/colorSchemes';
-import { ARENA_THEMES } from '@/features/arena/scene/arenaThemes';
 import type { Bounds } from '@/rendering/bounds';
 import { STATIC_ART_STATE } from '@/rendering/drawing/artState';
 import { recordPicture } from '@/rendering/drawing/recordDrawing';
@@ -12,6 +11,7 @@ import { drawFlag, recordFlag } from '@/rendering/landscape/flag';
 import { COMMON_COLORS } from '@/rendering/landscape/palette';
 import { recordLandscape, type Landscape } from '@/rendering/landscape/recordLandscape';
 import { createCircle } from '@/rendering/landscape/shapes/primitives';
+import { ARENA_THEMES } from '@/rendering/landscape/themes/arenaThemes';
 import { CANYON_THEME } from '@/rendering/landscape/themes/canyon';
 import { MEADOW_THEME } from '@/rendering/landscape/themes/meadow';
 import { PARK_THEME } from '@/rendering/landscape/themes/park';

@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useClearHistoryOnBackground } from '@/components/parent-gate/useExitOnBackground';
 import type { CloudSignIn } from '@/hooks/useCloudSignIn';
 import { isBackAction } from '@/hooks/useGoBack';
 import type { ScreenProps } from '@/navigation/routes';
@@ -12,8 +11,6 @@ export function useSignInNavigation(
   { step, isSignedIn, editEmail }: CloudSignIn,
 ): void {
   const { isRestoring } = route.params;
-  // The parent leaves the app to read the e-mail.
-  useClearHistoryOnBackground();
 
   usePreventRemove(step === 'code' && !isSignedIn, ({ data: { action } }) =>
     isBackAction(action) ? editEmail() : navigation.dispatch(action),

@@ -9,15 +9,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeRow } from '@/components/NoticeRow';
-import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
+import { ParentScreenLayout } from '@/components/ParentScreenLayout';
 import { SpinnerIcon } from '@/components/SpinnerIcon';
-import { PrimaryButton, ScrollContent, SettingsGroup, SettingsRow } from '@/design-system';
+import { TwoColumnContent } from '@/components/TwoColumnContent';
+import { PrimaryButton, SettingsGroup, SettingsRow } from '@/design-system';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCloudState, useSyncState } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
 
 import { AccountDialog } from '../components/AccountDialog';
-import { AccountLayout } from '../components/AccountLayout';
 import { FormIntroduction } from '../components/FormIntroduction';
 import { StoredDataGroup } from '../components/StoredDataGroup';
 import { useConfirmedAction, type AccountActionName } from '../hooks/useConfirmedAction';
@@ -35,7 +35,6 @@ export function CloudAccountScreen({ navigation }: ScreenProps<'CloudAccount'>) 
   const { isRecordingUploadEnabled } = useCloudState();
   const { unconfirmedName, ...actions } = useConfirmedAction();
   const isExpired = failure === 'unauthorized';
-  useExitOnBackground();
 
   useEffect(() => {
     if (!credentials) {
@@ -70,38 +69,46 @@ export function CloudAccountScreen({ navigation }: ScreenProps<'CloudAccount'>) 
     />
   );
 
-  return (
-    <AccountLayout testID="CloudAccountScreen" title={t('account.title')} overlay={overlay}>
-      <ScrollContent>
-        <FormIntroduction
-          icon={isExpired ? CloudAlert : CloudCheck}
-          headline={t(isExpired ? 'account.expired' : 'account.signedIn')}
-          summary={credentials?.email ?? ''}
+  const firstColumn = (
+    <>
+      <FormIntroduction
+        icon={isExpired ? CloudAlert : CloudCheck}
+        headline={t(isExpired ? 'account.expired' : 'account.signedIn')}
+        summary={credentials?.email ?? ''}
+      />
+      {isExpired && (
+        <PrimaryButton
+          icon={LogIn}
+          label={t('group.signInAgain')}
+          onPress={() => navigation.navigate('CloudConsent', {})}
         />
-        {isExpired && (
-          <PrimaryButton
-            icon={LogIn}
-            label={t('group.signInAgain')}
-            onPress={() => navigation.navigate('CloudConsent', {})}
-          />
+      )}
+      <SettingsGroup title={t('account.recordings')} footer={t('account.recordingsFooter')}>
+        <SettingsRow
+          icon={Mic}
+          label={t('account.includeRecordings')}
+          toggle={{ isOn: isRecordingUploadEnabled, onChange: account.setRecordingUploadEnabled }}
+        />
+        {renderActionRow('removeRecordings')}
+        {actions.succeededName === 'removeRecordings' && !isRecordingUploadEnabled && (
+          <NoticeRow variant="success" message={t('account.recordingsRemoved')} />
         )}
-        <SettingsGroup title={t('account.recordings')} footer={t('account.recordingsFooter')}>
-          <SettingsRow
-            icon={Mic}
-            label={t('account.includeRecordings')}
-            toggle={{ isOn: isRecordingUploadEnabled, onChange: account.setRecordingUploadEnabled }}
-          />
-          {renderActionRow('removeRecordings')}
-          {actions.succeededName === 'removeRecordings' && !isRecordingUploadEnabled && (
-            <NoticeRow variant="success" message={t('account.recordingsRemoved')} />
-          )}
-        </SettingsGroup>
-        <SettingsGroup>
-          {renderActionRow('signOut')}
-          {renderActionRow('deleteAccount')}
-        </SettingsGroup>
-        <StoredDataGroup />
-      </ScrollContent>
-    </AccountLayout>
+      </SettingsGroup>
+    </>
+  );
+  const secondColumn = (
+    <>
+      <SettingsGroup>
+        {renderActionRow('signOut')}
+        {renderActionRow('deleteAccount')}
+      </SettingsGroup>
+      <StoredDataGroup />
+    </>
+  );
+
+  return (
+    <ParentScreenLayout testID="CloudAccountScreen" title={t('account.title')} overlay={overlay}>
+      <TwoColumnContent firstColumn={firstColumn} secondColumn={secondColumn} />
+    </ParentScreenLayout>
   );
 }

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeRow } from '@/components/NoticeRow';
-import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
-import { PrimaryButton, ScrollContent, SettingsGroup } from '@/design-system';
+import { ParentScreenLayout } from '@/components/ParentScreenLayout';
+import { TwoColumnContent } from '@/components/TwoColumnContent';
+import { PrimaryButton, SettingsGroup } from '@/design-system';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { AccountLayout } from '../components/AccountLayout';
 import { CloudIllustration } from '../components/CloudIllustration';
 import { RadioRow } from '../components/RadioRow';
 import { StoredDataGroup } from '../components/StoredDataGroup';
@@ -20,7 +20,6 @@ export function CloudConsentScreen({ navigation, route }: ScreenProps<'CloudCons
   const [isRecordingUploadEnabled, setIsRecordingUploadEnabled] = useState<boolean | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const hasIllustration = useHasRoomForIllustration();
-  useExitOnBackground();
 
   function submitChoice() {
     setHasSubmitted(true);
@@ -29,31 +28,39 @@ export function CloudConsentScreen({ navigation, route }: ScreenProps<'CloudCons
     }
   }
 
+  const firstColumn = (
+    <>
+      {hasIllustration && <CloudIllustration />}
+      <StoredDataGroup />
+    </>
+  );
+  const secondColumn = (
+    <>
+      <SettingsGroup title={t('consent.question')} footer={t('consent.footer')}>
+        <RadioRow
+          label={t('consent.include')}
+          isChecked={isRecordingUploadEnabled === true}
+          onPress={() => setIsRecordingUploadEnabled(true)}
+        />
+        <RadioRow
+          label={t('consent.exclude')}
+          isChecked={isRecordingUploadEnabled === false}
+          onPress={() => setIsRecordingUploadEnabled(false)}
+        />
+        {hasSubmitted && isRecordingUploadEnabled === null && (
+          <NoticeRow variant="error" message={t('consent.unanswered')} />
+        )}
+      </SettingsGroup>
+      <PrimaryButton icon={ArrowRight} label={t('consent.continue')} onPress={submitChoice} />
+    </>
+  );
+
   return (
-    <AccountLayout
+    <ParentScreenLayout
       testID="CloudConsentScreen"
       title={t(isRestoring ? 'consent.restoreHeadline' : 'consent.headline')}
     >
-      <ScrollContent>
-        {hasIllustration && <CloudIllustration />}
-        <StoredDataGroup />
-        <SettingsGroup title={t('consent.question')} footer={t('consent.footer')}>
-          <RadioRow
-            label={t('consent.include')}
-            isChecked={isRecordingUploadEnabled === true}
-            onPress={() => setIsRecordingUploadEnabled(true)}
-          />
-          <RadioRow
-            label={t('consent.exclude')}
-            isChecked={isRecordingUploadEnabled === false}
-            onPress={() => setIsRecordingUploadEnabled(false)}
-          />
-          {hasSubmitted && isRecordingUploadEnabled === null && (
-            <NoticeRow variant="error" message={t('consent.unanswered')} />
-          )}
-        </SettingsGroup>
-        <PrimaryButton icon={ArrowRight} label={t('consent.continue')} onPress={submitChoice} />
-      </ScrollContent>
-    </AccountLayout>
+      <TwoColumnContent firstColumn={firstColumn} secondColumn={secondColumn} />
+    </ParentScreenLayout>
   );
 }

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoticeRow } from '@/components/NoticeRow';
 import { PageIntroduction } from '@/components/PageIntroduction';
-import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
+import { ParentScreenLayout } from '@/components/ParentScreenLayout';
 import { ProfileRow } from '@/components/ProfileRow';
 import { SpinnerIcon } from '@/components/SpinnerIcon';
 import { PrimaryButton, ScrollContent, SettingsGroup, SettingsRow } from '@/design-system';
@@ -19,7 +19,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useProfiles, useSyncState } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
 
-import { AccountLayout } from '../components/AccountLayout';
 import { CloudIllustration } from '../components/CloudIllustration';
 import { useRestoreStatus } from '../hooks/useRestoreStatus';
 
@@ -40,7 +39,6 @@ export function CloudRestoreScreen({ navigation }: ScreenProps<'CloudRestore'>) 
   const failureMessage = useFailureMessage(failure ?? 'network');
   const { sendRequest, errorMessage } = useAccountRequest();
   const restartSignIn = () => navigation.replace('CloudConsent', { isRestoring: true });
-  useExitOnBackground();
 
   const illustration = (
     <CloudIllustration
@@ -54,7 +52,7 @@ export function CloudRestoreScreen({ navigation }: ScreenProps<'CloudRestore'>) 
       : t(`restore.${status}.summary`, { email: credentials?.email });
 
   return (
-    <AccountLayout testID="CloudRestoreScreen" title={t('restore.title')}>
+    <ParentScreenLayout testID="CloudRestoreScreen" title={t('restore.title')}>
       <ScrollContent>
         <PageIntroduction
           illustration={illustration}
@@ -98,6 +96,6 @@ export function CloudRestoreScreen({ navigation }: ScreenProps<'CloudRestore'>) 
           </>
         )}
       </ScrollContent>
-    </AccountLayout>
+    </ParentScreenLayout>
   );
 }

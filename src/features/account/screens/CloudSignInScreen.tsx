@@ -1,15 +1,16 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 
+import { ParentScreenLayout } from '@/components/ParentScreenLayout';
 import { useCloudSignIn } from '@/hooks/useCloudSignIn';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { AccountDialog } from '../components/AccountDialog';
-import { AccountLayout } from '../components/AccountLayout';
 import { CodeForm } from '../components/CodeForm';
 import { EmailForm } from '../components/EmailForm';
 import { useSignInNavigation } from '../hooks/useSignInNavigation';
 
+/** It stays open in the background, because the parent leaves the app to read the e-mail. */
 export function CloudSignInScreen(screenProps: ScreenProps<'CloudSignIn'>) {
   const { t } = useTranslation('account', { keyPrefix: 'signIn' });
   const signIn = useCloudSignIn(screenProps.route.params);
@@ -28,8 +29,13 @@ export function CloudSignInScreen(screenProps: ScreenProps<'CloudSignIn'>) {
   );
 
   return (
-    <AccountLayout testID="CloudSignInScreen" title={t('title')} overlay={overlay}>
+    <ParentScreenLayout
+      testID="CloudSignInScreen"
+      title={t('title')}
+      overlay={overlay}
+      isKeptInBackground
+    >
       {signIn.step === 'email' ? <EmailForm signIn={signIn} /> : <CodeForm signIn={signIn} />}
-    </AccountLayout>
+    </ParentScreenLayout>
   );
 }

@@ -16,7 +16,6 @@ type Props = {
   onSwapPart: () => void;
 };
 
-/** The buttons of the ready and result phases. The other phases have none. */
 export function ArenaActions({ phase, isSwapHighlighted, onStart, onSwapPart }: Props) {
   const { t } = useTranslation('arena');
   const { isLandscape } = useWindowLayout();
@@ -30,7 +29,10 @@ export function ArenaActions({ phase, isSwapHighlighted, onStart, onSwapPart }: 
     );
   }
   if (phase !== 'result') {
-    return null;
+    // The side panel keeps its height during a test, so a disabled button fills the row.
+    return (
+      isLandscape && <PrimaryButton icon={Play} label={t('go')} isDisabled onPress={onStart} />
+    );
   }
   return (
     <View style={isLandscape ? styles.column : styles.row}>
@@ -53,7 +55,7 @@ export function ArenaActions({ phase, isSwapHighlighted, onStart, onSwapPart }: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   column: { gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText, BottomPanel, MAX_CONTENT_WIDTH, SPACING, useWindowLayout } from '@/design-system';
+import { AppText, BottomPanel, SPACING, useWindowLayout } from '@/design-system';
 import type { ArenaId, Robot } from '@/domain/records';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 
@@ -12,6 +12,8 @@ import { BadgeRow } from './BadgeRow';
 import { DistancePill } from './DistancePill';
 import { SlideUpView } from './SlideUpView';
 
+/** Fits the labels of the picker's six tiles on a tablet. */
+const MAX_PANEL_WIDTH = 740;
 /** The pill is centered in a box of this height, which fits it at the largest text size. */
 const PILL_BOX_HEIGHT = 88;
 /** About the height of the result's rows, so that the panel's top edge starts where it was. */
@@ -27,6 +29,7 @@ type Props = {
   isCompact: boolean;
   isSwapHighlighted: boolean;
   onSelectArena: (arenaId: ArenaId) => void;
+  onOpenFreePlay: () => void;
   onStart: () => void;
   onSwapPart: () => void;
 };
@@ -42,6 +45,7 @@ export function ArenaPanel({
   replayControls,
   isCompact,
   onSelectArena,
+  onOpenFreePlay,
   ...actionProps
 }: Props) {
   const { isLandscape, sizes } = useWindowLayout();
@@ -56,7 +60,9 @@ export function ArenaPanel({
   );
   const badgeRow = <BadgeRow litBadgeIds={earnedBadgeIds} />;
   const actions = <ArenaActions phase={phase} {...actionProps} />;
-  const picker = <ArenaPicker selectedId={arenaId} onSelect={onSelectArena} />;
+  const picker = (
+    <ArenaPicker selectedId={arenaId} onSelect={onSelectArena} onOpenFreePlay={onOpenFreePlay} />
+  );
 
   if (isLandscape) {
     return (
@@ -75,7 +81,7 @@ export function ArenaPanel({
             </View>
           )}
           {badgeRow}
-          <View style={{ minHeight: sizes.mainAction }}>{actions}</View>
+          {actions}
         </ScrollView>
         <View style={styles.picker}>{picker}</View>
       </BottomPanel>
@@ -114,7 +120,7 @@ export function ArenaPanel({
 }
 
 const styles = StyleSheet.create({
-  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  content: { alignSelf: 'center', width: '100%', maxWidth: MAX_PANEL_WIDTH },
   // The padding is inside the views that clip, so that they do not cut the buttons' shadows.
   unpadded: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   rows: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },

@@ -29,9 +29,10 @@ const MIN_FULL_PANEL_WINDOW_HEIGHT = 780;
 type Props = ArenaTestOptions & {
   onBack: () => void;
   onSwapPart: (params: RouteParams['Builder']) => void;
+  onOpenFreePlay: () => void;
 };
 
-export function ArenaView({ onBack, onSwapPart, ...options }: Props) {
+export function ArenaView({ onBack, onSwapPart, onOpenFreePlay, ...options }: Props) {
   const { height, isLandscape } = useWindowLayout();
   const { stage, onStageLayout } = useStage();
   const test = useArenaTest(options);
@@ -67,6 +68,12 @@ export function ArenaView({ onBack, onSwapPart, ...options }: Props) {
     onSwapPart({ robotId: design.id, arenaId: state.arenaId, traySlot, hintedPlacement });
   }
 
+  function openFreePlay() {
+    // An open replay would consume Android's back button from below the new screen.
+    test.closeReplay();
+    onOpenFreePlay();
+  }
+
   return (
     <ScreenLayout
       testID="ArenaScreen"
@@ -88,6 +95,7 @@ export function ArenaView({ onBack, onSwapPart, ...options }: Props) {
           isCompact={isCompact}
           isSwapHighlighted={hintedPlacement !== undefined}
           onSelectArena={test.selectArena}
+          onOpenFreePlay={openFreePlay}
           onStart={test.startTest}
           onSwapPart={openBuilder}
         />

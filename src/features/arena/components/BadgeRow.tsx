@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { ScaleInView } from '@/components/ScaleInView';
 import { AppText, useLabelVisibility, useWindowLayout } from '@/design-system';
 import { BADGE_IDS, type BadgeId } from '@/domain/badges';
 
-import { ScaleInView } from './ScaleInView';
-
 /** Five of these fit the narrowest phone and the side panel. */
 const COMPACT_BADGE_SIZE = 60;
+/** Five labels fit the narrowest phone up to this font scale. */
+const MAX_FONT_SCALE = 1.3;
 const STAGGER_DELAY_MS = 90;
 
 type Props = { litBadgeIds: readonly BadgeId[] };
@@ -36,6 +37,7 @@ export function BadgeRow({ litBadgeIds }: Props) {
                 aria-hidden
                 variant={isLit ? 'label' : 'caption'}
                 color={isLit ? 'text' : 'textSubtle'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
@@ -51,5 +53,6 @@ export function BadgeRow({ litBadgeIds }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center', gap: 2 },
+  // A cell with a long label takes the spare width of those with short ones.
+  cell: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
 });

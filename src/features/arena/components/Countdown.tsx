@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ScaleInView } from '@/components/ScaleInView';
 import { AppText, CHILD_COLORS, RADII, SHADOWS, SPACING, useWindowLayout } from '@/design-system';
 import { getItem } from '@/domain/arrays';
-
-import { ScaleInView } from './ScaleInView';
 
 /** The colors of a traffic light, for the numbers 1, 2 and 3. */
 const DISC_COLORS = [CHILD_COLORS.success, CHILD_COLORS.selected, CHILD_COLORS.primary];

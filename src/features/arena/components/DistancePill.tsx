@@ -3,10 +3,9 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ScaleInView } from '@/components/ScaleInView';
 import { AppText, CHILD_COLORS, Icon, RADII, SPACING } from '@/design-system';
-
-import { truncateDistanceM } from '../resultSummary';
-import { ScaleInView } from './ScaleInView';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 
 type Props = {
   distanceM: number;

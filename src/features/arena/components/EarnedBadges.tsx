@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { ScaleInView } from '@/components/ScaleInView';
 import { CHILD_COLORS, RADII, SHADOWS, SPACING, useWindowLayout } from '@/design-system';
 import type { BadgeId } from '@/domain/badges';
-
-import { ScaleInView } from './ScaleInView';
 
 const RIM_WIDTH = 3;
 

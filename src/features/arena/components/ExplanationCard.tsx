@@ -2,6 +2,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScaleInView } from '@/components/ScaleInView';
 import { CHILD_COLORS, IconBadge, RADII, SPACING, useWindowLayout } from '@/design-system';
 
 import type { HintSearch } from '../arenaState';
@@ -12,7 +13,6 @@ import { BubbleMessage } from './BubbleMessage';
 import { ExplanationPicture } from './ExplanationPicture';
 import { HintButton } from './HintButton';
 import { HintedChange } from './HintedChange';
-import { ScaleInView } from './ScaleInView';
 import { SearchIndicator } from './SearchIndicator';
 
 const TAIL_SIZE = 18;

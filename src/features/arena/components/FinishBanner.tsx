@@ -3,6 +3,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ScaleInView } from '@/components/ScaleInView';
 import {
   AppText,
   CHILD_COLORS,
@@ -14,7 +15,7 @@ import {
   useWindowLayout,
 } from '@/design-system';
 
-import { ScaleInView } from './ScaleInView';
+const MAX_ASPECT_RATIO = 3.6;
 
 export function FinishBanner() {
   const { t } = useTranslation('arena');
@@ -26,7 +27,7 @@ export function FinishBanner() {
       accessible
       role="heading"
       accessibilityLabel={t('summary.finish')}
-      style={[styles.banner, { height: sizes.control, paddingHorizontal: sizes.gutter }]}
+      style={[styles.banner, { height: sizes.control, maxWidth: MAX_ASPECT_RATIO * sizes.control }]}
     >
       <Icon icon={Flag} />
       {hasLabels ? (
@@ -42,10 +43,12 @@ export function FinishBanner() {
 
 const styles = StyleSheet.create({
   banner: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.xxs,
     borderRadius: RADII.pill,
     borderWidth: 3,
     borderColor: CHILD_COLORS.surface,

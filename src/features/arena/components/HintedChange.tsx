@@ -19,10 +19,10 @@ import {
 } from '@/design-system';
 import { getPart } from '@/domain/partCatalog';
 import { findPlacedPart } from '@/domain/skeleton';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 import type { Hint } from '@/simulation/diagnosis/searchHint';
 
 import { getChangeType } from '../explanation';
-import { truncateDistanceM } from '../resultSummary';
 import type { TestDesign } from '../scene/arenaScene';
 import { PartPicture } from './PartPicture';
 

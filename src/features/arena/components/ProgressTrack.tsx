@@ -7,6 +7,7 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 
+import { ScaleInView } from '@/components/ScaleInView';
 import {
   CHILD_COLORS,
   Icon,
@@ -22,7 +23,6 @@ import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
 
 import type { TestDesign } from '../scene/arenaScene';
 import { PREVIOUS_RUN_OPACITY } from '../scene/previousRunOverlay';
-import { ScaleInView } from './ScaleInView';
 
 const MARKER_TO_CONTROL_RATIO = 0.72;
 

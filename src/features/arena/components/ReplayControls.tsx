@@ -6,11 +6,11 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { IconButton, SPACING, useAndroidBackButton } from '@/design-system';
 import { getItem } from '@/domain/arrays';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 import { STEPS_PER_SECOND } from '@/physics';
 import type { ArenaRun } from '@/simulation/runArenaTest';
 
 import type { ReplayState } from '../arenaState';
-import { truncateDistanceM } from '../resultSummary';
 import { ForceLegend } from './ForceLegend';
 import { ReplayScrubber } from './ReplayScrubber';
 

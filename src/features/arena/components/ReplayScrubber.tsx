@@ -40,7 +40,7 @@ type Props = {
 /** A slider that sets `timeS` on the UI thread. A tap on its track moves the thumb there. */
 export function ReplayScrubber({ timeS, valueText, onSeek }: Props) {
   const { t } = useTranslation('arena');
-  const { haptics } = useServices();
+  const { audioPlayback, haptics } = useServices();
   const { control: thumbSize, mainAction: height } = useWindowLayout().sizes;
   const travelWidth = useSharedValue(1);
   const thumbScale = useSharedValue(1);
@@ -57,7 +57,10 @@ export function ReplayScrubber({ timeS, valueText, onSeek }: Props) {
     ],
   }));
 
-  const playHaptic = () => haptics.playPattern('press');
+  const playFeedback = () => {
+    audioPlayback.playEffect('press');
+    haptics.playPattern('press');
+  };
   const moveThumb = (pointerX: number) => {
     'worklet';
     timeS.set(REPLAY_DURATION_S * clamp((pointerX - thumbSize / 2) / travelWidth.get(), 0, 1));
@@ -68,7 +71,7 @@ export function ReplayScrubber({ timeS, valueText, onSeek }: Props) {
     .onBegin((event) => {
       moveThumb(event.x);
       thumbScale.set(withSpring(HELD_THUMB_SCALE, SPRINGS.stiff));
-      scheduleOnRN(playHaptic);
+      scheduleOnRN(playFeedback);
       scheduleOnRN(onSeek, timeS.get());
     })
     .onUpdate((event) => moveThumb(event.x))

@@ -4,26 +4,19 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Plus from 'lucide-react-native/icons/plus';
 import Turtle from 'lucide-react-native/icons/turtle';
 import Weight from 'lucide-react-native/icons/weight';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
+import { OutlineIcon } from '@/components/OutlineIcon';
 import type { IconComponent } from '@/design-system';
 
 import type { ExplanationId } from '../explanation';
 
-/** `pathData` is on lucide's 24-unit grid. */
 function createPathIcon(pathData: string): IconComponent {
-  return function PathIcon({ size, color, strokeWidth }) {
+  return function PathIcon(props) {
     return (
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={pathData}
-          fill="none"
-          stroke={color}
-          strokeWidth={strokeWidth}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <OutlineIcon {...props}>
+        <Path d={pathData} />
+      </OutlineIcon>
     );
   };
 }

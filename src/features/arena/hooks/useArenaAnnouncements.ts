@@ -2,11 +2,12 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { PartPlacement } from '@/domain/slots';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 
 import { getCountdownNumber, getVisibleHintSearch, type ArenaState } from '../arenaState';
-import { getHeadlineId, truncateDistanceM } from '../resultSummary';
+import { getHeadlineId } from '../resultSummary';
 import { useHintText } from './useResultTexts';
 
 function formatResult(
@@ -30,7 +31,7 @@ function formatResult(
 /** Tells a screen reader about each event of a test, and speaks the prompts of icons mode. */
 export function useArenaAnnouncements(state: ArenaState, parts: readonly PartPlacement[]): void {
   const { t } = useTranslation('arena');
-  const latestBadgeId = state.earnedBadgeIds[state.earnedBadgeIds.length - 1];
+  const latestBadgeId = state.earnedBadgeIds.at(-1);
   const resultText = formatResult(t, state);
   const hintText = useHintText(parts, getVisibleHintSearch(state));
 

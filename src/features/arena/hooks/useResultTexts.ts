@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PartPlacement } from '@/domain/slots';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 import { usePartText } from '@/hooks/usePartText';
 
 import type { HintSearch } from '../arenaState';
 import { getChangeType, type Explanation } from '../explanation';
-import { truncateDistanceM } from '../resultSummary';
 
 // Part names vary in gender and number, so a name always stands outside the sentence.
 

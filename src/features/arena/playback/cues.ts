@@ -1,7 +1,11 @@
 import { BADGE_IDS, type BadgeId } from '@/domain/badges';
 import type { Skeleton } from '@/domain/skeleton';
 import { STEPS_PER_SECOND } from '@/physics';
-import { isFootstep, type Impact } from '@/rendering/landscape/effects/contactEvents';
+import {
+  isFootstep,
+  MIN_FOOTSTEP_INTERVAL_STEPS,
+  type Impact,
+} from '@/rendering/landscape/effects/contactEvents';
 import type { EffectId } from '@/services/audio/effects';
 import type { ArenaRun } from '@/simulation/runArenaTest';
 
@@ -15,7 +19,6 @@ export type Cue = { stepIndex: number } & (
   | { type: 'end'; outcome: ArenaRun['outcome'] }
 );
 
-const MIN_FOOTSTEP_INTERVAL_STEPS = 11;
 const MIN_TUMBLE_INTERVAL_STEPS = 2 * STEPS_PER_SECOND;
 /** A shorter airborne phase is part of a running stride. */
 const MIN_HOP_STEP_COUNT = 13;
@@ -30,10 +33,7 @@ function listTransitions(flags: readonly boolean[], value: boolean): number[] {
 function limitRate(stepIndices: readonly number[], minIntervalSteps: number): number[] {
   const acceptedIndices: number[] = [];
   for (const stepIndex of stepIndices) {
-    if (
-      stepIndex - (acceptedIndices[acceptedIndices.length - 1] ?? -Infinity) >=
-      minIntervalSteps
-    ) {
+    if (stepIndex - (acceptedIndices.at(-1) ?? -Infinity) >= minIntervalSteps) {
       acceptedIndices.push(stepIndex);
     }
   }

@@ -17,12 +17,12 @@ import { createHoop } from '@/rendering/landscape/shapes/balloonShapes';
 import { createDistanceMarks } from '@/rendering/landscape/shapes/markerShapes';
 import { placeShapes } from '@/rendering/landscape/shapes/primitives';
 import { recordSprite, type Sprite } from '@/rendering/landscape/sprites';
+import { ARENA_THEMES } from '@/rendering/landscape/themes/arenaThemes';
 import { recordRobotArt, type RobotArt } from '@/rendering/robot/robotArt';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 import { ARENAS, type Arena } from '@/simulation/environment/arenas';
 import { getGroundHeight } from '@/simulation/environment/terrainProfile';
 
-import { ARENA_THEMES } from './arenaThemes';
 import { createForceOverlayArt, type ForceOverlayArt } from './forceOverlay';
 import { createPreviousRunOverlay, type PreviousRunOverlay } from './previousRunOverlay';
 

@@ -66,7 +66,7 @@ export function createForceOverlayArt(graphics: Graphics): ForceOverlayArt {
  * The one scale of every force on every robot. It is a square root, because the wind is about a
  * hundredth of the weight and would be invisible on a linear scale.
  */
-export function computeArrowLengthCm(forceN: number): number {
+function computeArrowLengthCm(forceN: number): number {
   'worklet';
   return Math.min(MAX_LENGTH_CM, LENGTH_CM_PER_ROOT_NEWTON * Math.sqrt(forceN));
 }

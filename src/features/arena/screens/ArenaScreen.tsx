@@ -1,39 +1,36 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-
 import { ScreenLayout } from '@/design-system';
-import type { ScreenProps } from '@/navigation/routes';
-import { useRobot } from '@/state/hooks';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useRequiredRobot } from '@/hooks/useRequiredRobot';
+import type { RouteParams, ScreenProps } from '@/navigation/routes';
 
 import { ArenaView } from '../components/ArenaView';
 
 export function ArenaScreen({ navigation, route }: ScreenProps<'Arena'>) {
   const { robotId, arenaId = 'flat', previousParts, shouldStart = false } = route.params;
-  const robot = useRobot(robotId);
-  const isRobotMissing = robot === undefined || robot.deleted;
+  const robot = useRequiredRobot(robotId);
+  const goBack = useGoBack();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isRobotMissing) {
-        navigation.goBack();
-      }
-    }, [isRobotMissing, navigation]),
-  );
+  function openBuilder(params: RouteParams['Builder']) {
+    // `replace` acts on the top of the stack, which is Robot Detail after a tap on Back.
+    if (navigation.isFocused()) {
+      navigation.replace('Builder', params);
+    }
+  }
 
-  if (isRobotMissing) {
+  if (!robot) {
     return <ScreenLayout />;
   }
   return (
     <ArenaView
-      // Discards a run whose design is replaced from another device, so that no stale result is
-      // stored.
+      // The key discards a run whose design another device replaces, so no stale result is stored.
       key={JSON.stringify([robot.parts, robot.colorScheme])}
       robot={robot}
       previousParts={previousParts}
       initialArenaId={arenaId}
       shouldStart={shouldStart}
-      onBack={navigation.goBack}
-      onSwapPart={(params) => navigation.replace('Builder', params)}
+      onBack={goBack}
+      onSwapPart={openBuilder}
+      onOpenFreePlay={() => navigation.navigate('FreePlay', { robotId })}
     />
   );
 }

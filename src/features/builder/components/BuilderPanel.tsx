@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import { BottomPanel, useWindowLayout } from '@/design-system';
+import { BottomPanel } from '@/design-system';
 import type { RobotDesign } from '@/domain/robotRules';
 
 import type { DragController } from '../hooks/useDragController';
@@ -34,7 +34,6 @@ type Props = {
 };
 
 export function BuilderPanel({ design, editor, tray, trayState, dragController }: Props) {
-  const { isTablet } = useWindowLayout();
   // The robot changes color at once; rasterizing the thumbnails again can follow.
   const thumbnailColorScheme = useDeferredValue(design.colorScheme);
   const closedHintedTab =
@@ -42,7 +41,7 @@ export function BuilderPanel({ design, editor, tray, trayState, dragController }
 
   return (
     <BottomPanel contentStyle={getContentStyle(tray)}>
-      {trayState.isPaletteOpen && !isTablet ? (
+      {trayState.isPaletteOpen ? (
         <ColorSchemePicker
           variant="grid"
           colorScheme={design.colorScheme}

@@ -16,8 +16,8 @@ type Props = {
 
 /** Render it in the screen's overlay, because the tray would clip a pointer inside it. */
 export function BuilderTutorial({ parts, stage, tray, trayState }: Props) {
-  const { sizes, isTablet } = useWindowLayout();
-  const traySlot = trayState.isPaletteOpen && !isTablet ? null : trayState.slot;
+  const { sizes } = useWindowLayout();
+  const traySlot = trayState.isPaletteOpen ? null : trayState.slot;
   const { stepId, target } = getTutorialStep(parts, traySlot, { stage, tray, sizes });
 
   return <TutorialPointer stepId={stepId} left={target[0]} top={target[1]} />;

@@ -21,7 +21,7 @@ export function ColorSchemePicker({ variant, colorScheme, onSelect }: Props) {
   const swatchStyle = variant === 'grid' ? styles.gridSwatch : { width: sizes.control };
 
   return (
-    <View role="radiogroup" style={[styles.picker, styles[variant]]}>
+    <View role="radiogroup" aria-label={t('colors')} style={[styles.picker, styles[variant]]}>
       {COLOR_SCHEME_IDS.map((id, index) => {
         const { primary, secondary, accent } = getColorScheme(index);
         return (

@@ -1,25 +1,22 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
+import { ScaleInView } from '@/components/ScaleInView';
 import {
   CHILD_COLORS,
   IconButton,
   RADII,
   SHADOWS,
   SPACING,
-  SPRINGS,
   useWindowLayout,
 } from '@/design-system';
 import type { PartDef } from '@/domain/partDef';
 import { usePartText } from '@/hooks/usePartText';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
-
-const START_SCALE = 0.6;
 
 type Props = {
   part: PartDef;
@@ -33,16 +30,10 @@ export function PlacedPartMenu({ part, colorScheme, onOpenManual, onFlip, onRemo
   const { t } = useTranslation(['builder', 'manual']);
   const { sizes, isTablet } = useWindowLayout();
   const { name } = usePartText()(part.id);
-  const scale = useSharedValue(START_SCALE);
-  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    scale.set(withSpring(1, SPRINGS.bouncy));
-    AccessibilityInfo.announceForAccessibility(t('announcements.selected', { name }));
-  }, [name, scale, t]);
+  useScreenReaderAnnouncement(t('announcements.selected', { name }));
 
   return (
-    <Animated.View style={[styles.menu, isTablet && styles.tabletMenu, entranceStyle]}>
+    <ScaleInView style={[styles.menu, isTablet && styles.tabletMenu]}>
       <View style={styles.thumbnail}>
         <PartThumbnail part={part} colorScheme={colorScheme} size={sizes.control - SPACING.xs} />
       </View>
@@ -66,7 +57,7 @@ export function PlacedPartMenu({ part, colorScheme, onOpenManual, onFlip, onRemo
         onPress={onRemove}
         isSilent
       />
-    </Animated.View>
+    </ScaleInView>
   );
 }
 

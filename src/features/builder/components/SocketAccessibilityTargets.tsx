@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { createActivationProps } from '@/design-system';
 import type { PlacementSlot } from '@/domain/slots';
 import { usePartText } from '@/hooks/usePartText';
 
 import { projectPoint } from '../scene/geometry';
 import { computeSlotBounds, getModelSocket } from '../scene/robotModel';
 import type { WorkshopView } from '../scene/workshopView';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type Props = {
   view: WorkshopView;
@@ -52,9 +51,7 @@ export function SocketAccessibilityTargets({ view, onPartActivate, onEmptySocket
         accessibilityLabel={slot === hintedSlot ? t('hintedPart.label', { label }) : label}
         accessibilityHint={t(dragSource ? 'hints.placedPart' : 'hints.emptySocket')}
         aria-selected={slot === selectedSlot}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleActivate}
-        onAccessibilityTap={handleActivate}
+        {...createActivationProps(handleActivate)}
         style={[styles.target, computeFrame(slot)]}
       />
     );

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
+import { useWindowLayout } from '@/design-system';
 import { MATCHING_SLOTS, PART_SLOTS, type PartSlot, type PlacementSlot } from '@/domain/slots';
 
 export type TrayState = ReturnType<typeof useTrayState>;
 
 /** The open tab, and whether the color schemes replace the tray on a phone. */
 export function useTrayState(initialSlot: PartSlot) {
+  const { isTablet } = useWindowLayout();
   const [slot, setSlot] = useState(initialSlot);
   const [isPaletteOpen, setIsPaletteOpen] = useState(false);
 
@@ -20,5 +22,11 @@ export function useTrayState(initialSlot: PartSlot) {
 
   const togglePalette = () => setIsPaletteOpen((isOpen) => !isOpen);
 
-  return { slot, isPaletteOpen, openTab, openTabForSocket, togglePalette };
+  return {
+    slot,
+    isPaletteOpen: isPaletteOpen && !isTablet,
+    openTab,
+    openTabForSocket,
+    togglePalette,
+  };
 }

@@ -31,7 +31,7 @@ function computeBodyDistanceCm(body: BodyArt, pose: Pose, point: Point): number 
   );
 }
 
-/** Returns the empty slot whose visible marker is nearest to `pointer`, within reach. */
+/** Returns the empty slot whose visible marker is nearest to `pointer`, if in its touch radius. */
 export function findMarkerAt(view: WorkshopView, pointer: Point): PlacementSlot | null {
   'worklet';
   const { model, camera, markedSlots, pulsingSlots } = view;
@@ -49,7 +49,7 @@ export function findMarkerAt(view: WorkshopView, pointer: Point): PlacementSlot 
   return nearestSlot;
 }
 
-/** Returns the frontmost placed part under `pointer`, or else the nearest one within reach. */
+/** Returns the frontmost placed part under `pointer`, or the nearest one within the tolerance. */
 export function findPartAt(view: WorkshopView, pointer: Point): DragSource | null {
   'worklet';
   const { model, camera, selectedSlot } = view;

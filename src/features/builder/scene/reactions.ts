@@ -60,25 +60,25 @@ export function selectReaction(part: PartDef, slot: PlacementSlot, canFly: boole
 /** `progress` runs from 0 to 1. The numbers are amplitudes in the units of `Posture`. */
 export function sampleReaction(reaction: Reaction, progress: number): ReactionSample {
   'worklet';
-  const slow = Math.sin(2 * Math.PI * 2 * progress);
-  const medium = Math.sin(2 * Math.PI * 3 * progress);
-  const fast = Math.sin(2 * Math.PI * 5 * progress);
+  const slowSine = Math.sin(2 * Math.PI * 2 * progress);
+  const mediumSine = Math.sin(2 * Math.PI * 3 * progress);
+  const fastSine = Math.sin(2 * Math.PI * 5 * progress);
   switch (reaction) {
     case 'waveLeft':
       return {
-        leftArmRaise: 1.45 + 0.25 * medium,
-        leftArmBend: 0.75 + 0.55 * medium,
+        leftArmRaise: 1.45 + 0.25 * mediumSine,
+        leftArmBend: 0.75 + 0.55 * mediumSine,
         headTilt: 0.12,
       };
     case 'waveRight':
       return {
-        rightArmRaise: 1.45 + 0.25 * medium,
-        rightArmBend: 0.75 + 0.55 * medium,
+        rightArmRaise: 1.45 + 0.25 * mediumSine,
+        rightArmBend: 0.75 + 0.55 * mediumSine,
         headTilt: -0.12,
       };
     case 'sag':
       return {
-        crouch: 0.8 + 0.06 * fast,
+        crouch: 0.8 + 0.06 * fastSine,
         jumpHeight: -0.2,
         torsoLean: 0.1,
         headTilt: 0.16,
@@ -87,46 +87,46 @@ export function sampleReaction(reaction: Reaction, progress: number): ReactionSa
         squint: 0.65,
       };
     case 'flap':
-      return { wingLift: 0.5 * fast, jumpHeight: 0.01 * (1 + fast), thrustLevel: 0.6 };
+      return { wingLift: 0.5 * fastSine, jumpHeight: 0.01 * (1 + fastSine), thrustLevel: 0.6 };
     case 'fly':
       return {
-        wingLift: 0.5 * fast,
-        jumpHeight: 0.16 + 0.01 * fast,
+        wingLift: 0.5 * fastSine,
+        jumpHeight: 0.16 + 0.01 * fastSine,
         leftArmRaise: 0.6,
         rightArmRaise: 0.6,
         thrustLevel: 1,
       };
     case 'stamp':
       return {
-        leftLegLift: Math.max(0, medium),
-        rightLegLift: Math.max(0, -medium),
-        torsoLean: 0.06 * medium,
+        leftLegLift: Math.max(0, mediumSine),
+        rightLegLift: Math.max(0, -mediumSine),
+        torsoLean: 0.06 * mediumSine,
       };
     case 'hop':
       return {
-        crouch: 0.8 * Math.max(0, -medium),
-        jumpHeight: 0.18 * Math.max(0, medium),
-        sway: 0.2 * medium,
+        crouch: 0.8 * Math.max(0, -mediumSine),
+        jumpHeight: 0.18 * Math.max(0, mediumSine),
+        sway: 0.2 * mediumSine,
       };
     case 'roll':
-      return { offsetX: 0.16 * slow, torsoLean: 0.08 * slow, sway: 0.3 * slow };
+      return { offsetX: 0.16 * slowSine, torsoLean: 0.08 * slowSine, sway: 0.3 * slowSine };
     case 'nod':
-      return { headTilt: 0.22 * slow, torsoLean: 0.03 * slow, sway: 0.35 * medium };
+      return { headTilt: 0.22 * slowSine, torsoLean: 0.03 * slowSine, sway: 0.35 * mediumSine };
     case 'wiggle':
       return {
-        torsoLean: 0.08 * medium,
+        torsoLean: 0.08 * mediumSine,
         leftArmRaise: 0.35,
         rightArmRaise: 0.35,
-        sway: -0.35 * medium,
+        sway: -0.35 * mediumSine,
       };
     case 'cheer':
       return {
-        leftArmRaise: 1.5 + 0.2 * medium,
-        rightArmRaise: 1.5 + 0.2 * medium,
+        leftArmRaise: 1.5 + 0.2 * mediumSine,
+        rightArmRaise: 1.5 + 0.2 * mediumSine,
         leftArmBend: 0.6,
         rightArmBend: 0.6,
-        wingLift: 0.3 * medium,
-        jumpHeight: 0.07 * Math.max(0, medium),
+        wingLift: 0.3 * mediumSine,
+        jumpHeight: 0.07 * Math.max(0, mediumSine),
       };
     case 'shrug':
       return SHRUG_POSTURE;

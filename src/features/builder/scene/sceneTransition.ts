@@ -1,10 +1,9 @@
 import { findPart, getPart } from '@/domain/partCatalog';
 import { subtractPlacements } from '@/domain/placementEdits';
 import type { Point } from '@/domain/shapes';
-import { findPlacedPart } from '@/domain/skeleton';
 import type { PartPlacement, PlacementSlot } from '@/domain/slots';
-import { computeThrustToWeight, type ThrustToWeight } from '@/domain/thrustToWeight';
 
+import { computeBuildThrustToWeight } from '../buildThrustToWeight';
 import { selectReaction, type Reaction } from './reactions';
 
 /** A part that flies to the tray. By default it flies from its socket to the tab of its slot. */
@@ -19,13 +18,6 @@ export type SceneTransition = {
 };
 
 export const EMPTY_TRANSITION: SceneTransition = { reaction: null, changedSlots: [], returns: [] };
-
-/** Skips unknown parts, as the simulation does. */
-export function computeBuildThrustToWeight(parts: readonly PartPlacement[]): ThrustToWeight {
-  return computeThrustToWeight(
-    parts.flatMap(({ slot }) => findPlacedPart(parts, slot)?.definition ?? []),
-  );
-}
 
 function isKnownPart({ partId }: PartPlacement): boolean {
   return findPart(partId) !== undefined;

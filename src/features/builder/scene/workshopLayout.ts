@@ -51,15 +51,16 @@ export function computeWorkshopLayout(
 }
 
 function computeMaxScale(bounds: Bounds, { stage, origin, buttonColumn }: WorkshopLayout): number {
-  const reachCm = Math.max(-bounds.left, bounds.right);
+  const halfWidthCm = Math.max(-bounds.left, bounds.right);
   // A body that hangs below the origin has no height to limit.
   const heightCm = Math.max(-bounds.top, Number.EPSILON);
   const halfWidth = stage.right - origin[0];
   const height = origin[1] - stage.top - CAMERA_MARGINS.top;
-  const scaleBetweenColumns = (halfWidth - buttonColumn.width - CAMERA_MARGINS.button) / reachCm;
+  const scaleBetweenColumns =
+    (halfWidth - buttonColumn.width - CAMERA_MARGINS.button) / halfWidthCm;
   const scaleBelowColumns = (height - buttonColumn.height) / heightCm;
   return Math.min(
-    (halfWidth - CAMERA_MARGINS.side) / reachCm,
+    (halfWidth - CAMERA_MARGINS.side) / halfWidthCm,
     height / heightCm,
     Math.max(scaleBetweenColumns, scaleBelowColumns),
   );

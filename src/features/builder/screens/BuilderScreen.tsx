@@ -8,6 +8,7 @@ import type { PartSlot, PlacementSlot } from '@/domain/slots';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
 import { useDraftDesign, useDraftRobotId, useRobot, useShowroomRobots } from '@/state/hooks';
 
+import { computeBuildThrustToWeight } from '../buildThrustToWeight';
 import { BuilderPanel } from '../components/BuilderPanel';
 import { BuilderTutorial } from '../components/BuilderTutorial';
 import { ColorSchemePicker } from '../components/ColorSchemePicker';
@@ -24,7 +25,6 @@ import { useEditAnnouncements } from '../hooks/useEditAnnouncements';
 import { useRobotEditor } from '../hooks/useRobotEditor';
 import { useTrayState } from '../hooks/useTrayState';
 import { useWorkshopView } from '../hooks/useWorkshopView';
-import { computeBuildThrustToWeight } from '../scene/sceneTransition';
 
 /** After a test the legs are the likeliest swap; a new robot starts with its torso. */
 function getInitialTab({
@@ -149,7 +149,7 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
         canRandomize={isNewRobot}
         onRecord={() => screenProps.navigation.navigate('Recorder', { robotId })}
         onOpenManual={(pageId) => screenProps.navigation.navigate('ManualPage', { pageId })}
-        onLayout={layout.measureStage}
+        onLayout={layout.onStageLayout}
       />
       {isTablet && (
         <ColorSchemePicker

@@ -41,19 +41,18 @@ type Props = {
 };
 
 /** Acts from the first touch until the last one lifts, also after a finger slides off it. */
-export function HoldButton(props: Props) {
-  const {
-    testID,
-    icon,
-    label,
-    hasCaption,
-    isHighlighted,
-    color,
-    width,
-    height,
-    onPress,
-    onRelease,
-  } = props;
+export function HoldButton({
+  testID,
+  icon,
+  label,
+  hasCaption,
+  isHighlighted,
+  color,
+  width,
+  height,
+  onPress,
+  onRelease,
+}: Props) {
   const feedback = use(PressFeedbackContext);
   const isCaptionVisible = useLabelVisibility() && hasCaption;
   const scale = useSharedValue(1);
@@ -63,6 +62,7 @@ export function HoldButton(props: Props) {
     if (phase === 'down') {
       scale.set(withSpring(PRESSED_SCALE, SPRINGS.stiff));
       feedback?.triggerHaptic();
+      feedback?.playSound();
       onPress('hold');
     } else if (touchCount === 0) {
       scale.set(withSpring(1, SPRINGS.bouncy));

@@ -1,26 +1,10 @@
-import type { ComponentProps, ReactNode } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import type { ComponentProps } from 'react';
+import { G, Path, Rect } from 'react-native-svg';
 
+import { OutlineIcon } from '@/components/OutlineIcon';
 import type { IconComponent } from '@/design-system';
 
 type Props = ComponentProps<IconComponent>;
-
-/** Strokes `children` on lucide's 24-unit grid. */
-function OutlineIcon({ size, color, strokeWidth, children }: Props & { children: ReactNode }) {
-  return (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
-      <G
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        {children}
-      </G>
-    </Svg>
-  );
-}
 
 /** A robot head that rocks between two motion lines. */
 export function WiggleIcon(props: Props) {

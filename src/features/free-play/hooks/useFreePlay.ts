@@ -55,7 +55,7 @@ export function useFreePlay(robot: Robot) {
   const { skeleton } = session.freePlay.state.robot;
   const liftAction = getLiftAction(skeleton, GRAVITIES_MPS2[conditions.gravityId]);
 
-  /** Returns the explanation for a control that this robot cannot obey. */
+  /** Returns the hint for a control that does not move this robot. */
   function findControlHint(controlId: ControlId): HintId | null {
     if (controlId === 'lift') {
       return liftAction === 'wiggle' && !isFallen ? 'cannotJump' : null;

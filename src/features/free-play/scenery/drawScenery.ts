@@ -12,7 +12,7 @@ import { SCENERY_ITEMS } from './sceneryItems';
 import { getReactionProgress } from './sceneryState';
 
 /** No art or particle is farther than this from its item. */
-const MAX_REACH_CM = 190;
+const CULLING_RADIUS_CM = 190;
 /** Under Reduce Motion, an effect shows this one moment for its whole duration. */
 const STILL_PROGRESS = 0.4;
 const SPARKLE_DURATION_S = 0.45;
@@ -29,7 +29,7 @@ export function drawScenery(
   'worklet';
   const { windLevel } = frame.drivers;
   for (const item of SCENERY_ITEMS) {
-    if (item.x < left - MAX_REACH_CM || item.x > right + MAX_REACH_CM) {
+    if (item.x < left - CULLING_RADIUS_CM || item.x > right + CULLING_RADIUS_CM) {
       continue;
     }
     const { layers, particles } = scenery.kinds[item.kind];

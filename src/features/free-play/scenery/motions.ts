@@ -7,7 +7,7 @@ export type Motion = 'still' | 'shake' | 'squash' | 'pop' | 'appear' | 'emerge' 
 const WIND_LEAN_DEG = 9;
 
 /** An oscillation of `cycleCount` cycles that has decayed to 0 when `progress` is 1. */
-function computeWobble(progress: number, cycleCount: number): number {
+function computeDampedSine(progress: number, cycleCount: number): number {
   'worklet';
   return Math.sin(2 * Math.PI * cycleCount * progress) * (1 - progress) ** 2;
 }
@@ -28,10 +28,10 @@ export function applyMotion(
   'worklet';
   switch (motion) {
     case 'shake':
-      canvas.rotate(WIND_LEAN_DEG * windLevel + 11 * computeWobble(progress, 8), 0, 0);
+      canvas.rotate(WIND_LEAN_DEG * windLevel + 11 * computeDampedSine(progress, 8), 0, 0);
       break;
     case 'squash': {
-      const strain = 0.3 * computeWobble(progress, 5);
+      const strain = 0.3 * computeDampedSine(progress, 5);
       canvas.scale(1 + strain, 1 - strain);
       break;
     }
@@ -47,7 +47,7 @@ export function applyMotion(
       break;
     case 'emerge': {
       const scale = 0.55 + 0.65 * computeEnvelope(progress);
-      canvas.rotate(16 * computeWobble(progress, 4), 0, 0);
+      canvas.rotate(16 * computeDampedSine(progress, 4), 0, 0);
       canvas.scale(scale, scale);
       break;
     }

@@ -60,21 +60,24 @@ export const SCENERY_ITEMS = PLACEMENTS.map(([kind, x, heightCm = 0], index): Sc
 
 /** Returns the frontmost item at a point in scene coordinates. */
 export function findTouchedItem([x, y]: Point): SceneryItem | undefined {
-  return SCENERY_ITEMS.filter((item) => {
+  return SCENERY_ITEMS.findLast((item) => {
     const { heightCm, radiusCm } = TOUCH_AREAS[item.kind];
     return Math.hypot(x - item.x, y - item.y + heightCm) <= radiusCm;
-  }).pop();
+  });
 }
 
-const BRUSH_DISTANCE_CM = 32;
+const MAX_OVERLAP_DISTANCE_CM = 32;
 
-/** Returns an item that a robot passes through. The robot extends `reachM` above and below. */
-export function findBrushedItem(centerOfMass: Vector, reachM: number): SceneryItem | undefined {
+/** Returns an item that overlaps a robot, which extends `halfHeightM` above and below its center. */
+export function findOverlappedItem(
+  centerOfMass: Vector,
+  halfHeightM: number,
+): SceneryItem | undefined {
   const x = centerOfMass.x * CENTIMETERS_PER_METER;
   const y = -centerOfMass.y * CENTIMETERS_PER_METER;
   return SCENERY_ITEMS.find(
     (item) =>
-      Math.abs(x - item.x) < BRUSH_DISTANCE_CM &&
-      Math.abs(y - item.y + TOUCH_AREAS[item.kind].heightCm) < reachM * CENTIMETERS_PER_METER,
+      Math.abs(x - item.x) < MAX_OVERLAP_DISTANCE_CM &&
+      Math.abs(y - item.y + TOUCH_AREAS[item.kind].heightCm) < halfHeightM * CENTIMETERS_PER_METER,
   );
 }

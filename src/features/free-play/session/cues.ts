@@ -1,4 +1,8 @@
-import { isFootstep, type Impact } from '@/rendering/landscape/effects/contactEvents';
+import {
+  isFootstep,
+  MIN_FOOTSTEP_INTERVAL_STEPS,
+  type Impact,
+} from '@/rendering/landscape/effects/contactEvents';
 import { hasFallen, isCarried, type FreePlay } from '@/simulation/free-play/freePlay';
 import { getZoneIdAt } from '@/simulation/free-play/playground';
 
@@ -18,7 +22,6 @@ export type Cue =
   | 'sparkle'
   | SceneryKind;
 
-const MIN_FOOTSTEP_INTERVAL_STEPS = 11;
 /** A slower take-off is part of a running stride. */
 const MIN_HOP_SPEED_MPS = 1.2;
 const MIN_HARD_LANDING_SPEED_MPS = 3.5;

@@ -12,8 +12,8 @@ import {
   computeTippedGaze,
   computeTravelM,
 } from '@/rendering/robot/artDrivers';
-import { hasFallen, type FreePlay } from '@/simulation/free-play/freePlay';
 import { WIND_SPEEDS_MPS } from '@/simulation/free-play/conditions';
+import { hasFallen, type FreePlay } from '@/simulation/free-play/freePlay';
 import type { Bounce } from '@/simulation/free-play/trampoline';
 import { interpolate } from '@/simulation/interpolation';
 

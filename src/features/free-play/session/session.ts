@@ -20,7 +20,7 @@ import { readPose } from '@/simulation/assembly/measureRobot';
 import { createFreePlay, stepFreePlay, type FreePlay } from '@/simulation/free-play/freePlay';
 import { readStepSample, type StepSample } from '@/simulation/stepSample';
 
-import { findBrushedItem, type SceneryItem } from '../scenery/sceneryItems';
+import { findOverlappedItem, type SceneryItem } from '../scenery/sceneryItems';
 import {
   INITIAL_SCENERY_STATE,
   canReact,
@@ -53,7 +53,7 @@ export type Session = {
   presses: readonly Press[];
   drag: Drag | null;
   scenery: SceneryState;
-  brushedItem: SceneryItem | undefined;
+  overlappedItem: SceneryItem | undefined;
   previousFrame: Frame;
   frame: Frame;
   /** The fraction of a step that has elapsed since `frame`. */
@@ -84,7 +84,7 @@ export function createSession(parts: readonly PartPlacement[]): Session {
     presses: [],
     drag: null,
     scenery: INITIAL_SCENERY_STATE,
-    brushedItem: undefined,
+    overlappedItem: undefined,
     previousFrame: frame,
     frame,
     stepRemainder: 0,
@@ -115,13 +115,13 @@ export function triggerReaction(session: Session, item: SceneryItem): void {
   }
 }
 
-function updateBrushedItem(session: Session): void {
+function updateOverlappedItem(session: Session): void {
   const { state, standingHeightM } = session.freePlay;
-  const item = findBrushedItem(state.centerOfMass, standingHeightM);
-  if (item && item !== session.brushedItem) {
+  const item = findOverlappedItem(state.centerOfMass, standingHeightM);
+  if (item && item !== session.overlappedItem) {
     triggerReaction(session, item);
   }
-  session.brushedItem = item;
+  session.overlappedItem = item;
 }
 
 function advanceCamera({ frame, framing, drag, freePlay }: Session): CameraTarget {
@@ -146,7 +146,7 @@ function stepSession(session: Session): void {
   const sample = readStepSample(state);
   const impact = session.detectImpact(sample, state.stepIndex);
   session.pendingCues.push(...session.detectMotionCues(impact));
-  updateBrushedItem(session);
+  updateOverlappedItem(session);
 
   session.previousFrame = frame;
   session.frame = {

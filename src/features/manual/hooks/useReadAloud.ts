@@ -1,35 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useServices } from '@/services/ServicesContext';
 
 /** Reading stops when the caller unmounts, its screen loses focus or the app is in the background. */
 export function useReadAloud(text: string) {
   const { speech } = useServices();
-  const navigation = useNavigation();
+  const isScreenActive = useIsScreenActive();
   const { language, resolvedLanguage = language } = useTranslation().i18n;
   const [isReading, setIsReading] = useState(false);
+  if (isReading && !isScreenActive) {
+    setIsReading(false);
+  }
 
   useEffect(() => {
-    if (!isReading) {
-      return;
+    if (isReading) {
+      return speech.speakText(text, resolvedLanguage, () => setIsReading(false));
     }
-    const endReading = () => setIsReading(false);
-    const stopUtterance = speech.speakText(text, resolvedLanguage, endReading);
-    const removeBlurListener = navigation.addListener('blur', endReading);
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') {
-        endReading();
-      }
-    });
-    return () => {
-      stopUtterance();
-      removeBlurListener();
-      appStateSubscription.remove();
-    };
-  }, [isReading, navigation, resolvedLanguage, speech, text]);
+  }, [isReading, resolvedLanguage, speech, text]);
 
   return { isReading, toggleReading: () => setIsReading(!isReading) };
 }

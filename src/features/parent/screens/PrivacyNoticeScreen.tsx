@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Cloud from 'lucide-react-native/icons/cloud';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -11,15 +12,9 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { PageIntroduction } from '@/components/PageIntroduction';
-import { useExitOnBackground } from '@/components/parent-gate/useExitOnBackground';
+import { ParentScreenLayout } from '@/components/ParentScreenLayout';
 import { TopicRow } from '@/components/TopicRow';
-import {
-  IconBadge,
-  ScreenHeader,
-  ScreenLayout,
-  ScrollContent,
-  SettingsGroup,
-} from '@/design-system';
+import { IconBadge, ScrollContent, SettingsGroup } from '@/design-system';
 import type { ScreenProps } from '@/navigation/routes';
 
 const BADGE_DIAMETER = 64;
@@ -33,19 +28,15 @@ const TOPICS = [
   { topicId: 'microphone', icon: Mic },
   { topicId: 'speech', icon: Speech },
   { topicId: 'backup', icon: Archive },
+  { topicId: 'retention', icon: Hourglass },
   { topicId: 'deletion', icon: Trash },
 ] as const;
 
 export function PrivacyNoticeScreen({ navigation }: ScreenProps<'PrivacyNotice'>) {
-  const { t } = useTranslation(['parent', 'common']);
-  useExitOnBackground();
+  const { t } = useTranslation('parent');
 
   return (
-    <ScreenLayout theme="parent" testID="PrivacyNoticeScreen">
-      <ScreenHeader
-        back={{ label: t('common:back'), onPress: navigation.goBack }}
-        title={t('privacy.title')}
-      />
+    <ParentScreenLayout testID="PrivacyNoticeScreen" title={t('privacy.title')}>
       <ScrollContent>
         <PageIntroduction
           illustration={<IconBadge icon={ShieldCheck} tone="primary" diameter={BADGE_DIAMETER} />}
@@ -63,6 +54,6 @@ export function PrivacyNoticeScreen({ navigation }: ScreenProps<'PrivacyNotice'>
           ))}
         </SettingsGroup>
       </ScrollContent>
-    </ScreenLayout>
+    </ParentScreenLayout>
   );
 }

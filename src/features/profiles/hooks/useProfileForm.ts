@@ -34,6 +34,10 @@ export function useProfileForm(
   const validation = validateNickname(fields.nickname);
   const isErrorDeferred = validation.status === 'empty' && refusedSaveCount === 0;
   const hasTypedText = fields.nickname !== initialFields.nickname;
+  const hasChanges =
+    hasTypedText ||
+    fields.avatarColor !== initialFields.avatarColor ||
+    fields.readingMode !== initialFields.readingMode;
 
   const saveProfile = () => {
     if (validation.status !== 'valid') {
@@ -45,10 +49,10 @@ export function useProfileForm(
     }
     hasSavedRef.current = true;
     const validFields = { ...fields, nickname: validation.value };
-    if (profile) {
-      profiles.editProfile(profile.id, validFields);
-    } else {
+    if (!profile) {
       profiles.createProfile(validFields);
+    } else if (hasChanges) {
+      profiles.editProfile(profile.id, validFields);
     }
     onSaved();
   };
@@ -58,10 +62,7 @@ export function useProfileForm(
     nicknameError: validation.status === 'valid' || isErrorDeferred ? undefined : validation,
     refusedSaveCount,
     hasTypedText,
-    hasChanges:
-      hasTypedText ||
-      fields.avatarColor !== initialFields.avatarColor ||
-      fields.readingMode !== initialFields.readingMode,
+    hasChanges,
     updateFields: (changes: Partial<ProfileFields>) =>
       setFields((currentFields) => ({ ...currentFields, ...changes })),
     saveProfile,

@@ -52,7 +52,7 @@ const GREETING_PERIOD_S = 5.5;
 const WAVE_PERIOD_S = 0.7;
 const HOVER_PERIOD_S = 2.1;
 
-export type GreetingScene = {
+type GreetingScene = {
   view: ViewTransform;
   robots: (RobotLayout & { art: RobotArt })[];
   groundPaint: SkPaint;

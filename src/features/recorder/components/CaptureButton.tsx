@@ -2,6 +2,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CountdownRing } from '@/components/CountdownRing';
 import {
   AttentionRings,
   CHILD_COLORS,
@@ -12,8 +13,9 @@ import {
   TapTarget,
   useWindowLayout,
 } from '@/design-system';
+import { MAX_SOUND_DURATION_MS } from '@/domain/records';
 
-import { CaptureCountdown } from './CaptureCountdown';
+import { RECORDER_COLORS } from '../scene/recorderColors';
 
 // Relative to the button's diameter.
 const RING_SCALE = 1.3;
@@ -28,7 +30,13 @@ export function CaptureButton({ isRecording, onStart, onStop }: Props) {
 
   return (
     <View style={[styles.ring, { width: RING_SCALE * diameter, height: RING_SCALE * diameter }]}>
-      {isRecording && <CaptureCountdown />}
+      {isRecording && (
+        <CountdownRing
+          durationMs={MAX_SOUND_DURATION_MS}
+          color={RECORDER_COLORS.teal}
+          trackColor={CHILD_COLORS.successSoft}
+        />
+      )}
       <View style={{ width: diameter, height: diameter }}>
         {!isRecording && <AttentionRings />}
         <TapTarget

@@ -9,6 +9,9 @@ import { appendInputLevel, computeWaveformLevels, createSilentLevels } from '../
 import type { CaptureStatus } from '../recorderStatus';
 import type { Meter } from './useMeter';
 
+/** Stop is ignored for this long, because the second tap of a double tap on Record lands on it. */
+export const MIN_CAPTURE_DURATION_MS = 500;
+
 /** `clip` is set only in the `review` status. */
 type CaptureState = { status: CaptureStatus; clip: PcmClip | null };
 
@@ -23,6 +26,7 @@ export function useCapture(meter: Meter) {
   const { microphone } = useServices();
   const [state, setState] = useState<CaptureState>({ status: 'ready', clip: null });
   const captureRef = useRef<Capture | null>(null);
+  const startTimeMsRef = useRef(0);
   const isRecording = state.status === 'recording';
 
   // React runs all cleanups of a commit before its effects, so the spoken prompt stops first.
@@ -37,6 +41,7 @@ export function useCapture(meter: Meter) {
       meter.showLevels(barLevels);
     });
     captureRef.current = capture;
+    startTimeMsRef.current = performance.now();
 
     void capture.result.then((result) => {
       if (captureRef.current === capture) {
@@ -52,9 +57,15 @@ export function useCapture(meter: Meter) {
     };
   }, [isRecording, meter, microphone]);
 
+  function stopCapture() {
+    if (performance.now() - startTimeMsRef.current >= MIN_CAPTURE_DURATION_MS) {
+      captureRef.current?.stop();
+    }
+  }
+
   return {
     ...state,
     startCapture: () => setState({ status: 'recording', clip: null }),
-    stopCapture: () => captureRef.current?.stop(),
+    stopCapture,
   };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ArenaPictogram } from '@/components/ArenaPictogram';
 import { Badge } from '@/components/Badge';
 import {
   AppText,
@@ -12,8 +13,7 @@ import {
 } from '@/design-system';
 import { listEarnedBadges } from '@/domain/listEarnedBadges';
 import type { TestResult } from '@/domain/records';
-
-import { ArenaIcon } from './ArenaIcon';
+import { truncateDistanceM } from '@/domain/truncateDistanceM';
 
 const BADGE_SCALE = 0.8;
 
@@ -23,10 +23,10 @@ export function LastTestSummary({ result }: Props) {
   const { t } = useTranslation(['arena', 'robotDetail']);
   const { sizes } = useWindowLayout();
   const hasLabels = useLabelVisibility();
+  const pictogramSize = sizes.icon + SPACING.sm;
   const badgeIds = listEarnedBadges(result);
   const arenaName = t(`arenas.${result.arenaId}`);
-  // Rounding up would show a badge's threshold for a run that fell short of it.
-  const distanceM = Math.floor(result.distanceM * 10) / 10;
+  const distanceM = truncateDistanceM(result.distanceM);
   const details = [
     arenaName,
     t('spokenDistance', { distanceM }),
@@ -53,7 +53,9 @@ export function LastTestSummary({ result }: Props) {
         </View>
       )}
       <View style={styles.run}>
-        <ArenaIcon arenaId={result.arenaId} size={sizes.icon + SPACING.xs} />
+        <View style={[styles.arena, { width: pictogramSize, height: pictogramSize }]}>
+          <ArenaPictogram arenaId={result.arenaId} />
+        </View>
         <View>
           <AppText variant="bodyStrong">{t('distance', { distanceM })}</AppText>
           {hasLabels && (
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: `${CHILD_COLORS.surface}B8`,
   },
   badges: { flexDirection: 'row', gap: SPACING.xxs },
+  arena: { overflow: 'hidden', borderRadius: SPACING.sm },
   run: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

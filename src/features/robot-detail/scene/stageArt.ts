@@ -21,7 +21,7 @@ import {
 
 import { LOW_PEDESTAL_SIZE, ROBOT_SPACE } from './stageLayout';
 
-export type StageArt = {
+type StageArt = {
   rays: Drawing;
   pedestal: Drawing;
   robot: StandingRobot;

@@ -41,10 +41,10 @@ export function SideDrawer({ onClose, children }: Props) {
     paddingBottom: insets.bottom,
   };
   // Keeps the gesture's default time limit, so that a resting palm does not close the drawer.
-  const scrimTap = Gesture.Tap().runOnJS(true).onStart(onClose);
+  const scrimTap = Gesture.Tap().withTestId('drawer-scrim').runOnJS(true).onStart(onClose);
 
   return (
-    <View style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onClose}>
+    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
       <GestureDetector gesture={scrimTap}>
         <Animated.View style={[styles.scrim, scrimStyle]} />
       </GestureDetector>

@@ -2,13 +2,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CountdownRing } from '@/components/CountdownRing';
 import { CHILD_COLORS, IconBadge, RADII, SHADOWS, TapTarget } from '@/design-system';
 import type { Robot } from '@/domain/records';
+import { UNDO_DURATION_MS } from '@/domain/robotRules';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 import { useDeletions } from '@/state/hooks';
 import { useStores } from '@/state/StoresProvider';
-
-import { CountdownRing } from './CountdownRing';
 
 const SIZES_CM = { button: 116, thumbnail: 72, badge: 46 };
 
@@ -30,7 +30,14 @@ export function UndoDeletionButton({ robot, scale }: Props) {
       onPress={() => robots.undoDeletion(robot.id)}
       style={[styles.button, { width: size, height: size }]}
     >
-      {deletion && <CountdownRing purgeAt={deletion.purgeAt} size={size} />}
+      {deletion && (
+        <CountdownRing
+          durationMs={UNDO_DURATION_MS}
+          deadline={deletion.purgeAt}
+          color={CHILD_COLORS.primary}
+          trackColor={CHILD_COLORS.surfaceMuted}
+        />
+      )}
       <RobotThumbnail
         parts={robot.parts}
         colorScheme={robot.colorScheme}

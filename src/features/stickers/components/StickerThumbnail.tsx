@@ -1,7 +1,7 @@
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 
-import type { StickerSubject } from '@/rendering/stickers/renderSticker';
 import { useWindowLayout } from '@/design-system';
+import type { StickerSubject } from '@/rendering/stickers/renderSticker';
 
 import { useStickerImage } from '../hooks/useStickerImage';
 import { StickerPlaceholder } from './StickerPlaceholder';

@@ -54,9 +54,9 @@ export function useStickerMaker(robot: Robot, viewRef: RefObject<StickerViewHand
     status,
     reportLoadError,
     setShareAnchor: sharing.setAnchor,
-    /** Ignored during a capture, whose image must match the record that is saved with it. */
+    /** Ignored while sending, because the captured image must match the selection at the press. */
     updateSelection(changes: Partial<StickerSelection>) {
-      if (status !== 'preparing') {
+      if (!sharing.isActive()) {
         sharing.clearFailure();
         setSelection((previous) => ({ ...previous, ...changes }));
       }

@@ -48,6 +48,8 @@ export function useStickerSharing(writeStickerFile: () => Promise<string>) {
   return {
     status,
     shareSticker,
+    /** True from a press of Send until the gate or the share sheet closes. */
+    isActive: () => isActiveRef.current,
     clearFailure: () => setStatus('idle'),
     setAnchor(anchor: ShareAnchor) {
       anchorRef.current = anchor;

@@ -1,7 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DottedBackground } from '@/components/DottedBackground';
 import { OverlayHeader } from '@/components/OverlayHeader';
@@ -19,6 +19,7 @@ import {
 import type { Robot } from '@/domain/records';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRequiredRobot } from '@/hooks/useRequiredRobot';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -49,14 +50,11 @@ function StickerMaker({ robot }: Props) {
   const closeList = () => setIsListOpen(false);
   const isOwnRobot = stockId === null;
   const hasFailed = maker.status === 'failed';
+  const failureMessage = hasFailed ? t('failure') : null;
 
   useSpokenPrompt(t('prompt'));
-  useSpokenPrompt(hasFailed ? t('failure') : null);
-  useEffect(() => {
-    if (hasFailed) {
-      AccessibilityInfo.announceForAccessibility(t('failure'));
-    }
-  }, [hasFailed, t]);
+  useSpokenPrompt(failureMessage);
+  useScreenReaderAnnouncement(failureMessage);
 
   const stickerList = (
     <StickerList

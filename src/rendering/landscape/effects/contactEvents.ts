@@ -17,6 +17,8 @@ export type Impact = {
 const MIN_SEPARATION_STEP_COUNT = 7;
 /** Limits the events of a robot with many feet. */
 const MIN_IMPACT_INTERVAL_STEPS = 5;
+/** Limits the rate of footstep sounds. */
+export const MIN_FOOTSTEP_INTERVAL_STEPS = 11;
 
 const MIN_LANDING_SPEED_MPS = 0.8;
 const FOOTSTEP_PUFF = { radiusCm: 7.5, driftCm: 20 };
@@ -33,7 +35,7 @@ export function isFootstep(skeleton: Skeleton, { contact }: Impact): boolean {
   return contact.slot === 'legs' && !isWheelContact(skeleton, contact);
 }
 
-/** Returns a function that takes each step's sample in order, and reports a body that meets the terrain. */
+/** Returns a function that takes each step's sample in order and reports a new terrain contact. */
 export function createImpactDetector(): (sample: StepSample, stepIndex: number) => Impact | null {
   const lastContactStepIndices = new Map<number, number>();
   let lastImpactStepIndex = 0;

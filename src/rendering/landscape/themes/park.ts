@@ -21,15 +21,15 @@ import {
   repeatRadially,
 } from '../shapes/primitives';
 
-const STOREY_HEIGHT_CM = 20;
+const FLOOR_HEIGHT_CM = 20;
 
-function createHouse(x: number, storeyCount: number, fill: LandscapeRole): LandscapeShape {
-  const top = -storeyCount * STOREY_HEIGHT_CM;
+function createHouse(x: number, floorCount: number, fill: LandscapeRole): LandscapeShape {
+  const top = -floorCount * FLOOR_HEIGHT_CM;
   const windows = Array.from(
-    { length: storeyCount },
-    (_, index) => `M-10 ${top + 12 + index * STOREY_HEIGHT_CM}v4m20-4v4`,
+    { length: floorCount },
+    (_, index) => `M-10 ${top + 12 + index * FLOOR_HEIGHT_CM}v4m20-4v4`,
   );
-  const roofHeight = storeyCount % 2 === 0 ? 20 : 0;
+  const roofHeight = floorCount % 2 === 0 ? 20 : 0;
   const walls = createRoundedPath(`M-22 0V${top}L0 ${top - roofHeight}L22 ${top}V0Z`, fill, 3);
   return placeShapes([walls, createStroke(windows.join(''), 'farDetail', 7)], x, 0);
 }

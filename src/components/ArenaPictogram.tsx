@@ -3,8 +3,7 @@ import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
 import type { ArenaId } from '@/domain/records';
 import { COMMON_COLORS } from '@/rendering/landscape/palette';
-
-import { ARENA_THEMES } from '../scene/arenaThemes';
+import { ARENA_THEMES } from '@/rendering/landscape/themes/arenaThemes';
 
 const { blue, coral, ink, pink, white, wood, woodShade, yellow, yellowShade } = COMMON_COLORS;
 const meadow = ARENA_THEMES.flat.colors;
