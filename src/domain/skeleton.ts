@@ -1,5 +1,6 @@
 import { getItem, sumBy } from './arrays';
 import { convertCollider, convertPoint, type Position, type SkeletonCollider } from './colliders';
+import { RADIANS_PER_DEGREE } from './math';
 import { findPart } from './partCatalog';
 import type { PartBody, PartDef } from './partDef';
 import { PLACEHOLDER_TORSO } from './placeholderTorso';
@@ -42,7 +43,6 @@ export type Skeleton = {
 export const NO_PARENT = -1;
 
 const ROOT_SOCKET: Socket = { bodyIndex: NO_PARENT, offset: { x: 0, y: 0 } };
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Keeps each arm on its own side of a mirrored torso. */
 const MIRRORED_SLOTS: Partial<Record<PlacementSlot, PlacementSlot>> = {
