@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { SkCanvas } from '@shopify/react-native-skia';
@@ -17,9 +17,9 @@ import { computeShowroomLayout } from '@/rendering/showroom/showroomLayout';
 
 import { drawMascot, MASCOT_FRAME_SIZE } from './art/drawMascot';
 import { loadHeadlessGraphics } from './art/headlessGraphics';
+import { loadFont } from './art/loadFont';
 
 const OUTPUT_DIRECTORY = 'assets/images/tv';
-const FONT_PATH = 'node_modules/@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf';
 /** Each image is drawn at this height and scaled to its size. */
 const DRAWING_HEIGHT = 400;
 /** Apple requires opaque images, so they are written without an alpha channel. */
@@ -51,13 +51,7 @@ function drawLogo(canvas: SkCanvas, graphics: Graphics, width: number): void {
     createFillPaint(graphics, CHILD_COLORS.text),
   );
 
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
-    Skia.Data.fromBytes(readFileSync(FONT_PATH)),
-  );
-  if (typeface === null) {
-    throw new Error(`cannot decode the font at ${FONT_PATH}`);
-  }
-  const font = Skia.Font(typeface, WORDMARK.fontSize);
+  const font = loadFont(graphics, '800ExtraBold', WORDMARK.fontSize);
   const textX = centerX - font.getTextWidth(APP_NAME) / 2;
   canvas.drawText(
     APP_NAME,

@@ -1,4 +1,4 @@
-// Usage: arenaFilmstrips.ts [--times 0,1.5,...] [--scale 0.6] [--output path] [--forces]
+// Usage: npm run inspect:arena -- [--times 0,1.5,...] [--scale 0.6] [--output path] [--forces]
 //   [build:arena[:previousBuild]]...
 // Writes one row of Test Arena frames for each pair. Times are seconds from the start of the run.
 import { parseArgs } from 'node:util';
@@ -64,7 +64,8 @@ async function main(): Promise<void> {
   const timesS = values.times.split(',').map(Number);
   const scale = Number(values.scale);
   const graphics = await loadHeadlessGraphics();
-  const cells = (positionals.length > 0 ? positionals : DEFAULT_PAIRS).flatMap((pair, index) =>
+  const pairs = positionals.length > 0 ? positionals : DEFAULT_PAIRS;
+  const cells = pairs.flatMap((pair, index) =>
     createRow(graphics, pair, index % COLOR_SCHEMES.length, {
       timesS,
       scale,

@@ -1,3 +1,5 @@
+// Usage: npm run inspect:catalog -- [filter] [seed]
+// Writes the sheets whose name contains `filter`: one for each slot, and one of random robots.
 import path from 'node:path';
 
 import { COLOR_SCHEMES } from '@/domain/colorSchemes';
@@ -13,8 +15,6 @@ import { createSeededRandom } from '@/simulation/seededRandom';
 
 import { loadHeadlessGraphics } from './headlessGraphics';
 import { writeGridImage } from './writeGridImage';
-
-// Usage: contactSheets.ts [filter] [seed]. Writes the sheets whose name contains `filter`.
 
 const OUTPUT_DIRECTORY = 'screenshots/parts';
 const RANDOM_ROBOT_COUNT = 48;

@@ -1,5 +1,8 @@
+// Usage: npm run inspect:illustrations -- [filter]
+// Writes the sheets whose name contains `filter`.
 import path from 'node:path';
 
+import { generateRandomParts } from '@/domain/generateRandomParts';
 import type { Illustration } from '@/domain/illustrations';
 import {
   getCoverIllustration,
@@ -7,7 +10,6 @@ import {
   getPageIllustration,
   MANUAL_PAGES,
 } from '@/domain/manual';
-import { generateRandomParts } from '@/domain/generateRandomParts';
 import { PART_CATEGORIES } from '@/domain/partDef';
 import { STICKER_POSES } from '@/domain/records';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
@@ -21,8 +23,6 @@ import { createSeededRandom } from '@/simulation/seededRandom';
 
 import { loadHeadlessGraphics } from './headlessGraphics';
 import { writeGridImage, type GridCell } from './writeGridImage';
-
-// Usage: illustrationSheets.ts [filter]. Writes the sheets whose name contains `filter`.
 
 const OUTPUT_DIRECTORY = 'screenshots/illustrations';
 const CELL_SIZE_PX = 400;

@@ -1,7 +1,10 @@
+// Usage: npm run inspect:part -- <partId>...
+// Writes one row of views for each part.
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
 import { COLOR_SCHEMES } from '@/domain/colorSchemes';
+import { DEGREES_PER_RADIAN } from '@/domain/math';
 import { getPart } from '@/domain/partCatalog';
 import type { PartDef } from '@/domain/partDef';
 import { computePose } from '@/domain/poses/computePose';
@@ -21,8 +24,6 @@ import { computeArtBounds } from '@/rendering/robot/robotBounds';
 
 import { loadHeadlessGraphics } from './headlessGraphics';
 import { writeGridImage, type GridCell } from './writeGridImage';
-
-// Usage: inspectParts.ts <partId>... Writes one row of views for each part.
 
 const CELL_SIZE_PX = 300;
 const FRAME = { left: 16, top: 16, right: CELL_SIZE_PX - 16, bottom: CELL_SIZE_PX - 16 };
@@ -85,7 +86,7 @@ function drawColliders(graphics: Graphics, canvas: SkCanvas, skeleton: Skeleton,
     const { x, y, angle } = getBodyTransform(pose, bodyIndex);
     canvas.save();
     canvas.translate(x, y);
-    canvas.rotate((angle * 180) / Math.PI, 0, 0);
+    canvas.rotate(angle * DEGREES_PER_RADIAN, 0, 0);
     for (const collider of colliders) {
       if (collider.type === 'circle') {
         canvas.drawCircle(collider.center.x, collider.center.y, collider.radius, paint);

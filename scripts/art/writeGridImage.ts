@@ -1,10 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createFillPaint } from '@/rendering/drawing/paths';
 import type { Graphics } from '@/rendering/graphics';
 import { rasterizeImage } from '@/rendering/rasterizeImage';
+
+import { loadFont } from './loadFont';
 
 export type GridCell = {
   label: string;
@@ -18,7 +20,6 @@ const BACKGROUND_COLOR = '#FFF4E4';
 const LABEL_COLOR = '#2D2245';
 const LABEL_FONT_SIZE_PX = 14;
 const LABEL_HEIGHT_PX = 22;
-const FONT_PATH = require.resolve('@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf');
 
 export function writeGridImage(
   graphics: Graphics,
@@ -27,9 +28,7 @@ export function writeGridImage(
   { columnCount, cellWidthPx, cellHeightPx }: GridLayout,
 ): void {
   const { Skia } = graphics;
-  const fontData = Skia.Data.fromBytes(new Uint8Array(readFileSync(FONT_PATH)));
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(fontData) ?? undefined;
-  const font = Skia.Font(typeface, LABEL_FONT_SIZE_PX);
+  const font = loadFont(graphics, '700Bold', LABEL_FONT_SIZE_PX);
   const labelPaint = createFillPaint(graphics, LABEL_COLOR);
   const rowHeightPx = cellHeightPx + LABEL_HEIGHT_PX;
   const heightPx = Math.ceil(cells.length / columnCount) * rowHeightPx;

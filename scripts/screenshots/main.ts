@@ -35,7 +35,7 @@ function localizeScenario(scenario: Scenario, locale: string): Scenario {
   return { ...scenario, name: `${scenario.name}-${locale}`, query: { ...scenario.query, locale } };
 }
 
-/** Contact sheets of the part catalogue are drawn in Node, without the preview. */
+/** Contact sheets of the part catalog are drawn in Node, without the preview. */
 function writeContactSheets(filter: string) {
   const scriptPath = require.resolve('../art/contactSheets');
   execFileSync(process.execPath, ['--import', 'tsx', scriptPath, filter], { stdio: 'inherit' });

@@ -1,10 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { startTouch } from '../../e2e/support/touch';
+import { SPRING_FRAME_MS, waitForBrowserFrame } from './waitForFrames';
 
-/** The longest frames that a scene's clock and a spring animation accept. */
+/** The longest frame that a scene's clock accepts. */
 const SCENE_FRAME_MS = 250;
-const SPRING_FRAME_MS = 64;
 const SCENE_SELECTOR = '[data-testid=ArenaScreen] canvas, [data-testid=FreePlayScreen] canvas';
 const CLOCK_START_TIME = '2026-03-14T09:00:00';
 const CLOCK_PAUSE_TIME = '2026-03-14T10:00:00';
@@ -38,10 +38,7 @@ async function stepFrames(page: Page, frameCount: number, frameDurationMs: numbe
 export async function advanceScene(page: Page, durationMs: number): Promise<void> {
   await setRasterizerDiscard(page, 'enable');
   await stepFrames(page, durationMs / SCENE_FRAME_MS, SCENE_FRAME_MS);
-  // Layout events follow the browser's real frames, which the stepped clock does not drive.
-  await page.evaluate(
-    'new Promise((resolve) => new ResizeObserver(() => resolve()).observe(document.body))',
-  );
+  await waitForBrowserFrame(page);
   await stepFrames(page, 3, SCENE_FRAME_MS);
   await stepFrames(page, 2, SPRING_FRAME_MS);
   await setRasterizerDiscard(page, 'disable');

@@ -23,7 +23,7 @@ const NO_CHANGES: CloudChanges = {
 };
 
 /** `pending` never responds, and `network` drops the connection. */
-export type ApiFault = ApiErrorCode | 'pending' | 'network';
+type ApiFault = ApiErrorCode | 'pending' | 'network';
 
 export type StubOptions = { isSignedIn?: boolean; fault?: ApiFault; faultyPath?: string };
 
@@ -46,13 +46,8 @@ export async function stubApi(page: Page, { isSignedIn, fault, faultyPath = '/' 
     await page.addInitScript((value) => localStorage.setItem('phone-credentials', value), json);
   }
   await page.route(`${API_URL}/**`, async (route) => {
-    if (
-      !fault ||
-      !route
-        .request()
-        .url()
-        .startsWith(API_URL + faultyPath)
-    ) {
+    const url = route.request().url();
+    if (!fault || !url.startsWith(API_URL + faultyPath)) {
       await sendSuccess(route);
     } else if (fault === 'network') {
       await route.abort();

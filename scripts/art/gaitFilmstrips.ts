@@ -1,3 +1,5 @@
+// Usage: npm run inspect:gait -- [--arena id] [--start step] [--interval steps] [partId,...]...
+// Writes one row for each build: a light robot with the named parts, by default each legs part.
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
@@ -22,9 +24,6 @@ import { runArenaTest } from '@/simulation/runArenaTest';
 
 import { loadHeadlessGraphics } from './headlessGraphics';
 import { writeGridImage, type GridCell } from './writeGridImage';
-
-// Usage: filmstrips.ts [--arena id] [--start step] [--interval steps] [partId[,partId...]]...
-// Writes one row for each build: a light robot with the named parts. The default is every legs part.
 
 const FRAME_COUNT = 10;
 const ROWS_PER_IMAGE = 5;
