@@ -1,5 +1,7 @@
 import colorSchemes from '@assets/colorSchemes.json';
 
+import { getItem } from './arrays';
+
 export const COLOR_ROLES = [
   'primary',
   'primaryShade',
@@ -42,9 +44,5 @@ export const COLOR_SCHEMES: readonly ColorScheme[] = COLOR_SCHEME_IDS.map((id) =
 }));
 
 export function getColorScheme(index: number): ColorScheme {
-  const colorScheme = COLOR_SCHEMES[index];
-  if (colorScheme === undefined) {
-    throw new RangeError(`color scheme index ${index} is outside 0..${COLOR_SCHEMES.length - 1}`);
-  }
-  return colorScheme;
+  return getItem(COLOR_SCHEMES, index);
 }

@@ -13,8 +13,8 @@ function compareByCreation(first: Robot, second: Robot): number {
 export function assignDisplaySlots(robots: readonly Robot[]): Robot[] {
   const robotsBySlot = new Map<number, Robot>();
   for (const robot of robots) {
-    const occupant = robotsBySlot.get(robot.showroomSlot);
-    if (!occupant || compareByCreation(robot, occupant) < 0) {
+    const currentRobot = robotsBySlot.get(robot.showroomSlot);
+    if (!currentRobot || compareByCreation(robot, currentRobot) < 0) {
       robotsBySlot.set(robot.showroomSlot, robot);
     }
   }

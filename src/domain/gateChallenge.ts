@@ -1,8 +1,8 @@
 import { getItem } from './arrays';
 
 export const GATE_HOLD_DURATION_MS = 2000;
+export const GATE_STEP_COUNT = 2;
 
-const STEP_COUNT = 2;
 const SHAPES = ['dot', 'square', 'triangle'] as const;
 const SHAPE_COUNTS = [1, 2, 3, 4] as const;
 const COLORS = ['red', 'yellow', 'green', 'blue'] as const;
@@ -43,7 +43,7 @@ function generateStep(nextRandom: () => number): GateStep {
 
 /** `nextRandom` returns a uniform value in [0, 1). */
 export function generateGateChallenge(nextRandom: () => number): GateChallenge {
-  return Array.from({ length: STEP_COUNT }, () => generateStep(nextRandom));
+  return Array.from({ length: GATE_STEP_COUNT }, () => generateStep(nextRandom));
 }
 
 /** Returns `incomplete` until every step has an answer, also after a wrong one. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { mechanismSchema } from './mechanisms';
-import { pointSchema, shapeSchema } from './shapes';
+import { boxSchema, pointSchema, shapeSchema } from './shapes';
 import { PART_SLOTS, PLACEMENT_SLOTS } from './slots';
 import { VOICE_IDS } from './voices';
 
@@ -64,16 +64,13 @@ export type MotorRole = Extract<z.infer<typeof jointSchema>, { type: 'motor' }>[
 
 const colliderSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('circle'), center: pointSchema, radius: positive }),
-  z.strictObject({
-    type: z.literal('rect'),
-    box: z.tuple([z.number(), z.number(), positive, positive]),
-  }),
+  z.strictObject({ type: z.literal('rect'), box: boxSchema }),
   /** Convex, in either winding order. */
   z.strictObject({ type: z.literal('polygon'), points: z.array(pointSchema).min(3).max(8) }),
 ]);
 export type PartCollider = z.infer<typeof colliderSchema>;
 
-/** A smooth shell slides out from under a fallen robot. Feet and wheels set their own grip. */
+/** Low, so that a fallen robot slides on its other bodies. Feet and wheels override it. */
 const DEFAULT_FRICTION = 0.03;
 
 const bodySchema = z.strictObject({

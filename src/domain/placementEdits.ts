@@ -15,12 +15,12 @@ export function removePart(parts: Placements, slot: PlacementSlot): Placements {
   return parts.filter((placement) => placement.slot !== slot);
 }
 
-/** Replaces the occupant of `placement.slot`, if there is one. */
+/** Replaces the placement in `placement.slot`, if there is one. */
 export function placePart(parts: Placements, placement: PartPlacement): Placements {
   return [...removePart(parts, placement.slot), placement];
 }
 
-/** Empties `fromSlot` and replaces the occupant of `toSlot`. */
+/** Empties `fromSlot` and replaces the placement in `toSlot`. */
 export function movePart(
   parts: Placements,
   fromSlot: PlacementSlot,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { COLOR_SCHEME_IDS } from './colorSchemes';
 import { partPlacementSchema } from './slots';
 import { timestampSchema } from './timestamps';
 import { countCodePoints, MAX_NICKNAME_LENGTH, MAX_ROBOT_NAME_LENGTH } from './typedText';
@@ -18,10 +19,7 @@ export type StickerPose = (typeof STICKER_POSES)[number];
 
 export const MAX_SOUND_DURATION_MS = 5000;
 
-/** Upper bound of `avatarColor` and `colorScheme`. */
-const MAX_COLOR_INDEX = 8;
-
-const colorIndexSchema = z.int().min(0).max(MAX_COLOR_INDEX);
+const colorIndexSchema = z.int().min(0).lt(COLOR_SCHEME_IDS.length);
 
 /**
  * Checks only the length. Characters are checked when they are typed, because the set of letters
@@ -97,7 +95,6 @@ export const stickerSchema = z.object({
   pose: z.enum(STICKER_POSES),
   imagePath: relativePathSchema,
 });
-export type Sticker = z.infer<typeof stickerSchema>;
 
 export const gateStateSchema = z.object({
   failures: z.int().min(0),

@@ -8,11 +8,17 @@ export const pointSchema = z.tuple([z.number(), z.number()]);
 export type Point = z.infer<typeof pointSchema>;
 
 const radiusSchema = z.number().positive();
+/** x, y, width, height. */
+export const boxSchema = z.tuple([
+  z.number(),
+  z.number(),
+  z.number().positive(),
+  z.number().positive(),
+]);
 
 const rectSchema = z.strictObject({
   type: z.literal('rect'),
-  /** x, y, width, height. */
-  box: z.tuple([z.number(), z.number(), z.number().positive(), z.number().positive()]),
+  box: boxSchema,
   radius: radiusSchema.optional(),
 });
 const circleSchema = z.strictObject({

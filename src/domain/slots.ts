@@ -30,7 +30,7 @@ export const MATCHING_SLOTS: Record<PartSlot, readonly [PlacementSlot, ...Placem
 const MAX_PART_ID_LENGTH = 64;
 
 export const partPlacementSchema = z.object({
-  // Any id is valid, because a record may come from a version with a larger catalogue.
+  // Any id is valid, because a record may come from a version with a larger catalog.
   partId: z.string().min(1).max(MAX_PART_ID_LENGTH),
   slot: z.enum(PLACEMENT_SLOTS),
   flipped: z.boolean(),

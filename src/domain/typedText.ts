@@ -13,8 +13,8 @@ type TextValidation = { status: 'valid'; value: string } | TextValidationError;
 const INVISIBLE_PATTERN =
   /[\u00AD\u061C\u115F\u1160\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\u3164\uFFA0]/g;
 
-/** A code point with its marks and the joiners that Persian and Indic spelling need. */
-const CHARACTER_PATTERN = /.[\p{M}\p{Join_Control}]*/gu;
+/** A flag, or a code point with its marks and the joiners that Persian and Indic spelling need. */
+const CHARACTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.[\p{M}\p{Join_Control}]*/gu;
 const ALPHANUMERIC_PATTERN = /^[\p{L}\p{Nd}]/u;
 /** The two marks that turn a letter or digit into an emoji. */
 const EMOJI_MARK_PATTERN = /\uFE0F|\u20E3/;
@@ -41,7 +41,9 @@ function validateText(input: string, maxLength: number, symbols: Set<string>): T
   if (!characters) {
     return { status: 'empty' };
   }
-  const character = characters.find((other) => !isAlphanumeric(other) && !symbols.has(other));
+  const character = characters.find(
+    (candidate) => !isAlphanumeric(candidate) && !symbols.has(candidate),
+  );
   if (character !== undefined) {
     return { status: 'invalidCharacter', character };
   }

@@ -14,7 +14,7 @@ const robotsArbitrary = fc.array(
     ),
 );
 
-test('gives a contested slot to the earliest robot and the lowest free one to the other', () => {
+test('gives a duplicated slot to the earliest robot and the lowest free one to the other', () => {
   const laterRobot = createTestRobot({ showroomSlot: 3, createdAt: '2026-03-15T09:00:00.000Z' });
   const earlierRobot = createTestRobot({ showroomSlot: 3 });
   const firstRobot = createTestRobot({ showroomSlot: 0 });

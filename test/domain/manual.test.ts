@@ -1,3 +1,4 @@
+import { createPropShape } from '@/domain/illustrations';
 import {
   CHAPTER_IDS,
   getChapterCoverPage,
@@ -10,7 +11,6 @@ import {
   PRINCIPLE_IDS,
   TOOL_IDS,
 } from '@/domain/manual';
-import { createPropShape } from '@/domain/illustrations';
 import type { MechanismType } from '@/domain/mechanisms';
 import { PART_CATALOG } from '@/domain/partCatalog';
 import { PART_CATEGORIES, type PartCategory } from '@/domain/partDef';
@@ -84,7 +84,7 @@ describe('the claims of the gizmo pages', () => {
     expect(otherParts.map(({ id }) => id)).toEqual([]);
   });
 
-  test('most exoskeleton parts make the legs stronger', () => {
+  test('most exoskeleton parts have a torque boost', () => {
     const parts = listCategoryParts('exoskeleton');
 
     const boostingParts = parts.filter(({ mechanisms }) =>
@@ -94,7 +94,7 @@ describe('the claims of the gizmo pages', () => {
     expect(boostingParts.length).toBeGreaterThan(parts.length / 2);
   });
 
-  test('no decoration pushes or lifts', () => {
+  test('no decor part has thrust or a mechanism', () => {
     const activeParts = listCategoryParts('decor').filter(
       ({ thrust, mechanisms }) => thrust > 0 || mechanisms.length > 0,
     );

@@ -20,9 +20,9 @@ test('has at least 100 parts', () => {
 });
 
 test.each(PART_CATEGORIES)('has at least 6 parts in the category %s', (category) => {
-  expect(PART_CATALOG.filter((part) => part.category === category).length).toBeGreaterThanOrEqual(
-    6,
-  );
+  const parts = PART_CATALOG.filter((part) => part.category === category);
+
+  expect(parts.length).toBeGreaterThanOrEqual(6);
 });
 
 test('gives every part outside the decor category a mechanism or thrust', () => {

@@ -23,7 +23,7 @@ describe('placePart', () => {
     expect(placePart([HEAD], LEFT_CLAW)).toEqual([HEAD, LEFT_CLAW]);
   });
 
-  test('replaces the occupant of a filled slot', () => {
+  test('replaces the placement in a filled slot', () => {
     expect(placePart([HEAD], OTHER_HEAD)).toEqual([OTHER_HEAD]);
   });
 
@@ -43,7 +43,7 @@ test('removing the torso leaves the other parts in their slots', () => {
 });
 
 describe('movePart', () => {
-  test('empties the source and replaces the occupant of the destination', () => {
+  test('empties the source and replaces the placement in the destination', () => {
     expect(movePart([LEFT_CLAW, RIGHT_MAGNET], 'armL', 'armR')).toEqual([RIGHT_CLAW]);
   });
 

@@ -21,6 +21,12 @@ test.each<[string, Partial<Robot>]>([
   expect(robotSchema.safeParse(createTestRobot(fields)).success).toBe(false);
 });
 
+test('accepts a robot with a name of 20 characters and colorScheme 8', () => {
+  const robot = createTestRobot({ name: 'a'.repeat(20), colorScheme: 8 });
+
+  expect(robotSchema.parse(robot)).toEqual(robot);
+});
+
 test('accepts a deleted robot without parts', () => {
   const tombstone = createTestRobot({ deleted: true, parts: [] });
 
@@ -31,6 +37,12 @@ test('measures a nickname in code points', () => {
   const profile = createTestProfile({ nickname: '𠮷'.repeat(12) });
 
   expect(profileSchema.parse(profile)).toEqual(profile);
+});
+
+test('accepts a sound of exactly 5,000 ms', () => {
+  const sound = createTestSound(createTestRobot(), { durationMs: 5000 });
+
+  expect(soundSchema.parse(sound)).toEqual(sound);
 });
 
 test.each<[string, Partial<Sound>]>([

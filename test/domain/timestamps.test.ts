@@ -2,6 +2,8 @@ import { getCurrentTimestamp, getNextUpdatedAt, getRemainingMs } from '@/domain/
 
 const PREVIOUS = '2026-03-14T09:00:00.000Z';
 
+afterEach(() => jest.useRealTimers());
+
 test('formats the current time in UTC with milliseconds', () => {
   jest.useFakeTimers({ now: new Date('2026-03-14T11:00:00+02:00') });
 

@@ -34,6 +34,7 @@ describe('validateNickname', () => {
 
   test.each([
     ['Mia🤖', '🤖'],
+    ['Mia 🇪🇸', '🇪🇸'],
     ['Mia!', '!'],
     ['Mia 1\uFE0F\u20E3', '1\uFE0F\u20E3'],
     ['\u2139\uFE0F', '\u2139\uFE0F'],

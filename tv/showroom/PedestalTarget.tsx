@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PedestalLabel } from '@/components/PedestalLabel';
-import { listEarnedBadges } from '@/domain/listEarnedBadges';
+import { listEarnedBadges } from '@/domain/badges';
 import type { Robot } from '@/domain/records';
 import { useRobotVoice } from '@/hooks/useRobotVoice';
 import type { RobotVoice } from '@/services/audio/AudioPlayback';

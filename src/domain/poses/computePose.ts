@@ -1,4 +1,5 @@
 import { getItem } from '../arrays';
+import { FULL_TURN_RAD } from '../math';
 import { composeTransform, type BodyTransform, type Pose } from './pose';
 import type { Posture } from './posture';
 import type { Rig, RigBody } from './rig';
@@ -12,7 +13,7 @@ function computeJointValue(body: RigBody, posture: Posture): number {
     value += (posture[channelGain[0]] ?? 0) * channelGain[1];
   }
   if (body.waveLag !== null) {
-    const phaseRad = 2 * Math.PI * ((posture.wavePhase ?? 0) - body.waveLag);
+    const phaseRad = FULL_TURN_RAD * ((posture.wavePhase ?? 0) - body.waveLag);
     value += (posture.waveAmplitude ?? 0) * Math.sin(phaseRad);
   }
   return value;

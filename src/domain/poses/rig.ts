@@ -115,10 +115,10 @@ function listGains(skeleton: Skeleton, body: SkeletonBody): ChannelGain[] {
     case 'slider':
       return [['crouch', joint.travel / CENTIMETERS_PER_METER]];
     case 'wheel': {
-      const reaches = body.colliders
+      const radiiM = body.colliders
         .flatMap(listSupportPoints)
         .map(({ x, y, radiusM }) => Math.hypot(x, y) + radiusM);
-      return [['offsetX', -1 / Math.max(...reaches)]];
+      return [['offsetX', -1 / Math.max(...radiiM)]];
     }
     case 'motor':
       return listMotorGains(skeleton, body, joint.role);

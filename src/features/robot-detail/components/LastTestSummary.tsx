@@ -11,7 +11,7 @@ import {
   useLabelVisibility,
   useWindowLayout,
 } from '@/design-system';
-import { listEarnedBadges } from '@/domain/listEarnedBadges';
+import { listEarnedBadges } from '@/domain/badges';
 import type { TestResult } from '@/domain/records';
 import { truncateDistanceM } from '@/domain/truncateDistanceM';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PedestalLabel } from '@/components/PedestalLabel';
 import { TapTarget } from '@/design-system';
-import { listEarnedBadges } from '@/domain/listEarnedBadges';
+import { listEarnedBadges } from '@/domain/badges';
 import type { Robot } from '@/domain/records';
 import { PEDESTAL_DEPTH_CM } from '@/rendering/showroom/recordPedestal';
 import {
