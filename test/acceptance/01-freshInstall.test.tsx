@@ -6,13 +6,13 @@ import { pressButton } from '../support/userActions';
 // With real timers the picker's animation would run a frame every millisecond.
 jest.useFakeTimers();
 
-test('a fresh install shows only the "+" tile', async () => {
+test('check 1: a fresh install shows only the "+" tile', async () => {
   await renderApp();
 
   expect(screen.getByRole('button')).toHaveAccessibleName('Add a builder');
 });
 
-test('tapping the "+" tile shows the parent gate', async () => {
+test('check 1: tapping the "+" tile shows the parent gate', async () => {
   await renderApp();
 
   await pressButton('Add a builder');

@@ -10,7 +10,7 @@ import { pressButton } from '../support/userActions';
 
 afterEach(uninstallFakeFrameClock);
 
-test('a robot whose wings lift more than its weight earns flew and not tipped in the sky arena', async () => {
+test('check 4: wings with thrust above weight earn flew and not tipped in the sky arena', async () => {
   const parts = createPlacements({
     head: 'head-screen',
     torso: 'torso-egg',

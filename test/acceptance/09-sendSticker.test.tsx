@@ -30,14 +30,14 @@ async function pressSendFromDetail() {
   return services;
 }
 
-test('Send shows the gate before any share sheet', async () => {
+test('check 9: Send shows the gate before any share sheet', async () => {
   const services = await pressSendFromDetail();
 
   expect(screen.getByTestId('gate-instruction')).toBeOnTheScreen();
   expect(services.shareSheet.sharedUris).toEqual([]);
 });
 
-test('after the gate the share sheet carries a transparent image of the robot', async () => {
+test('check 9: after the gate the share sheet carries a transparent image of the robot', async () => {
   const services = await pressSendFromDetail();
 
   await passParentGate();

@@ -9,27 +9,44 @@ import { pressButton } from '../support/userActions';
 
 afterEach(uninstallFakeFrameClock);
 
-test('check 10: in airplane mode a robot is built, tested and danced, and the cloud icon shows pending', async () => {
+/** Ends on Robot Detail. */
+async function buildRobotOffline() {
   const { services } = await renderWithCloud({
     isSignedIn: true,
     profiles: [createTestProfile()],
     route: { name: 'Showroom', params: {} },
   });
   await act(async () => services.networkMonitor.setConnected(false));
+  services.cloudApi.setFault('network');
   services.cloudApi.requests.length = 0;
-
   await pressButton('New robot');
   await tapTile('Bodies', 'Boiler');
   await tapTile('Legs', 'Plodders');
   await pressButton('Save');
-  await pressButton('Test');
-  await pressButton('Go!');
-  await advanceTime(COUNTDOWN_DURATION_MS + RUN_DURATION_MS);
-  expect(screen.getByRole('img', { name: 'Walked' })).toBeOnTheScreen();
-  await pressButton('Back');
-  await pressButton('Dance');
+  return services;
+}
 
-  expect(screen.getByRole('button', { name: /is dancing$/ })).toBeOnTheScreen();
-  expect(screen.getByRole('img', { name: 'Cloud copy: pending' })).toBeOnTheScreen();
-  expect(services.cloudApi.requests).toEqual([]);
+describe('check 10: in airplane mode', () => {
+  test('a robot is built, tested and danced without a request', async () => {
+    const { audioPlayback, cloudApi } = await buildRobotOffline();
+
+    await pressButton('Test');
+    await pressButton('Go!');
+    await advanceTime(COUNTDOWN_DURATION_MS + RUN_DURATION_MS);
+    expect(screen.getByRole('img', { name: 'Walked' })).toBeOnTheScreen();
+    await pressButton('Back');
+    await pressButton('Dance');
+
+    expect(screen.getByRole('button', { name: /is dancing$/ })).toBeOnTheScreen();
+    expect(audioPlayback.state.activeMusicId).not.toBeNull();
+    expect(cloudApi.requests).toEqual([]);
+  });
+
+  test('the cloud icon shows pending during play', async () => {
+    await buildRobotOffline();
+
+    await pressButton('Dance');
+
+    expect(screen.getByRole('img', { name: 'Cloud copy: pending' })).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,8 @@ import { Children, isValidElement, type ReactNode } from 'react';
 
 import type { StickerCapture } from '@/services/sharing/StickerCapture';
 
+import { createPauseControl } from './createPauseControl';
+
 type CaptureFault = 'failed' | 'blank';
 
 export type FakeStickerCapture = StickerCapture & {
@@ -28,11 +30,11 @@ function getChildImageBase64(view: unknown): string {
 /** Returns the PNG that the captured view displays, without its other children. */
 export function createFakeStickerCapture(): FakeStickerCapture {
   let captureFault: CaptureFault | null = null;
-  let resumption = Promise.resolve();
+  const { startPause, waitUntilResumed } = createPauseControl();
 
   return {
     async capturePng(view) {
-      await resumption;
+      await waitUntilResumed();
       if (captureFault === 'failed') {
         throw new Error('The view cannot be captured');
       }
@@ -42,12 +44,6 @@ export function createFakeStickerCapture(): FakeStickerCapture {
     setFault(fault) {
       captureFault = fault;
     },
-    pause() {
-      let resume = () => {};
-      resumption = new Promise((resolve) => {
-        resume = resolve;
-      });
-      return resume;
-    },
+    pause: startPause,
   };
 }

@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
+import { createPauseControl } from './createPauseControl';
+
 export type FakeStorage = KeyValueStorage & {
   /** The stored values by key. */
   rows: Map<string, string>;
@@ -15,10 +17,10 @@ export function createFakeStorage(initialRows: Iterable<[string, string]> = []):
   const rows = new Map(initialRows);
   let readError: Error | null = null;
   let writeError: Error | null = null;
-  let resumed = Promise.resolve();
+  const { startPause, waitUntilResumed } = createPauseControl();
 
   async function beginOperation(error: Error | null) {
-    await resumed;
+    await waitUntilResumed();
     if (error) {
       throw error;
     }
@@ -48,12 +50,6 @@ export function createFakeStorage(initialRows: Iterable<[string, string]> = []):
     setWriteError(error) {
       writeError = error;
     },
-    pause() {
-      let resume: () => void;
-      resumed = new Promise((resolve) => {
-        resume = resolve;
-      });
-      return () => resume();
-    },
+    pause: startPause,
   };
 }

@@ -34,7 +34,9 @@ test.each([
 test('rejects a TV bundle with a native package that the TV does not link', () => {
   const bundle = createTestBundle('tv', 'node_modules/expo-camera/index.js');
 
-  expect(findBundleViolations(bundle, ['expo-camera'])).toHaveLength(1);
+  expect(findBundleViolations(bundle, ['expo-camera'])).toEqual([
+    'contains node_modules/expo-camera/index.js',
+  ]);
 });
 
 test('rejects a phone bundle one byte above 7.5 MB', () => {

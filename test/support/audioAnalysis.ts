@@ -18,12 +18,12 @@ export function decodeWav(bytes: Uint8Array): PcmClip {
 
 /** The amplitude of the sinusoid at `frequencyHz`: one bin of a Fourier transform. */
 export function measureAmplitude({ samples, sampleRateHz }: PcmClip, frequencyHz: number): number {
-  const angleStep = (2 * Math.PI * frequencyHz) / sampleRateHz;
+  const angleStepRad = (2 * Math.PI * frequencyHz) / sampleRateHz;
   let real = 0;
   let imaginary = 0;
   samples.forEach((sample, index) => {
-    real += sample * cos(angleStep * index);
-    imaginary += sample * sin(angleStep * index);
+    real += sample * cos(angleStepRad * index);
+    imaginary += sample * sin(angleStepRad * index);
   });
   return (2 * Math.hypot(real, imaginary)) / samples.length;
 }

@@ -6,9 +6,9 @@ export function createTestTone({
   durationMs = 1000,
   sampleRateHz = 48_000,
 } = {}): PcmClip {
-  const angleStep = (2 * Math.PI * frequencyHz) / sampleRateHz;
+  const angleStepRad = (2 * Math.PI * frequencyHz) / sampleRateHz;
   const samples = new Float32Array(getSampleCount(durationMs, sampleRateHz)).map(
-    (_, index) => amplitude * Math.sin(angleStep * index),
+    (_, index) => amplitude * Math.sin(angleStepRad * index),
   );
   return { samples, sampleRateHz };
 }

@@ -6,7 +6,7 @@ import { generateTestId } from '../fakes/createFakeIdGenerator';
 
 export const TEST_TIMESTAMP = '2026-03-14T09:00:00.000Z';
 
-/** The default `partId` is not in the catalogue, so drawing and simulation skip it. */
+/** The default `partId` is not in the catalog, so drawing and simulation skip it. */
 export function createTestPlacement(slot: PlacementSlot, partId = `test-${slot}`): PartPlacement {
   return { partId, slot, flipped: false };
 }

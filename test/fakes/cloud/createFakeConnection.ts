@@ -1,5 +1,6 @@
 import type { CloudApi, CloudFailureReason, CloudResult } from '@/services/api/CloudApi';
 
+import { createPauseControl } from '../createPauseControl';
 import { createFailure } from './cloudResults';
 
 export type CloudMethod = Exclude<keyof CloudApi, 'getPageUrl'>;
@@ -23,7 +24,7 @@ export type ConnectionControls = {
 export function createFakeConnection() {
   let activeFault: CloudFault | null = null;
   let faultyMethod: CloudMethod | undefined;
-  let resumed = Promise.resolve();
+  const { startPause, waitUntilResumed } = createPauseControl();
 
   const controls: ConnectionControls = {
     requests: [],
@@ -31,13 +32,7 @@ export function createFakeConnection() {
       activeFault = fault;
       faultyMethod = method;
     },
-    pauseResponses() {
-      let resumeResponses: () => void;
-      resumed = new Promise((resolve) => {
-        resumeResponses = resolve;
-      });
-      return () => resumeResponses();
-    },
+    pauseResponses: startPause,
   };
 
   async function sendRequest<Value>(
@@ -48,7 +43,7 @@ export function createFakeConnection() {
     const fault = (faultyMethod ?? method) === method ? activeFault : null;
     const isApplied = fault === null || fault === 'lostResponse';
     const result = isApplied ? applyRequest() : createFailure(fault);
-    await resumed;
+    await waitUntilResumed();
     return fault === 'lostResponse' ? createFailure('timeout') : result;
   }
 
