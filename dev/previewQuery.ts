@@ -19,7 +19,7 @@ const previewQuerySchema = z
     locale: z.string(),
     /** Makes every storage read, or every write, fail. */
     storage: z.enum(['unreadable', 'full']),
-    /** Makes the microphone refuse permission, hear nothing or be interrupted. */
+    /** Makes the microphone deny permission, capture silence or be interrupted. */
     microphone: z.enum(['denied', 'blocked', 'silent', 'interrupted']),
     /** Makes the capture of a sticker fail or never end. */
     capture: z.enum(['failed', 'pending']),

@@ -1,23 +1,37 @@
+import { z } from 'zod';
+
+import type { PreviewQuery } from '../dev/previewQuery';
+import { VIEWPORTS } from './support/browser';
 import { openPreview } from './support/preview';
-import { playRandomly, returnToProfilePicker } from './support/randomPlay';
+import { performRandomActions, returnToProfilePicker } from './support/randomPlay';
 import { expect, test } from './support/test';
 
-const SEEDS = (process.env.RANDOM_PLAY_SEEDS ?? '1').split(',').map(Number);
-const ACTION_COUNT = Number(process.env.RANDOM_PLAY_ACTION_COUNT ?? 60);
+const settings = z
+  .object({
+    RANDOM_PLAY_SEEDS: z.string().default('1'),
+    RANDOM_PLAY_ACTION_COUNT: z.coerce.number().default(60),
+    RANDOM_PLAY_START: z.enum(['robot', 'freshInstall', 'parentArea']).default('robot'),
+    RANDOM_PLAY_SIZE: z.enum(['small', 'phone', 'landscape', 'portrait']).default('phone'),
+  })
+  .parse(process.env);
 
-// Still scenes keep software rendering fast enough for rapid taps.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+const START_QUERIES: Record<typeof settings.RANDOM_PLAY_START, PreviewQuery> = {
+  robot: { sample: true, profile: 'Theo', screen: 'RobotDetail', robot: 'Beep' },
+  freshInstall: {},
+  parentArea: { sample: true, screen: 'ParentArea' },
+};
 
-for (const seed of SEEDS) {
+test.use({
+  viewport: VIEWPORTS[settings.RANDOM_PLAY_SIZE],
+  // Still scenes keep software rendering fast enough for rapid taps.
+  contextOptions: { reducedMotion: 'reduce' },
+});
+
+for (const seed of settings.RANDOM_PLAY_SEEDS.split(',').map(Number)) {
   test(`random touches with seed ${seed} cause no error and no dead end`, async ({ page }) => {
-    await openPreview(page, {
-      sample: true,
-      profile: 'Theo',
-      screen: 'RobotDetail',
-      robot: 'Beep',
-    });
+    await openPreview(page, START_QUERIES[settings.RANDOM_PLAY_START]);
 
-    await playRandomly(page, seed, ACTION_COUNT);
+    await performRandomActions(page, seed, settings.RANDOM_PLAY_ACTION_COUNT);
     await returnToProfilePicker(page);
 
     await expect(page.getByTestId('ProfilePickerScreen')).toBeVisible();

@@ -33,19 +33,19 @@ function startBuffer(buffer: AudioBuffer, isLooping: boolean, listener: ChannelL
     listener.onPosition?.(((context.currentTime - startTimeS) % buffer.duration) * MS_PER_SECOND);
   }, POSITION_INTERVAL_MS);
 
-  function stop() {
+  function stopBuffer() {
     clearInterval(intervalId);
     sourceNode.onended = null;
     sourceNode.stop();
   }
 
   sourceNode.onended = () => {
-    stop();
+    stopBuffer();
     listener.onFinish?.();
   };
   sourceNode.connect(gainNode).connect(context.destination);
   sourceNode.start();
-  return { gain: gainNode.gain, stop };
+  return { gain: gainNode.gain, stopBuffer };
 }
 
 /**
@@ -57,14 +57,14 @@ export function createPreviewChannel({ isLooping }: { isLooping: boolean }): Aud
   let playback: ReturnType<typeof startBuffer> | null = null;
   let currentVolume = 1;
 
-  function stop() {
+  function stopPlayback() {
     latestRequestId += 1;
-    playback?.stop();
+    playback?.stopBuffer();
     playback = null;
   }
 
   async function startPlayback(source: ChannelSource, listener: ChannelListener) {
-    stop();
+    stopPlayback();
     const requestId = latestRequestId;
     const buffer = await loadBuffer(source);
     if (requestId !== latestRequestId) {
@@ -87,7 +87,7 @@ export function createPreviewChannel({ isLooping }: { isLooping: boolean }): Aud
     },
     // Nothing outside the page pauses a Web Audio source.
     resume() {},
-    stop,
+    stop: stopPlayback,
     setVolume(volume) {
       currentVolume = volume;
       if (playback) {

@@ -11,7 +11,7 @@ export const previewShareSheet: ShareSheet = {
     dialog.innerHTML = `
       <form method="dialog" style="display: grid; gap: 12px">
         <img alt="Shared image" src="${fileUri}" width="280" style="background: ${CHECKERBOARD}">
-        <button style="height: 48px">Close</button>
+        <button aria-label="Close" style="height: 48px">Close</button>
       </form>`;
     document.body.append(dialog);
     dialog.showModal();

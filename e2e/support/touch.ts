@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-type Point = { x: number; y: number };
+export type Point = { x: number; y: number };
 
 /** A position in the viewport, or an element whose center is meant. */
 type TouchTarget = Point | Locator;

@@ -1,12 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { PreviewQuery } from '../../dev/previewQuery';
+import { GATE_STEP_COUNT } from '../../src/domain/gateChallenge';
 import { findGateCard } from './parentGate';
 import { loadPreview } from './preview';
 
 const KEYPAD = { layout: '123456789 0 ', columnCount: 3 };
 const GATE_COLUMN_COUNT = 4;
-const GATE_STEP_COUNT = 2;
 
 export async function openTvPreview(page: Page, query: PreviewQuery = {}): Promise<void> {
   await loadPreview(page, '/tv', query);
