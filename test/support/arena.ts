@@ -19,6 +19,7 @@ type ArenaOptions = {
   readingMode?: ReadingMode;
   languageTag?: string;
   frameDurationMs?: number;
+  hasPreviousScreens?: boolean;
 };
 
 /** Opens the Test Arena of one saved robot, on a fake frame clock. */
@@ -27,6 +28,7 @@ export async function renderArena({
   readingMode = 'text',
   languageTag = 'en-GB',
   frameDurationMs,
+  hasPreviousScreens,
   ...routeParams
 }: ArenaOptions = {}) {
   installFakeFrameClock(frameDurationMs);
@@ -37,6 +39,7 @@ export async function renderArena({
     profiles: [profile],
     robots: [robot],
     route: { name: 'Arena', params: { robotId: robot.id, ...routeParams } },
+    hasPreviousScreens,
   });
   const getLastTest = () => app.stores.recordStore.getState().profiles[0]?.robots[0]?.lastTest;
   return { ...app, robot, getLastTest };

@@ -14,8 +14,10 @@ import { seedProfile } from './seedStorage';
 import { TEST_INSETS } from './testInsets';
 
 type LaunchOptions = {
-  /** The screens that lead to it are mounted below it. Defaults to the Profile Picker. */
+  /** Defaults to the Profile Picker. */
   route?: AppRoute;
+  /** False omits the screens that lead to `route`, which is faster, but Back then has no target. */
+  hasPreviousScreens?: boolean;
   /** With a `route`, defaults to the first of `profiles`. */
   activeProfile?: Profile;
 };
@@ -50,18 +52,17 @@ export async function renderApp({
 
   async function launchApp({
     route,
+    hasPreviousScreens = true,
     activeProfile = route && profiles[0],
   }: LaunchOptions = {}): Promise<RenderedApp> {
     const stores = createStores(services);
     stores.session.selectProfile(activeProfile?.id ?? null);
+    const navigationState =
+      route && (hasPreviousScreens ? createNavigationState(route) : { routes: [route] });
     await renderAsync(
       <SafeAreaInsetsContext value={TEST_INSETS}>
         <Profiler id="app" onRender={recordCommit}>
-          <App
-            services={services}
-            stores={stores}
-            initialNavigationState={route && createNavigationState(route)}
-          />
+          <App services={services} stores={stores} initialNavigationState={navigationState} />
         </Profiler>
       </SafeAreaInsetsContext>,
     );
