@@ -11,6 +11,10 @@
       #root {
         height: 100%;
       }
+      html {
+        /* A horizontal drag would otherwise navigate the browser's history. */
+        overscroll-behavior: none;
+      }
       body {
         overflow: hidden;
         background: #fff4e4;

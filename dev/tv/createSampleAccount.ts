@@ -18,7 +18,7 @@ import { TEST_LOGIN_CODE, TEST_LOGIN_DOMAIN } from '../testLogin';
 
 const SAMPLE_EMAIL = `parent@${TEST_LOGIN_DOMAIN}`;
 
-/** An account with the sample family. It lives in memory, so it needs no server. */
+/** An account with the sample family. It is in memory, so it needs no server. */
 export async function createSampleAccount(state: PreviewQuery['account']) {
   const cloud = createFakeCloud();
   const phoneApi = cloud.createApi();
