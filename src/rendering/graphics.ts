@@ -10,6 +10,8 @@ export type Graphics = Pick<
   | 'BlendMode'
   | 'BlurStyle'
   | 'ClipOp'
+  | 'FilterMode'
+  | 'MipmapMode'
   | 'PaintStyle'
   | 'PathOp'
   | 'StrokeCap'

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/domain/math';
 import type { ResolvedGroup, ResolvedShape } from '@/domain/resolveShapes';
 import type { Point } from '@/domain/shapes';
 
@@ -19,7 +20,7 @@ function listGroupPoints(graphics: Graphics, group: ResolvedGroup): Point[] {
     group.clipPath === null
       ? listOutlinePoints(graphics, group.shapes)
       : listPathCorners(graphics, group.clipPath, 0);
-  const angleRad = (group.rotate * Math.PI) / 180;
+  const angleRad = group.rotate * RADIANS_PER_DEGREE;
   return localPoints.map((point) => {
     const [x, y] = rotatePoint([point[0] * group.scale[0], point[1] * group.scale[1]], angleRad);
     return [x + group.translate[0], y + group.translate[1]];

@@ -5,11 +5,11 @@ import type { Point } from '@/domain/shapes';
 
 import type { Graphics } from '../graphics';
 import { mixColors } from '../mixColors';
+import { drawHalo } from './drawHalo';
 import type { Lighting } from './drawing';
 
 const NIGHT_TINT_COLOR = '#17103A';
 const NIGHT_TINT_FRACTION = 0.32;
-const HALO_BLUR_SIGMA = 3.2;
 
 export function parsePath({ Skia }: Graphics, pathData: string): SkPath {
   const path = Skia.Path.MakeFromSVGString(pathData);
@@ -53,16 +53,13 @@ export function drawResolvedPath(
   { d, fillColor, shade, stroke, opacity, isGlowing }: ResolvedPath,
   lighting: Lighting,
 ): void {
-  const { Skia } = graphics;
   const isNight = lighting === 'night';
   const applyLighting = (color: string) =>
     isNight && !isGlowing ? mixColors(color, NIGHT_TINT_COLOR, NIGHT_TINT_FRACTION) : color;
   const drawPath = (path: SkPath, paint: SkPaint) => {
     canvas.drawPath(path, paint);
     if (isNight && isGlowing) {
-      const { Normal } = graphics.BlurStyle;
-      paint.setMaskFilter(Skia.MaskFilter.MakeBlur(Normal, HALO_BLUR_SIGMA, true));
-      canvas.drawPath(path, paint);
+      drawHalo(graphics, canvas, path, paint);
     }
     paint.dispose();
   };
@@ -79,7 +76,7 @@ export function drawResolvedPath(
     const paint = createStrokePaint(graphics, applyLighting(stroke.color), stroke.width, opacity);
     if (stroke.dash) {
       paint.setStrokeCap(graphics.StrokeCap.Butt);
-      paint.setPathEffect(Skia.PathEffect.MakeDash(stroke.dash, 0));
+      paint.setPathEffect(graphics.Skia.PathEffect.MakeDash(stroke.dash, 0));
     }
     drawPath(path, paint);
   }

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture, SkPictureRecorder } from '@shopify/react-native-skia';
 
 import { resolveShapes, type ResolvedGroup, type ResolvedShape } from '@/domain/resolveShapes';
 import type { Shape } from '@/domain/shapes';
@@ -12,14 +12,20 @@ import { renderDrawing } from './renderDrawing';
 /** The default cull rectangle of a picture excludes negative coordinates. */
 const CULL_RECT = { x: -1e5, y: -1e5, width: 2e5, height: 2e5 };
 
+/**
+ * A new recorder reports 1 MB to Hermes, so every few would force a garbage collection, and a scene
+ * has hundreds of pictures. A recording inside another takes a second recorder.
+ */
+const idleRecorders: SkPictureRecorder[] = [];
+
 export function recordPicture(
   { Skia }: Graphics,
   drawContent: (canvas: SkCanvas) => void,
 ): SkPicture {
-  const recorder = Skia.PictureRecorder();
+  const recorder = idleRecorders.pop() ?? Skia.PictureRecorder();
   drawContent(recorder.beginRecording(CULL_RECT));
   const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
+  idleRecorders.push(recorder);
   return picture;
 }
 

@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { FULL_TURN_RAD } from '@/domain/math';
 import type { ShapeAnimation } from '@/domain/shapes';
 
 import type { ArtState } from './artState';
 import type { Drawing } from './drawing';
 
-const FULL_TURN_RAD = 2 * Math.PI;
 /** A closed eye remains visible as a line. */
 const MIN_EYE_SCALE = 0.1;
 const EXHAUST_FLICKER_HZ = 11;

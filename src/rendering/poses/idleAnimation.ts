@@ -1,3 +1,4 @@
+import { clampValue, FULL_TURN_RAD } from '@/domain/math';
 import type { Posture } from '@/domain/poses/posture';
 
 import type { ArtState } from '../drawing/artState';
@@ -16,7 +17,7 @@ const IDLE_MOTOR_POWER = 0.12;
 /** Returns sin(2π × `timeS` / `periodS`). */
 export function computeOscillation(timeS: number, periodS: number): number {
   'worklet';
-  return Math.sin((2 * Math.PI * timeS) / periodS);
+  return Math.sin((FULL_TURN_RAD * timeS) / periodS);
 }
 
 /** Eyes are open at time 0 and blink at the end of each interval. */
@@ -49,7 +50,7 @@ export function computeIdlePosture(timeS: number): Posture {
 export function computeIdleArtState(timeS: number): ArtState {
   'worklet';
   // Clipping the sine makes the pupils rest between quick movements.
-  const gaze = Math.max(-1, Math.min(1, 6 * computeOscillation(timeS, GAZE_PERIOD_S) + 3));
+  const gaze = clampValue(6 * computeOscillation(timeS, GAZE_PERIOD_S) + 3, -1, 1);
   return {
     time: timeS,
     travel: 0,

@@ -1,5 +1,6 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER, type SupportPoint } from '@/domain/colliders';
+import { FULL_TURN_RAD } from '@/domain/math';
 import {
   composeTransform,
   getBodyTransform,
@@ -9,8 +10,6 @@ import {
 import type { Rig } from '@/domain/poses/rig';
 
 import type { Bounds } from '../bounds';
-
-const FULL_TURN_RAD = 2 * Math.PI;
 
 /** Each body turns through the smaller of the two possible angles. */
 export function interpolatePoses(rig: Rig, fromPose: Pose, toPose: Pose, fraction: number): Pose {

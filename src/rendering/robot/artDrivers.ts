@@ -1,8 +1,8 @@
 // These functions derive the inputs of a robot's animated art from one step of its simulation.
 import { listSupportPoints } from '@/domain/colliders';
+import { clampValue } from '@/domain/math';
 import { getBodyTransform, type Pose } from '@/domain/poses/pose';
 import type { Skeleton } from '@/domain/skeleton';
-import { clamp } from '@/physics';
 
 import { STATIC_ART_STATE } from '../drawing/artState';
 import { computeOscillation } from '../poses/idleAnimation';
@@ -12,7 +12,11 @@ const MAX_LEVEL_CHANGE_PER_STEP = 0.1;
 const EYE_ROLL_PERIOD_S = 0.8;
 
 export function approachLevel(level: number, targetLevel: number): number {
-  return clamp(targetLevel, level - MAX_LEVEL_CHANGE_PER_STEP, level + MAX_LEVEL_CHANGE_PER_STEP);
+  return clampValue(
+    targetLevel,
+    level - MAX_LEVEL_CHANGE_PER_STEP,
+    level + MAX_LEVEL_CHANGE_PER_STEP,
+  );
 }
 
 /** From 0 to 1 (thrust equals weight). Balloons lift without moving air, so they give 0. */

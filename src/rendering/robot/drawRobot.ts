@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { DEGREES_PER_RADIAN } from '@/domain/math';
 import { getBodyTransform, type Pose } from '@/domain/poses/pose';
 
 import type { ArtState } from '../drawing/artState';
@@ -9,8 +10,6 @@ import type { BodyArt, RobotArt } from './robotArt';
 
 // These functions draw in scene coordinates: centimeters, y down. The pose position (x, y) in
 // meters appears at (100 x, -100 y).
-
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 function computeCompressionCm({ bodyIndex, slider }: BodyArt, pose: Pose): number {
   'worklet';
