@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export type PartText = { name: string; description: string; tip: string };
+type PartText = { name: string; description: string; tip: string };
 
 /** Returns a lookup of a catalogue part's texts in the current language. */
 export function usePartText(): (partId: string) => PartText {

@@ -3,7 +3,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { StickerCapture } from './StickerCapture';
 
-function decodeBase64(base64: string): Uint8Array {
+function convertBase64ToBytes(base64: string): Uint8Array {
   const binaryText = atob(base64);
   const bytes = new Uint8Array(binaryText.length);
   for (let index = 0; index < bytes.length; index++) {
@@ -17,7 +17,7 @@ async function captureView(view: View, sizePx: number): Promise<Uint8Array> {
   const size = Platform.OS === 'ios' ? sizePx / PixelRatio.get() : sizePx;
   // The default result is a temporary file, which would outlive a deleted robot.
   const options = { format: 'png', result: 'base64', width: size, height: size } as const;
-  return decodeBase64(await captureRef(view, options));
+  return convertBase64ToBytes(await captureRef(view, options));
 }
 
 export function createDeviceStickerCapture(): StickerCapture {

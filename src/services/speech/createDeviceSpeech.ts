@@ -1,4 +1,5 @@
 import { speak, stop } from 'expo-speech';
+import { AppState } from 'react-native';
 
 import type { Speech } from './Speech';
 
@@ -9,8 +10,19 @@ function logSpeechError(error: unknown) {
   console.warn('Speech synthesis failed', error);
 }
 
+function stopSpeech() {
+  stop().catch(logSpeechError);
+}
+
 export function createDeviceSpeech(): Speech {
   let latestUtteranceId = 0;
+
+  // Android's speech engine is another process, which continues after the app has left the screen.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') {
+      stopSpeech();
+    }
+  });
 
   return {
     speakText(text, languageCode, onEnd) {
@@ -23,7 +35,7 @@ export function createDeviceSpeech(): Speech {
         }
       };
       // expo-speech queues utterances, so the previous one must be stopped first.
-      stop().catch(logSpeechError);
+      stopSpeech();
       speak(text, {
         language: languageCode,
         rate: SPEECH_RATE,
@@ -37,7 +49,7 @@ export function createDeviceSpeech(): Speech {
       return () => {
         isStopped = true;
         if (utteranceId === latestUtteranceId) {
-          stop().catch(logSpeechError);
+          stopSpeech();
         }
       };
     },

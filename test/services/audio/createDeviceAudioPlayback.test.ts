@@ -40,6 +40,12 @@ test('selects the session category that plays in silent mode', () => {
   expect(nativeAudio.session.category).toBe('playback');
 });
 
+test('mixes with the audio of other apps', async () => {
+  await flushNativeCalls();
+
+  expect(nativeAudio.session.isMixable).toBe(true);
+});
+
 test('creates no player that deactivates the session when it stops', () => {
   expect(nativeAudio.players.filter(({ options }) => !options.keepAudioSessionActive)).toEqual([]);
 });

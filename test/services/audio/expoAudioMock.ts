@@ -8,7 +8,7 @@ function createInitialState() {
   return {
     players,
     streams,
-    session: { category: 'soloAmbient', mode: 'default', canActivate: true },
+    session: { category: 'soloAmbient', mode: 'default', isMixable: false, canActivate: true },
     permission: { status: 'granted', canAskAgain: true },
   };
 }
@@ -125,6 +125,7 @@ export const expoAudioMock = {
   },
   async setAudioModeAsync(mode: Partial<AudioMode>) {
     nativeAudio.session.category = mode.playsInSilentMode ? 'playback' : 'ambient';
+    nativeAudio.session.isMixable = mode.interruptionMode === 'mixWithOthers';
     if (!mode.playsInSilentMode || mode.interruptionMode === 'doNotMix') {
       nativeAudio.session.mode = 'default';
     }

@@ -1,3 +1,5 @@
+import { clampValue } from '@/domain/math';
+
 import { getSampleCount, type PcmClip } from './pcm';
 import { resampleByStep } from './resample';
 
@@ -70,7 +72,7 @@ function stretchTime({ samples, sampleRateHz }: PcmClip, outputCount: number): F
   for (let outputIndex = 0; outputIndex < outputCount; outputIndex += segmentLength) {
     const nominalIndex = (outputIndex * samples.length) / outputCount;
     const centeredFirstIndex = Math.round(nominalIndex - searchLength / 2);
-    const firstIndex = Math.max(0, Math.min(centeredFirstIndex, maxFirstIndex));
+    const firstIndex = clampValue(centeredFirstIndex, 0, maxFirstIndex);
     const startIndex = findAlignedIndex(
       samples,
       continuation,

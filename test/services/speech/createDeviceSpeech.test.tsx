@@ -2,6 +2,8 @@ import type { SpeechOptions } from 'expo-speech';
 
 import { createDeviceSpeech } from '@/services/speech/createDeviceSpeech';
 
+import { emitAppStateChange } from '../../support/emitAppStateChange';
+
 let mockQueuedTexts: string[] = [];
 let mockOptions: SpeechOptions = {};
 
@@ -29,6 +31,14 @@ test('stops the current utterance', () => {
   const stopUtterance = createDeviceSpeech().speakText('First', 'en');
 
   stopUtterance();
+
+  expect(mockQueuedTexts).toEqual([]);
+});
+
+test('stops when the app enters the background', async () => {
+  createDeviceSpeech().speakText('First', 'en');
+
+  await emitAppStateChange('background');
 
   expect(mockQueuedTexts).toEqual([]);
 });
