@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, ScreenLayout } from '@/design-system';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -12,16 +14,17 @@ type Props = {
   headerAction?: ReactNode;
   overlay?: ReactNode;
   /** Keeps this screen open while the parent uses another app. Back then leads to the picker. */
-  isKeptInBackground?: boolean;
+  canStayOpenInBackground?: boolean;
   children: ReactNode;
 };
 
 /** The layout of every screen behind the gate. Leaving the app ends the visit. */
 export function ParentScreenLayout(props: Props) {
-  const { testID, title, headerAction, overlay, isKeptInBackground = false, children } = props;
+  const { testID, title, headerAction, overlay, canStayOpenInBackground = false, children } = props;
   const { t } = useTranslation();
   const goBack = useGoBack();
-  useExitOnBackground(isKeptInBackground);
+  const insets = useSafeAreaInsets();
+  useExitOnBackground(canStayOpenInBackground);
 
   return (
     <ScreenLayout theme="parent" testID={testID} overlay={overlay}>
@@ -30,7 +33,15 @@ export function ParentScreenLayout(props: Props) {
         title={title}
         trailing={headerAction}
       />
-      {children}
+      {/* Edge-to-edge Android neither resizes the window nor reports a keyboard that is already
+          open, so this view pads on both platforms and outlives a change of form. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.top}
+        style={{ flex: 1, marginBottom: -insets.bottom }}
+      >
+        {children}
+      </KeyboardAvoidingView>
     </ScreenLayout>
   );
 }

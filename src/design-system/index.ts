@@ -15,6 +15,7 @@ export { SettingsGroup } from './components/SettingsGroup';
 export { SettingsRow } from './components/SettingsRow';
 export { TextField } from './components/TextField';
 export { useAndroidBackButton } from './hooks/useAndroidBackButton';
+export { useScreenReaderAnnouncement } from './hooks/useScreenReaderAnnouncement';
 export { isTabletSize, useWindowLayout } from './hooks/useWindowLayout';
 export { AppText } from './primitives/AppText';
 export { createActivationProps } from './primitives/createActivationProps';

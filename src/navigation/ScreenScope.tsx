@@ -2,11 +2,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 
-import { PressGuardContext, ScreenFocusContext } from '@/design-system';
+import { DURATIONS_MS, PressGuardContext, ScreenFocusContext } from '@/design-system';
 
 import type { RouteParams } from './routes';
-
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 type Props = { children: ReactNode };
 
@@ -32,7 +30,7 @@ export function ScreenScope({ children }: Props) {
   const canPress = useCallback(
     () =>
       navigation.isFocused() &&
-      performance.now() - transitionStartMsRef.current >= DOUBLE_TAP_TIMEOUT_MS,
+      performance.now() - transitionStartMsRef.current >= DURATIONS_MS.doubleTapTimeout,
     [navigation],
   );
 

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 
-import { AppText, ConfirmDialog, ScreenLayout } from '@/design-system';
+import { AppText, ConfirmDialog, DURATIONS_MS, ScreenLayout } from '@/design-system';
 
 import { renderInDesignSystem } from '../support/renderInDesignSystem';
+import { activateControl } from '../support/screenReader';
 import { pressAndroidBackButton, pressButton } from '../support/userActions';
 
 function DialogScreen({ onAnswer }: { onAnswer: (label: string) => void }) {
@@ -15,7 +16,7 @@ function DialogScreen({ onAnswer }: { onAnswer: (label: string) => void }) {
     <ConfirmDialog
       title="Keep it?"
       illustration={null}
-      secondaryAnswer={createAnswer('Discard')}
+      secondaryAnswer={{ ...createAnswer('Discard'), tone: 'danger' }}
       primaryAnswer={createAnswer('Keep')}
       closeLabel="Close"
       onClose={() => setIsOpen(false)}
@@ -41,6 +42,40 @@ test.each(['Keep', 'Discard'])('reports the answer %s', async (label) => {
   await pressButton(label);
 
   expect(onAnswer.mock.calls).toEqual([[label]]);
+});
+
+test.each([
+  { label: 'Keep', delayMs: 0, answerCount: 1 },
+  { label: 'Discard', delayMs: DURATIONS_MS.doubleTapTimeout - 1, answerCount: 0 },
+  { label: 'Discard', delayMs: DURATIONS_MS.doubleTapTimeout, answerCount: 1 },
+])(
+  'reports $answerCount answers for $label after $delayMs ms',
+  async ({ label, delayMs, answerCount }) => {
+    const clockSpy = jest.spyOn(performance, 'now').mockReturnValue(0);
+    const { onAnswer } = renderDialog();
+    clockSpy.mockReturnValue(delayMs);
+
+    await activateControl(label);
+    clockSpy.mockRestore();
+
+    expect(onAnswer).toHaveBeenCalledTimes(answerCount);
+  },
+);
+
+test('announces its question to screen readers', () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  renderDialog();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Keep it?');
+});
+
+test('closes the keyboard', () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  renderDialog();
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });
 
 test('exposes its question only to screen readers while labels are hidden', () => {

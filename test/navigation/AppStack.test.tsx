@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/navigation/ScreenScope';
+import { DURATIONS_MS } from '@/design-system';
 
 import {
   advanceTime,
@@ -54,7 +54,7 @@ test('a screen ignores a tap at the start of its transition', async () => {
 
 test('a screen accepts a tap after the timeout, even if its transition never ends', async () => {
   await startTransition('ParentAreaScreen');
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+  await advanceTime(DURATIONS_MS.doubleTapTimeout);
 
   await activateControl('Back');
 

@@ -54,7 +54,7 @@ export function AttentionRings({ color, borderRadius = RADII.pill }: Props) {
     >
       {isMeasured &&
         RING_PHASES.map((phase) => (
-          <Ring
+          <ExpandingRing
             key={phase}
             cycleProgress={cycleProgress}
             phase={phase}
@@ -75,7 +75,7 @@ type RingProps = Required<Props> & {
   height: number;
 };
 
-function Ring({ cycleProgress, phase, width, height, color, borderRadius }: RingProps) {
+function ExpandingRing({ cycleProgress, phase, width, height, color, borderRadius }: RingProps) {
   const animatedStyle = useAnimatedStyle(() => {
     const progress = (cycleProgress.get() + phase) % 1;
     const growth = 2 * RING_SPREAD * progress;

@@ -1,14 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useScreenReaderAnnouncement } from '../hooks/useScreenReaderAnnouncement';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../primitives/AppText';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { TapTarget } from '../primitives/TapTarget';
 import { useLabelVisibility } from '../theme/LabelVisibilityContext';
+import { PressGuardContext } from '../theme/ScreenContexts';
 import { useToneColors, type Tone } from '../theme/useToneColors';
 import { RADII, SPACING } from '../tokens/dimensions';
+import { DURATIONS_MS } from '../tokens/motion';
 import { SHADOWS } from '../tokens/shadows';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
@@ -42,6 +45,8 @@ export function ConfirmDialog({
 }: Props) {
   const hasLabels = useLabelVisibility();
 
+  useScreenReaderAnnouncement(title);
+
   return (
     <ModalOverlay onClose={onClose}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -73,20 +78,29 @@ function AnswerButton({ icon, label, onPress, tone }: Required<DialogAnswer>) {
   const { fillColor, contentColor } = useToneColors(tone);
   const hasLabels = useLabelVisibility();
   const iconSize = sizes.control * (hasLabels ? LABELED_ICON_SCALE : 1);
+  const canPressScreen = use(PressGuardContext);
+  const [mountTimeMs] = useState(() => performance.now());
+
+  // A destructive answer can open under the finger, where the second tap of a double tap lands.
+  const canPress = () =>
+    canPressScreen() &&
+    (tone !== 'danger' || performance.now() - mountTimeMs >= DURATIONS_MS.doubleTapTimeout);
 
   return (
-    <TapTarget
-      accessibilityLabel={label}
-      onPress={onPress}
-      style={[styles.answer, { minHeight: 2 * sizes.control, backgroundColor: fillColor }]}
-    >
-      <Icon icon={icon} size={iconSize} color={contentColor} />
-      {hasLabels && (
-        <AppText variant="bodyStrong" isCentered style={{ color: contentColor }}>
-          {label}
-        </AppText>
-      )}
-    </TapTarget>
+    <PressGuardContext value={canPress}>
+      <TapTarget
+        accessibilityLabel={label}
+        onPress={onPress}
+        style={[styles.answer, { minHeight: 2 * sizes.control, backgroundColor: fillColor }]}
+      >
+        <Icon icon={icon} size={iconSize} color={contentColor} />
+        {hasLabels && (
+          <AppText variant="bodyStrong" isCentered style={{ color: contentColor }}>
+            {label}
+          </AppText>
+        )}
+      </TapTarget>
+    </PressGuardContext>
   );
 }
 

@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 const SetModalCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -36,11 +36,13 @@ export function OverlayHost({ overlay, children }: Props) {
   );
 }
 
-/** Registers the caller as an open modal of the enclosing `OverlayHost`. */
+/** Registers the caller as an open modal of the enclosing `OverlayHost`, and closes the keyboard. */
 export function useModalRegistration(): void {
   const setModalCount = use(SetModalCountContext);
 
   useLayoutEffect(() => {
+    // A `KeyboardAvoidingView` that mounts under an open keyboard never receives its height.
+    Keyboard.dismiss();
     setModalCount?.((count) => count + 1);
     return () => setModalCount?.((count) => count - 1);
   }, [setModalCount]);

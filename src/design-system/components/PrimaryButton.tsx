@@ -6,7 +6,7 @@ import { AppText } from '../primitives/AppText';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { TapTarget } from '../primitives/TapTarget';
 import { useLabelVisibility } from '../theme/LabelVisibilityContext';
-import { useThemeName } from '../theme/ThemeScope';
+import { useThemeId } from '../theme/ThemeScope';
 import { useToneColors, type Tone } from '../theme/useToneColors';
 import { RADII, SPACING } from '../tokens/dimensions';
 import { SHADOWS } from '../tokens/shadows';
@@ -43,7 +43,7 @@ export function PrimaryButton({
   const { sizes } = useWindowLayout();
   const { fillColor, contentColor } = useToneColors(tone);
   const hasLabels = useLabelVisibility();
-  const isParentTheme = useThemeName() === 'parent';
+  const isParentTheme = useThemeId() === 'parent';
   const minHeight = isParentTheme ? PARENT_BUTTON_HEIGHT : sizes.mainAction;
   const iconSize = minHeight * ICON_TO_HEIGHT_RATIO[hasLabels ? 'withLabel' : 'withoutLabel'];
 

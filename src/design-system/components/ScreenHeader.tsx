@@ -6,7 +6,7 @@ import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import { TapTarget } from '../primitives/TapTarget';
-import { useThemeColors, useThemeName } from '../theme/ThemeScope';
+import { useThemeColors, useThemeId } from '../theme/ThemeScope';
 import { PARENT_CONTROL_SIZE, PHONE_SIZES, SPACING } from '../tokens/dimensions';
 import { IconButton } from './IconButton';
 
@@ -52,7 +52,7 @@ export function ScreenHeader({ back, leading, title, trailing, children }: Props
 function BackButton({ label, onPress }: BackAction) {
   const colors = useThemeColors();
 
-  if (useThemeName() !== 'parent') {
+  if (useThemeId() !== 'parent') {
     return <IconButton icon={ChevronLeft} accessibilityLabel={label} onPress={onPress} />;
   }
   return (

@@ -3,11 +3,11 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowLayout } from '../hooks/useWindowLayout';
-import { getThemeColors, ThemeScope, type ThemeName } from '../theme/ThemeScope';
+import { getThemeColors, ThemeScope, type ThemeId } from '../theme/ThemeScope';
 import { OverlayHost } from './OverlayHost';
 
 type Props = {
-  theme?: ThemeName;
+  theme?: ThemeId;
   /** Fills the window behind the content and receives the touches that no control takes. */
   background?: ReactNode;
   /** A `BottomPanel`: below the content in portrait, on its right in landscape. */

@@ -1,27 +1,23 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../tokens/dimensions';
 
 type Props = { children: ReactNode };
 
-/** A scrolling column for forms and settings that stays above the keyboard. A direct child of `ScreenLayout`. */
+/** A scrolling column for forms and settings. Its parent must reach the bottom of the window. */
 export function ScrollContent({ children }: Props) {
-  const insets = useSafeAreaInsets();
+  const paddingBottom = SPACING.md + useSafeAreaInsets().bottom;
 
   return (
-    // Edge-to-edge Android does not resize the window, so both platforms need the padding. The
-    // offset is the window position of the parent, to which this view's layout is relative.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={insets.top}
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
       style={styles.fill}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-    </KeyboardAvoidingView>
+      {children}
+    </ScrollView>
   );
 }
 

@@ -20,14 +20,16 @@ export const ROW_LABEL_OFFSET = ICON_BOX_SIZE + 2 * SPACING.sm;
 type ContentProps = { icon: IconComponent; label: string; value?: string; isDanger?: boolean };
 
 type Props = ContentProps & {
-  /** Makes the row a button with a chevron. */
+  /** Makes the row a button. */
   onPress?: () => void;
+  /** Omits the button's chevron, because it opens no screen. `isDanger` implies it. */
+  isCommand?: boolean;
   /** Makes the whole row a switch. Takes precedence over `onPress`. */
   toggle?: { isOn: boolean; onChange: (isOn: boolean) => void };
 };
 
-export function SettingsRow({ onPress, toggle, ...contentProps }: Props) {
-  const { label, value } = contentProps;
+export function SettingsRow({ onPress, isCommand, toggle, ...contentProps }: Props) {
+  const { label, value, isDanger } = contentProps;
   const rowProps = {
     accessibilityLabel: value === undefined ? label : `${label}, ${value}`,
     style: styles.row,
@@ -51,7 +53,9 @@ export function SettingsRow({ onPress, toggle, ...contentProps }: Props) {
     return (
       <TapTarget onPress={onPress} pressedScale={PRESSED_SCALE} {...rowProps}>
         <RowContent {...contentProps} />
-        <RowIcon icon={ChevronRight} color={PARENT_COLORS.textSubtle} />
+        {!isCommand && !isDanger && (
+          <RowIcon icon={ChevronRight} color={PARENT_COLORS.textSubtle} />
+        )}
       </TapTarget>
     );
   }

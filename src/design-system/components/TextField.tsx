@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useScreenReaderAnnouncement } from '../hooks/useScreenReaderAnnouncement';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import { useLabelVisibility } from '../theme/LabelVisibilityContext';
-import { useThemeColors, useThemeName } from '../theme/ThemeScope';
+import { useThemeColors, useThemeId } from '../theme/ThemeScope';
 import { PHONE_SIZES, RADII, SPACING } from '../tokens/dimensions';
 import { TEXT_VARIANTS } from '../tokens/typography';
 
@@ -24,7 +25,7 @@ type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
 export function TextField({ label, errorMessage, isCode, trailing, ...inputProps }: Props) {
   const colors = useThemeColors();
   const hasLabels = useLabelVisibility();
-  const { maxScale, ...font } = TEXT_VARIANTS[useThemeName() === 'parent' ? 'body' : 'heading'];
+  const { maxScale, ...font } = TEXT_VARIANTS[useThemeId() === 'parent' ? 'body' : 'heading'];
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
   const validBorderColor = isFocused ? colors.text : colors.outline;
@@ -34,11 +35,7 @@ export function TextField({ label, errorMessage, isCode, trailing, ...inputProps
     borderColor: hasError ? colors.danger : validBorderColor,
   };
 
-  useEffect(() => {
-    if (errorMessage !== undefined) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
+  useScreenReaderAnnouncement(errorMessage ?? null);
 
   return (
     <View style={styles.field}>
@@ -52,6 +49,7 @@ export function TextField({ label, errorMessage, isCode, trailing, ...inputProps
           accessibilityLabel={label}
           maxFontSizeMultiplier={maxScale}
           placeholderTextColor={colors.textSubtle}
+          cursorColor={colors.text}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, font, isCode && styles.code, inputColors]}
@@ -80,6 +78,9 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: PHONE_SIZES.control,
     paddingHorizontal: SPACING.md,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     borderWidth: 2,
     borderRadius: RADII.group,
   },

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { TextScaleContext } from '../theme/TextScaleContext';
-import { useThemeColors, useThemeName } from '../theme/ThemeScope';
+import { useThemeColors, useThemeId } from '../theme/ThemeScope';
 import type { ColorRole } from '../tokens/colors';
 import { TABLET_TEXT_SCALE, TEXT_VARIANTS, type TextVariant } from '../tokens/typography';
 
@@ -11,7 +11,7 @@ type Props = TextProps & { variant?: TextVariant; color?: ColorRole; isCentered?
 
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...props }: Props) {
   const colors = useThemeColors();
-  const theme = useThemeName();
+  const theme = useThemeId();
   const { isTablet } = useWindowLayout();
   const { fontFamily, fontSize, maxScale } = TEXT_VARIANTS[variant];
   const windowScale = isTablet && theme !== 'parent' ? TABLET_TEXT_SCALE : 1;
@@ -21,7 +21,8 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
     <Text
       maxFontSizeMultiplier={maxScale}
       style={[
-        { fontFamily, fontSize: fontSize * scale, color: colors[color] },
+        // Android's font padding would set Nunito lower than iOS does.
+        { fontFamily, fontSize: fontSize * scale, color: colors[color], includeFontPadding: false },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -6,13 +6,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { PressFeedbackContext } from '../theme/PressFeedbackContext';
 import { PressGuardContext } from '../theme/ScreenContexts';
-import { useThemeName } from '../theme/ThemeScope';
+import { useThemeId } from '../theme/ThemeScope';
 import { SPRINGS } from '../tokens/motion';
 import { createActivationProps } from './createActivationProps';
 
 /** The gesture's default of 500 ms would reject the long taps of young children. */
 const MAX_TAP_DURATION_MS = 60_000;
 const DEFAULT_PRESSED_SCALE = 0.92;
+/** In points. A pressed control shrinks away from a finger on its edge, which would cancel the tap. */
+const HIT_SLOP = 4;
 
 type Props = Pick<ViewProps, 'role' | 'style' | 'testID' | 'onLayout' | 'accessibilityHint'> & {
   accessibilityLabel: string;
@@ -47,7 +49,7 @@ export function TapTarget({
 }: Props) {
   const feedback = use(PressFeedbackContext);
   const canPress = use(PressGuardContext);
-  const theme = useThemeName();
+  const theme = useThemeId();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -68,6 +70,7 @@ export function TapTarget({
     .withTestId(viewProps.accessibilityLabel)
     .enabled(!isDisabled)
     .maxDuration(MAX_TAP_DURATION_MS)
+    .hitSlop(HIT_SLOP)
     .onBegin(() => {
       scale.set(withSpring(pressedScale, SPRINGS.stiff));
       scheduleOnRN(playFeedback);

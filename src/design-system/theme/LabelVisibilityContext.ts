@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import { useThemeName } from './ThemeScope';
+import { useThemeId } from './ThemeScope';
 
 /** False while the active profile's `readingMode` is `icons`. */
 export const LabelVisibilityContext = createContext(true);
@@ -8,5 +8,5 @@ export const LabelVisibilityContext = createContext(true);
 /** Whether labels are displayed. The parent theme always displays them. */
 export function useLabelVisibility(): boolean {
   const hasLabels = use(LabelVisibilityContext);
-  return useThemeName() === 'parent' || hasLabels;
+  return useThemeId() === 'parent' || hasLabels;
 }

@@ -4,24 +4,24 @@ import { CHILD_COLORS, NIGHT_COLORS, PARENT_COLORS, type ThemeColors } from '../
 
 const COLORS_BY_THEME = { child: CHILD_COLORS, night: NIGHT_COLORS, parent: PARENT_COLORS };
 
-export type ThemeName = keyof typeof COLORS_BY_THEME;
+export type ThemeId = keyof typeof COLORS_BY_THEME;
 
-const ThemeNameContext = createContext<ThemeName>('child');
+const ThemeIdContext = createContext<ThemeId>('child');
 
-type Props = { theme: ThemeName; children: ReactNode };
+type Props = { theme: ThemeId; children: ReactNode };
 
 export function ThemeScope({ theme, children }: Props) {
-  return <ThemeNameContext value={theme}>{children}</ThemeNameContext>;
+  return <ThemeIdContext value={theme}>{children}</ThemeIdContext>;
 }
 
-export function getThemeColors(theme: ThemeName): ThemeColors {
+export function getThemeColors(theme: ThemeId): ThemeColors {
   return COLORS_BY_THEME[theme];
 }
 
-export function useThemeName(): ThemeName {
-  return use(ThemeNameContext);
+export function useThemeId(): ThemeId {
+  return use(ThemeIdContext);
 }
 
 export function useThemeColors(): ThemeColors {
-  return getThemeColors(useThemeName());
+  return getThemeColors(useThemeId());
 }

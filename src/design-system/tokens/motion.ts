@@ -6,4 +6,4 @@ export const SPRINGS = {
   bouncy: { mass: 1, stiffness: 420, damping: 19 },
 } as const;
 
-export const DURATIONS_MS = { short: 180, attentionCycle: 1600 } as const;
+export const DURATIONS_MS = { short: 180, doubleTapTimeout: 300, attentionCycle: 1600 } as const;

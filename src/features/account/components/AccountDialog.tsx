@@ -1,7 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog, IconBadge, type IconComponent } from '@/design-system';
 
@@ -27,10 +25,6 @@ export function AccountDialog({
   onCancel,
 }: Props) {
   const { t } = useTranslation(['account', 'common']);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
     <ConfirmDialog

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { isBackAction } from '@/hooks/useGoBack';
 
@@ -11,14 +10,9 @@ export function useEditorDialog(hasChanges: boolean) {
   const navigation = useNavigation();
   const [dialog, setDialog] = useState<EditorDialog | null>(null);
 
-  const openDialog = (nextDialog: EditorDialog) => {
-    Keyboard.dismiss();
-    setDialog(nextDialog);
-  };
-
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isBackAction(action)) {
-      openDialog({ type: 'discard', backAction: action });
+      setDialog({ type: 'discard', backAction: action });
     } else {
       navigation.dispatch(action);
     }
@@ -26,7 +20,7 @@ export function useEditorDialog(hasChanges: boolean) {
 
   return {
     dialog,
-    openDeleteDialog: () => openDialog({ type: 'delete' }),
+    openDeleteDialog: () => setDialog({ type: 'delete' }),
     closeDialog: () => setDialog(null),
   };
 }
