@@ -63,6 +63,14 @@ describe('the phone app', () => {
     expect(configuration.ios.infoPlist).not.toHaveProperty('UIBackgroundModes');
   });
 
+  test('declares that it uses only exempt encryption', () => {
+    expect(configuration.ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
+  test("keeps iOS's keyboard and share sheet light in dark mode", () => {
+    expect(configuration.ios.infoPlist.UIUserInterfaceStyle).toBe('Light');
+  });
+
   test('rotates on an iPad but not on an iPhone', () => {
     expect(configuration.ios.infoPlist).toMatchObject({
       UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
