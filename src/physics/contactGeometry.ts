@@ -10,7 +10,7 @@ import type { TerrainCorner, TerrainEdge } from './terrainEdge';
 const FACE_TILT_TOLERANCE = 0.1;
 
 /** A corner that sinks into a sharp tip emerges from its far face, by less than this in a sub-step. */
-const MAX_TIP_PASSAGE_M = 0.02;
+const MAX_TIP_OVERSHOOT_M = 0.02;
 
 /** Whether the normal lies between the normals of the corner's two faces. */
 function isInNormalCone(
@@ -52,7 +52,7 @@ function isPointingAwayFrom(body: Body, vertex: ColliderVertex, face: Face | Ter
  * A vertex inside terrain leaves by the nearest edge that it points at. Distance alone would push a
  * heel that lands on the brink of a stair out through the riser, and the foot would sink.
  */
-function isExpelledByEdge(
+function isSeparatingEdge(
   { body, edge }: Contact,
   vertex: ColliderVertex,
   tangent: number,
@@ -82,7 +82,7 @@ export function collideVertexWithEdge(contact: Contact, vertex: ColliderVertex):
   const height = normalX * pointX + normalY * pointY - edge.offset;
   const tangent = normalX * pointY - normalY * pointX;
   if (tangent < edge.minTangent || tangent > edge.maxTangent) return Infinity;
-  if (height < 0 && !isExpelledByEdge(contact, vertex, tangent, -height)) return Infinity;
+  if (height < 0 && !isSeparatingEdge(contact, vertex, tangent, -height)) return Infinity;
 
   contact.directionX = normalX;
   contact.directionY = normalY;
@@ -143,7 +143,7 @@ function collidePolygonWithCorner(contact: Contact, corner: TerrainCorner): numb
     }
   }
   if (nearestFace && trySetFaceNormal(contact, corner, nearestFace)) return separation;
-  if (separation > MAX_TIP_PASSAGE_M) return Infinity;
+  if (separation > MAX_TIP_OVERSHOOT_M) return Infinity;
 
   // The corner cannot push on the nearest face. By the separating axis theorem, another face
   // applies if it overlaps less than both of the corner's own faces do.

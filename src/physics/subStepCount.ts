@@ -1,13 +1,11 @@
 import { updateIslandMotion, type Island } from './island';
-import { clamp } from './math';
 import { TIME_STEP_S } from './timeStep';
 import type { World } from './world';
 
 /** Enough for standing, walking and rolling. */
 export const DEFAULT_SUB_STEP_COUNT = 3;
 
-/** Bounds the cost of one step. */
-const MAX_SUB_STEP_COUNT = 64;
+export const DEFAULT_MAX_SUB_STEP_COUNT = 64;
 
 /** The count falls gradually after an impact, so constraints unload before they soften. */
 const MIN_COUNT_RATIO = 0.75;
@@ -38,12 +36,13 @@ function computeImpactSpeed(island: Island): number {
  * constraints have a stiffness proportional to m/h², so they deflect in proportion to v h √(M/m).
  * This returns the sub-step count whose duration h bounds that deflection.
  */
-export function selectSubStepCount({ islands, subStepCount, minSubStepCount }: World): number {
+export function selectSubStepCount(world: World): number {
+  const { islands, subStepCount, minSubStepCount, maxSubStepCount } = world;
   let count = subStepCount * MIN_COUNT_RATIO;
   for (const island of islands) {
     const massFactor = Math.sqrt(island.totalMass / island.minBodyMass);
     const stepDeflectionM = computeImpactSpeed(island) * TIME_STEP_S * massFactor;
     count = Math.max(count, stepDeflectionM / MAX_IMPACT_DEFLECTION_M);
   }
-  return clamp(Math.ceil(count), minSubStepCount, MAX_SUB_STEP_COUNT);
+  return Math.min(Math.max(Math.ceil(count), minSubStepCount), maxSubStepCount);
 }

@@ -11,7 +11,7 @@ import {
   type PrismaticJointDef,
 } from './prismaticJoint';
 import { createRevoluteJoint, type RevoluteJoint, type RevoluteJointDef } from './revoluteJoint';
-import { DEFAULT_SUB_STEP_COUNT } from './subStepCount';
+import { DEFAULT_MAX_SUB_STEP_COUNT, DEFAULT_SUB_STEP_COUNT } from './subStepCount';
 import { createTerrain, type Terrain, type TerrainPolygonDef } from './terrain';
 import { TIME_STEP_S } from './timeStep';
 
@@ -35,6 +35,8 @@ export type World = {
   subStepCount: number;
   /** Raise this while light bodies carry a large force: a joint's gap is proportional to 1/count². */
   minSubStepCount: number;
+  /** Bounds the cost of one step. It overrides `minSubStepCount`. */
+  maxSubStepCount: number;
 };
 
 export function createWorld({ gravity, terrain }: WorldDef): World {
@@ -49,6 +51,7 @@ export function createWorld({ gravity, terrain }: WorldDef): World {
     activeContacts: [],
     subStepCount: DEFAULT_SUB_STEP_COUNT,
     minSubStepCount: DEFAULT_SUB_STEP_COUNT,
+    maxSubStepCount: DEFAULT_MAX_SUB_STEP_COUNT,
   };
 }
 

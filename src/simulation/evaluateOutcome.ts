@@ -66,7 +66,7 @@ export function evaluateOutcome(motion: RecordedMotion): Evaluation {
     distanceM >= thresholdM ? samples.findIndex((sample) => sample.torsoX >= thresholdM) : null;
 
   const [flightIndex = null] = listPhaseIndices(samples, MIN_FLIGHT_STEP_COUNT, (sample) =>
-    isThrustAboveWeight(sample.forces.thrust, weightN),
+    isThrustAboveWeight(sample.forces.thrustN, weightN),
   );
   const [, secondHopIndex = null] = listPhaseIndices(
     samples,

@@ -1,4 +1,4 @@
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateLinearly(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 

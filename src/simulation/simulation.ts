@@ -32,7 +32,7 @@ const MAX_LEG_TORQUE_FACTOR = 2.2;
 const HIGH_LOAD_SUB_STEP_COUNT = 5;
 
 function createZeroForces(): AppliedForces {
-  return { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0 };
+  return { thrustN: 0, forwardThrustN: 0, airForceX: 0, airForceY: 0 };
 }
 
 export function createSimulation(

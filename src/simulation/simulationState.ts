@@ -14,8 +14,8 @@ export type ControlInput = {
 
 /** What the controllers applied in the last step, in newtons. */
 export type AppliedForces = {
-  thrust: number;
-  forwardThrust: number;
+  thrustN: number;
+  forwardThrustN: number;
   airForceX: number;
   airForceY: number;
 };

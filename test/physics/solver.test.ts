@@ -151,3 +151,13 @@ test('the sub-step count rises only for the duration of an impact', () => {
   expect(Math.max(...counts)).toBeGreaterThan(world.subStepCount);
   expect(world.subStepCount).toBe(counts[0]);
 });
+
+test('an impact takes no more than maxSubStepCount sub-steps', () => {
+  const world = createTestWorld([createTerrainBox()]);
+  world.maxSubStepCount = 4;
+  addWalker(world, 2);
+
+  const counts = recordSamples(world, 2, () => world.subStepCount);
+
+  expect(Math.max(...counts)).toBe(4);
+});

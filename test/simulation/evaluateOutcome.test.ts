@@ -3,7 +3,7 @@ import { evaluateOutcome, type RecordedMotion } from '@/simulation/evaluateOutco
 import type { StepSample } from '@/simulation/stepSample';
 
 const WEIGHT_N = 98;
-const ZERO_FORCES = { thrust: 0, forwardThrust: 0, airForceX: 0, airForceY: 0 };
+const ZERO_FORCES = { thrustN: 0, forwardThrustN: 0, airForceX: 0, airForceY: 0 };
 
 function createSamples(count: number, fields: Partial<StepSample> = {}): StepSample[] {
   return Array.from({ length: count }, () => ({
@@ -21,8 +21,8 @@ function createSamples(count: number, fields: Partial<StepSample> = {}): StepSam
   }));
 }
 
-function createThrustSamples(count: number, thrust: number, torsoX = 0): StepSample[] {
-  return createSamples(count, { forces: { ...ZERO_FORCES, thrust }, torsoX });
+function createThrustSamples(count: number, thrustN: number, torsoX = 0): StepSample[] {
+  return createSamples(count, { forces: { ...ZERO_FORCES, thrustN }, torsoX });
 }
 
 function evaluateSamples(samples: StepSample[], fields: Partial<RecordedMotion> = {}) {
@@ -70,11 +70,11 @@ test('distanceM is 0 for a robot that moves backwards', () => {
 });
 
 test.each([
-  { stepCount: 120, thrust: WEIGHT_N + 0.001, expected: true },
-  { stepCount: 119, thrust: 2 * WEIGHT_N, expected: false },
-  { stepCount: 600, thrust: WEIGHT_N + 1e-9, expected: false },
-])('flew is $expected after $stepCount steps at $thrust N', ({ stepCount, thrust, expected }) => {
-  expect(evaluateSamples(createThrustSamples(stepCount, thrust)).outcome.flew).toBe(expected);
+  { stepCount: 120, thrustN: WEIGHT_N + 0.001, expected: true },
+  { stepCount: 119, thrustN: 2 * WEIGHT_N, expected: false },
+  { stepCount: 600, thrustN: WEIGHT_N + 1e-9, expected: false },
+])('flew is $expected after $stepCount steps at $thrustN N', ({ stepCount, thrustN, expected }) => {
+  expect(evaluateSamples(createThrustSamples(stepCount, thrustN)).outcome.flew).toBe(expected);
 });
 
 test.each([
@@ -118,10 +118,10 @@ test('a robot that slides past the flag while tipped over does not reach it', ()
 });
 
 test.each([
-  { thrust: 2 * WEIGHT_N, expected: true },
-  { thrust: 0, expected: false },
-])('reaching the sky flag is $expected with $thrust N of thrust', ({ thrust, expected }) => {
-  const samples = createThrustSamples(120, thrust, ARENAS.sky.finishX);
+  { thrustN: 2 * WEIGHT_N, expected: true },
+  { thrustN: 0, expected: false },
+])('reaching the sky flag is $expected with $thrustN N of thrust', ({ thrustN, expected }) => {
+  const samples = createThrustSamples(120, thrustN, ARENAS.sky.finishX);
 
   expect(evaluateSamples(samples, { arenaId: 'sky' }).hasReachedFinish).toBe(expected);
 });

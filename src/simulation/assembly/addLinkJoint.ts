@@ -49,7 +49,7 @@ export function addLinkJoint(
     case 'slider': {
       const joint = addPrismaticJoint(world, {
         ...connection,
-        axis: { x: -sin(parent.restAngle), y: cos(parent.restAngle) },
+        axis: { x: -sin(parent.restAngleRad), y: cos(parent.restAngleRad) },
         limits: { lower: 0, upper: jointDef.travel / CENTIMETERS_PER_METER },
         spring: { stiffness: jointDef.stiffness, damping: jointDef.damping },
       });

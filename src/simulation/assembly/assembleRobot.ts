@@ -76,7 +76,7 @@ export function assembleRobot(world: World, skeleton: Skeleton, groundY: number)
         : addRigidBody(world, listSubtree(restPose, index, hasFixedJoint));
     const { slot } = getItem(skeleton.parts, skeletonBody.partIndex);
     const localOrigin = getLocalPoint(body, origin);
-    const link = { skeletonBody, slot, body, localOrigin, restAngle: angle };
+    const link = { skeletonBody, slot, body, localOrigin, restAngleRad: angle };
     const actuator =
       parent && addLinkJoint(world, parent, link, computePivotInertia(restPose, index));
     links.push({ ...link, ...actuator });

@@ -22,7 +22,7 @@ export type Link = {
   /** The link's pivot in the coordinates of `body`. */
   localOrigin: Vector;
   /** The link's world angle when `body.angle` is 0, as it is in the rest pose. */
-  restAngle: number;
+  restAngleRad: number;
   /** Present for motor and wheel joints. */
   motor?: Motor;
   slider?: Slider;

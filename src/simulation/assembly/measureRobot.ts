@@ -20,7 +20,7 @@ export function readPose({ links }: RobotAssembly): number[] {
   const pose: number[] = [];
   for (const link of links) {
     const { x, y } = getLinkOrigin(link);
-    pose.push(x, y, link.body.angle + link.restAngle);
+    pose.push(x, y, link.body.angle + link.restAngleRad);
   }
   return pose;
 }

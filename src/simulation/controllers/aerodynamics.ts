@@ -43,7 +43,7 @@ export function createWindSurfaceController(
 ): Controller {
   const link = getLink(state.robot, part, body);
   const offset = convertPoint(center, link.skeletonBody.isMirrored);
-  const localCenter = transformPosition(offset, link.localOrigin, link.restAngle);
+  const localCenter = transformPosition(offset, link.localOrigin, link.restAngleRad);
 
   return () => {
     // The airflow is relative to the whole robot. The speed of a light surface would be unstable.

@@ -30,7 +30,7 @@ type FootPath = {
   terrainOffsetM: number;
   /** Moves the foot back on a climb, so that the robot leans into it. */
   climbShiftM: number;
-  soleAngle: number;
+  soleAngleRad: number;
 };
 
 /** A fraction of the leg length. */
@@ -62,7 +62,7 @@ export function createFootPaths(legs: readonly TwoLinkLeg[]): FootPath[] {
     supportY: 0,
     terrainOffsetM: 0,
     climbShiftM: 0,
-    soleAngle: 0,
+    soleAngleRad: 0,
   }));
 }
 
@@ -105,8 +105,8 @@ function senseTerrain(state: SimulationState, path: FootPath, gait: Gait, drive:
   // A toe on a step holds the whole foot up.
   const toeRiseM = measureRise(terrain, supportX, TOE_FRACTION * direction * leg.footReachM);
   path.supportY = getGroundHeight(terrain, supportX) + Math.max(0, toeRiseM);
-  const slopeAngle = atan2(getSegmentSlope(getTerrainSegment(terrain, supportX)), 1);
-  path.soleAngle += TERRAIN_SMOOTHING * (slopeAngle - path.soleAngle);
+  const slopeAngleRad = atan2(getSegmentSlope(getTerrainSegment(terrain, supportX)), 1);
+  path.soleAngleRad += TERRAIN_SMOOTHING * (slopeAngleRad - path.soleAngleRad);
 }
 
 function measureClimbSlope({ environment: { terrain }, centerOfMass: { x } }: SimulationState) {

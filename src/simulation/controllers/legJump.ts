@@ -2,7 +2,7 @@ import { getItem, sumBy } from '@/domain/arrays';
 import { clamp, TIME_STEP_S, type Vector } from '@/physics';
 
 import { getLinkOrigin } from '../assembly/link';
-import { applySmoothStep, interpolate } from '../interpolation';
+import { applySmoothStep, interpolateLinearly } from '../interpolation';
 import type { SimulationState } from '../simulationState';
 import { setAnkleTarget, type TwoLinkLeg } from './twoLinkLeg';
 
@@ -43,8 +43,8 @@ function* moveAnkles(
     const fraction = applyEasing(stepIndex / stepCount);
     for (const { leg, start } of paths) {
       setAnkleTarget(state, leg, {
-        x: interpolate(start.x, leg.neutralX + position.x * leg.lengthM, fraction),
-        y: interpolate(start.y, position.y * leg.lengthM, fraction),
+        x: interpolateLinearly(start.x, leg.neutralX + position.x * leg.lengthM, fraction),
+        y: interpolateLinearly(start.y, position.y * leg.lengthM, fraction),
       });
     }
     yield;

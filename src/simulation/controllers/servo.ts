@@ -27,16 +27,16 @@ export function getTorqueFactor(state: SimulationState, slot: PlacementSlot): nu
   return isLegMotor ? state.legTorqueFactor : 1;
 }
 
-/** speed = d(target)/dt + gain × (target − parentAngle − angle) */
+/** speed = d(target)/dt + gain × (target − parentAngleRad − angle) */
 export function setServoTarget(
   state: SimulationState,
   servo: Servo,
   target: number,
-  parentAngle = 0,
+  parentAngleRad = 0,
 ): void {
   const { joint, previousTarget } = servo;
   const feedForwardSpeed = (target - previousTarget) * STEPS_PER_SECOND;
-  const error = previousTarget - parentAngle - getJointAngle(joint);
+  const error = previousTarget - parentAngleRad - getJointAngle(joint);
   const speed = feedForwardSpeed + POSITION_GAIN * error;
   joint.motorSpeed = clamp(speed, -MAX_SPEED_RAD_PER_S, MAX_SPEED_RAD_PER_S);
   joint.maxMotorTorque = servo.ratedTorque * getTorqueFactor(state, servo.slot);

@@ -4,7 +4,7 @@ import { clamp, type Vector } from '@/physics';
 
 import { getTorsoTilt } from '../assembly/measureRobot';
 import { getFacing } from '../capabilities';
-import { interpolate } from '../interpolation';
+import { interpolateLinearly } from '../interpolation';
 import type { SimulationState } from '../simulationState';
 import { advanceFootPaths, computeFootTarget, createFootPaths } from './footPath';
 import { computeGapJumpVelocity, JUMP_SPEED_MPS, senseGap } from './jumpPlanning';
@@ -66,8 +66,11 @@ function* performGait(
     for (const path of paths) {
       const { x, y } = computeFootTarget(state, path, gait, drive);
       const start = path.initialTarget;
-      const target = { x: interpolate(start.x, x, blend), y: interpolate(start.y, y, blend) };
-      setAnkleTarget(state, path.leg, target, path.soleAngle);
+      const target = {
+        x: interpolateLinearly(start.x, x, blend),
+        y: interpolateLinearly(start.y, y, blend),
+      };
+      setAnkleTarget(state, path.leg, target, path.soleAngleRad);
     }
     yield;
   }

@@ -59,8 +59,8 @@ export function createLiftController(state: SimulationState): Controller {
       return;
     }
 
-    state.forces.thrust = isFlying ? computeFlightThrust(weightN) : maxThrustN;
-    applyForceAtPoint(robot.torso, { x: 0, y: state.forces.thrust }, state.centerOfMass);
+    state.forces.thrustN = isFlying ? computeFlightThrust(weightN) : maxThrustN;
+    applyForceAtPoint(robot.torso, { x: 0, y: state.forces.thrustN }, state.centerOfMass);
 
     // Drag fades out for a robot that is far too heavy to fly, so a small balloon still helps a hop.
     const liftFraction = Math.min(1, maxThrustN / weightN);
@@ -86,6 +86,6 @@ export function createForwardThrustController(
     const facing = state.thrusterFacing ?? getFacing(part);
     const forceX = isTippedOver(robot) ? 0 : force * facing * state.throttle;
     applyForceAtPoint(robot.torso, { x: forceX, y: 0 }, getLinkOrigin(mount));
-    state.forces.forwardThrust += forceX;
+    state.forces.forwardThrustN += forceX;
   };
 }

@@ -85,12 +85,12 @@ function computeInteriorAngle(a: number, b: number, opposite: number): number {
   return acos((a * a + b * b - opposite * opposite) / (2 * a * b));
 }
 
-/** Drives the ankle to `target`, relative to the hip, and the sole to the world angle `soleAngle`. */
+/** Drives the ankle to `target`, relative to the hip, and the sole to the world angle `soleAngleRad`. */
 export function setAnkleTarget(
   state: SimulationState,
   leg: TwoLinkLeg,
   target: Vector,
-  soleAngle = 0,
+  soleAngleRad = 0,
 ): void {
   const { thighLengthM, shinLengthM, lengthM, kneeDirection } = leg;
   const distance = clamp(
@@ -98,17 +98,17 @@ export function setAnkleTarget(
     MIN_EXTENSION * lengthM,
     MAX_EXTENSION * lengthM,
   );
-  const legAngle = atan2(target.x, -target.y);
-  const thighAngle =
-    legAngle + kneeDirection * computeInteriorAngle(thighLengthM, distance, shinLengthM);
-  const shinAngle =
-    legAngle - kneeDirection * computeInteriorAngle(shinLengthM, distance, thighLengthM);
+  const legAngleRad = atan2(target.x, -target.y);
+  const thighAngleRad =
+    legAngleRad + kneeDirection * computeInteriorAngle(thighLengthM, distance, shinLengthM);
+  const shinAngleRad =
+    legAngleRad - kneeDirection * computeInteriorAngle(shinLengthM, distance, thighLengthM);
 
-  const thighRotation = thighAngle - leg.thigh.restAngle;
-  const shinRotation = shinAngle - leg.shin.restAngle;
+  const thighRotation = thighAngleRad - leg.thigh.restAngleRad;
+  const shinRotation = shinAngleRad - leg.shin.restAngleRad;
   setHipTarget(state, leg.hipServo, thighRotation);
   setServoTarget(state, leg.kneeServo, shinRotation - thighRotation);
-  setServoTarget(state, leg.ankleServo, soleAngle - shinRotation);
+  setServoTarget(state, leg.ankleServo, soleAngleRad - shinRotation);
   leg.ankleTarget = target;
 }
 

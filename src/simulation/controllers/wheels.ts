@@ -38,16 +38,16 @@ export function createWheelController(state: SimulationState): Controller {
     for (const { joint, ratedTorque, radiusM, ratedSpeedMps } of wheels) {
       const targetSpeedMps = ratedSpeedMps * state.throttle * state.legSpeedFactor;
       const speedErrorMps = targetSpeedMps + getJointAngularSpeed(joint) * radiusM;
-      const fullTorque = ratedTorque * getTorqueFactor(state, 'legs');
+      const fullTorqueNm = ratedTorque * getTorqueFactor(state, 'legs');
       const isBraking = state.input.direction === 0;
       const isDriving = speedErrorMps * targetSpeedMps > 0;
 
       joint.motorSpeed = -targetSpeedMps / radiusM;
       if (isBraking) {
-        joint.maxMotorTorque = fullTorque;
+        joint.maxMotorTorque = fullTorqueNm;
       } else if (isDriving) {
         const torqueFraction = Math.min(1, Math.abs(speedErrorMps) / TORQUE_FADE_SPEED_MPS);
-        joint.maxMotorTorque = torqueFraction * fullTorque;
+        joint.maxMotorTorque = torqueFraction * fullTorqueNm;
       } else {
         const coastingForceN = (COASTING_DAMPING * Math.abs(speedErrorMps)) / wheels.length;
         joint.maxMotorTorque = coastingForceN * radiusM;

@@ -1,6 +1,6 @@
 import { getItem } from '@/domain/arrays';
 
-import { interpolate } from '../interpolation';
+import { interpolateLinearly } from '../interpolation';
 import { createSeededRandom } from '../seededRandom';
 
 const GUST_SEED = 7;
@@ -17,7 +17,7 @@ const GUST_FACTORS = Array.from(
 
 export function getWindSpeed(meanSpeedMps: number, stepIndex: number): number {
   const gustIndex = Math.floor(stepIndex / GUST_INTERVAL_STEPS);
-  const gustFactor = interpolate(
+  const gustFactor = interpolateLinearly(
     getItem(GUST_FACTORS, gustIndex % GUST_COUNT),
     getItem(GUST_FACTORS, (gustIndex + 1) % GUST_COUNT),
     stepIndex / GUST_INTERVAL_STEPS - gustIndex,

@@ -47,6 +47,8 @@ const STAND_UP_SUPPORT_STEP_COUNT = 4 * STEPS_PER_SECOND;
 const MAX_RELATIVE_WIND_MPS = 10;
 const MAX_LOADED_JOINT_GAP_M = 0.012;
 const LOADED_SUB_STEP_COUNTS = { min: 5, max: 24 };
+/** Bound on bodies × sub-steps, which keeps even an impact's step within a tenth of a frame. */
+const MAX_BODY_SUB_STEP_COUNT = 560;
 const OPPOSITE_DIRECTIONS = { [-1]: 1, 0: 0, 1: -1 } as const;
 
 export function createFreePlay(parts: readonly PartPlacement[]): FreePlay {
@@ -56,6 +58,7 @@ export function createFreePlay(parts: readonly PartPlacement[]): FreePlay {
     windSpeedMps: 0,
     cruiseHeightM: CRUISE_HEIGHT_M,
   });
+  state.world.maxSubStepCount = Math.floor(MAX_BODY_SUB_STEP_COUNT / state.world.bodies.length);
   const legs = findLegs(state.robot.skeleton);
   const hasFlippedLegs = legs?.isFlipped ?? false;
   // Thrusters push with the legs, so that no mix of flipped parts can reverse the steering.

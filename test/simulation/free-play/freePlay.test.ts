@@ -45,7 +45,7 @@ test('a flipped thruster pushes in the steered direction', () => {
 
   runFreePlay(freePlay, 0.5, { direction: 1 });
 
-  expect(freePlay.state.forces.forwardThrust).toBeGreaterThan(0);
+  expect(freePlay.state.forces.forwardThrustN).toBeGreaterThan(0);
 });
 
 test.each([
