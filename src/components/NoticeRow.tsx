@@ -3,8 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, PARENT_COLORS, SPACING } from '@/design-system';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
+import {
+  AppText,
+  Icon,
+  PARENT_COLORS,
+  SPACING,
+  useScreenReaderAnnouncement,
+} from '@/design-system';
 
 const ICON_SIZE = 24;
 const ICON_STROKE_WIDTH = 2;

@@ -3,10 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
-import { AppText, Icon, PARENT_COLORS, RADII, SPACING, useWindowLayout } from '@/design-system';
+import {
+  AppText,
+  Icon,
+  PARENT_COLORS,
+  RADII,
+  SPACING,
+  useScreenReaderAnnouncement,
+  useWindowLayout,
+} from '@/design-system';
 import { getItem } from '@/domain/arrays';
 import type { GateStep } from '@/domain/gateChallenge';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 import { ChallengeCard } from './ChallengeCard';
 import { formatCardLabel, formatInstruction } from './gateTexts';

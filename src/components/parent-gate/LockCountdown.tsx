@@ -2,9 +2,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, PARENT_COLORS, RADII, SPACING } from '@/design-system';
+import {
+  AppText,
+  Icon,
+  PARENT_COLORS,
+  RADII,
+  SPACING,
+  useScreenReaderAnnouncement,
+} from '@/design-system';
 import { GATE_LOCK_DURATION_MS } from '@/domain/gateLock';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { useGateState } from '@/state/hooks';
 
 import { CountdownRing } from '../CountdownRing';

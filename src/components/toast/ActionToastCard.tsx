@@ -9,9 +9,9 @@ import {
   SHADOWS,
   SPACING,
   useLabelVisibility,
+  useScreenReaderAnnouncement,
   useWindowLayout,
 } from '@/design-system';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 import type { ActionToast } from './actionToast';
 

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { useScreenReaderAnnouncement } from '@/design-system';
 import type { PartPlacement } from '@/domain/slots';
 import { truncateDistanceM } from '@/domain/truncateDistanceM';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 
 import { getCountdownNumber, getVisibleHintSearch, type ArenaState } from '../arenaState';

@@ -12,11 +12,11 @@ import {
   HintCallout,
   IconBadge,
   SPACING,
+  useScreenReaderAnnouncement,
   useWindowLayout,
   type IconComponent,
   type Tone,
 } from '@/design-system';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 import type { RecorderStatus } from '../recorderStatus';
 
