@@ -34,11 +34,12 @@ function computeBodyDistanceCm(body: BodyArt, pose: Pose, point: Point): number 
 /** Returns the empty slot whose visible marker is nearest to `pointer`, if in its touch radius. */
 export function findMarkerAt(view: WorkshopView, pointer: Point): PlacementSlot | null {
   'worklet';
-  const { model, camera, markedSlots, pulsingSlots } = view;
+  const { model, camera, markedSlots, pulsingSlots, hintedSlot } = view;
   let nearestSlot: PlacementSlot | null = null;
   let minDistance = MARKER_TOUCH_RADIUS;
   for (const { slot, dragSource } of model.sockets) {
-    const isVisible = markedSlots.includes(slot) || pulsingSlots.includes(slot);
+    const isVisible =
+      markedSlots.includes(slot) || pulsingSlots.includes(slot) || slot === hintedSlot;
     const markerPoint = projectPoint(camera, getMarkerPoint(model, slot, model.restPose));
     const distance = computeDistance(markerPoint, pointer);
     if (isVisible && !dragSource && distance <= minDistance) {
@@ -62,7 +63,12 @@ export function findPartAt(view: WorkshopView, pointer: Point): DragSource | nul
     if (distanceCm === 0 && body.slot === selectedSlot) {
       return dragSource;
     }
-    if (dragSource && distanceCm <= minDistanceCm) {
+    // Legs may be drawn in front, but their bounding box must not block the parts above them.
+    const hasPriority: boolean = body.slot !== 'legs' || nearestSource?.fromSlot === 'back';
+    const isNearest: boolean = hasPriority
+      ? distanceCm <= minDistanceCm
+      : distanceCm < minDistanceCm;
+    if (dragSource && isNearest) {
       nearestSource = dragSource;
       minDistanceCm = distanceCm;
     }
