@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import { generateRandomCode } from '../server/auth/secrets';
 import { buildServer } from '../server/buildServer';
 import type { Mailer } from '../server/mail/Mailer';
-import { describeError, exitWithStartupError, runServer } from '../server/runServer';
+import { exitWithStartupError, formatErrorChain, runServer } from '../server/runServer';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './database';
 import { API_PORT, PREVIEW_URL } from './ports';
 import { TEST_LOGIN_CODE, TEST_LOGIN_DOMAIN } from './testLogin';
@@ -24,7 +24,7 @@ async function main() {
   } catch (error) {
     // Exit status 0 keeps the other processes of `npm run dev` running.
     console.log(
-      `The API is off: cannot use PostgreSQL at DATABASE_URL (${describeError(error)}). ` +
+      `The API is off: cannot use PostgreSQL at DATABASE_URL (${formatErrorChain(error)}). ` +
         'The app runs without its cloud copy; docs/server.md has the setup.',
     );
     return;

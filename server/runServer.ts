@@ -1,22 +1,22 @@
 import type { FastifyInstance } from 'fastify';
 
-/** A client has abandoned any request that is older than this. */
+/** Equals the client's request timeout, after which no client waits for a response. */
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /** Returns the messages of `error` and its causes. */
-export function describeError(error: unknown): string {
+export function formatErrorChain(error: unknown): string {
   // A refused connection to a host with several addresses has an empty message of its own.
   if (error instanceof AggregateError) {
-    return error.errors.map(describeError).join(', ');
+    return error.errors.map(formatErrorChain).join(', ');
   }
   if (!(error instanceof Error)) {
     return String(error);
   }
-  return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
+  return error.cause ? `${error.message}: ${formatErrorChain(error.cause)}` : error.message;
 }
 
 export function exitWithStartupError(error: unknown): never {
-  console.error(`The server cannot start.\n${describeError(error)}`);
+  console.error(`The server cannot start.\n${formatErrorChain(error)}`);
   process.exit(1);
 }
 

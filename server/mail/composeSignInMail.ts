@@ -2,7 +2,7 @@ import { CHILD_COLORS } from '@/design-system/tokens/colors';
 import { RADII, SPACING } from '@/design-system/tokens/dimensions';
 import { TEXT_VARIANTS } from '@/design-system/tokens/typography';
 
-import { html } from '../html';
+import { createMarkup } from '../markup';
 import { TEXTS, type Language } from '../locales/languages';
 import type { Mail } from './Mailer';
 
@@ -26,7 +26,7 @@ const CODE_STYLE = [
 
 export function composeSignInMail(email: string, code: string, language: Language): Mail {
   const { subject, instruction, expiry, disclaimer } = TEXTS[language].signInMail;
-  const body = html`<!doctype html>
+  const body = createMarkup`<!doctype html>
     <html lang="${language}">
       <body style="${BODY_STYLE}">
         <h1>Boltlings</h1>

@@ -7,7 +7,7 @@ import {
 } from '@/domain/manual';
 import { PART_CATEGORIES, type PartCategory } from '@/domain/partDef';
 
-import { html, type Markup } from '../html';
+import { createMarkup, type Markup } from '../markup';
 import { renderSvg } from './svg/renderSvg';
 import { resolveIllustration, resolvePart } from './svg/resolvePictures';
 
@@ -42,9 +42,9 @@ export const PICTURES: readonly { id: string; renderPicture(): string }[] = [
 
 /** `alt` is empty because the heading beside each picture names its subject. */
 export function renderImage(pictureId: string): Markup {
-  return html`<img src="assets/${pictureId}.svg" alt="" loading="lazy" />`;
+  return createMarkup`<img src="assets/${pictureId}.svg" alt="" loading="lazy" />`;
 }
 
 export function renderPagePicture({ id, colorScheme }: ManualPage): Markup {
-  return html`<div class="picture tint-${colorScheme}">${renderImage(id)}</div>`;
+  return createMarkup`<div class="picture tint-${colorScheme}">${renderImage(id)}</div>`;
 }

@@ -1,13 +1,13 @@
 import { getChapterCoverPage } from '@/domain/manual';
 
-import { html, type Markup } from '../html';
+import { createMarkup, type Markup } from '../markup';
 import { MANUAL_TEXTS, TEXTS, type Language } from '../locales/languages';
 
 type Page = { language: Language; theme: 'child' | 'parent'; title: string; content: Markup };
 
 /** URLs are relative, so the pages also work below a path prefix. */
 export function renderDocument({ language, theme, title, content }: Page): string {
-  return html`<!doctype html>
+  return createMarkup`<!doctype html>
     <html lang="${language}" class="theme-${theme}">
       <head>
         <meta charset="utf-8" />

@@ -9,17 +9,17 @@ import {
 } from '@/domain/manual';
 import type { PartCategory, PartDef } from '@/domain/partDef';
 
-import { html, type Markup } from '../html';
+import { createMarkup, type Markup } from '../markup';
 import { MANUAL_TEXTS, type Language } from '../locales/languages';
 import { getExperimentPictureId, renderImage, renderPagePicture } from './pictures';
 
 function renderNote(label: string, text: string): Markup {
-  return html`<p class="note"><strong>${label}</strong> ${text}</p>`;
+  return createMarkup`<p class="note"><strong>${label}</strong> ${text}</p>`;
 }
 
 function renderMass(label: string, massKg: number, language: Language): Markup {
   const format = { style: 'unit', unit: 'kilogram', maximumFractionDigits: 1 } as const;
-  return html`<li>${label} <strong>${massKg.toLocaleString(language, format)}</strong></li>`;
+  return createMarkup`<li>${label} <strong>${massKg.toLocaleString(language, format)}</strong></li>`;
 }
 
 function renderPart(part: PartDef, language: Language): Markup {
@@ -28,7 +28,7 @@ function renderPart(part: PartDef, language: Language): Markup {
   if (!text) {
     throw new Error(`manual "${language}" has no text for part "${part.id}"`);
   }
-  return html`<h3>${text.name}</h3>
+  return createMarkup`<h3>${text.name}</h3>
     <p>${text.description}</p>
     <ul class="facts">
       ${renderMass(labels.weight, part.mass, language)}
@@ -41,7 +41,7 @@ function renderPart(part: PartDef, language: Language): Markup {
 function renderGizmo(category: PartCategory, language: Language): Markup {
   const { gizmos, labels } = MANUAL_TEXTS[language];
   const { title, explanation, inRobot, experiment } = gizmos[category];
-  return html`<h3>${title}</h3>
+  return createMarkup`<h3>${title}</h3>
     <p>${explanation}</p>
     ${renderNote(labels.inRobot, inRobot)}
     <section class="experiment">
@@ -49,7 +49,7 @@ function renderGizmo(category: PartCategory, language: Language): Markup {
       ${renderImage(getExperimentPictureId(category))}
       ${renderNote(labels.materials, experiment.materials)}
       <ol>
-        ${experiment.steps.map((step) => html`<li>${step}</li>`)}
+        ${experiment.steps.map((step) => createMarkup`<li>${step}</li>`)}
       </ol>
       ${renderNote(labels.result, experiment.result)}
       ${renderNote(labels.safety, experiment.safety)}
@@ -60,10 +60,10 @@ function renderToolset(toolsetId: ToolsetId, language: Language): Markup {
   const { toolsets, tools } = MANUAL_TEXTS[language];
   const rows = TOOL_IDS[toolsetId].map(
     (toolId) =>
-      html`<dt>${tools[toolId].name}</dt>
+      createMarkup`<dt>${tools[toolId].name}</dt>
         <dd>${tools[toolId].description}</dd>`,
   );
-  return html`<h3>${toolsets[toolsetId].title}</h3>
+  return createMarkup`<h3>${toolsets[toolsetId].title}</h3>
     <p>${toolsets[toolsetId].introduction}</p>
     <dl>${rows}</dl>`;
 }
@@ -71,7 +71,7 @@ function renderToolset(toolsetId: ToolsetId, language: Language): Markup {
 function renderPrinciple(principleId: PrincipleId, language: Language): Markup {
   const { ethics, labels } = MANUAL_TEXTS[language];
   const { title, rule, explanation, question } = ethics[principleId];
-  return html`<h3>
+  return createMarkup`<h3>
       <span class="number">${PRINCIPLE_IDS.indexOf(principleId) + 1}</span> ${title}
     </h3>
     <p><strong>${rule}</strong></p>
@@ -94,7 +94,7 @@ function renderText(page: ManualPage, language: Language): Markup {
 
 /** Each page of the app's manual is one card of the web copy. */
 export function renderManualCard(page: ManualPage, language: Language): Markup {
-  return html`<article class="card ${page.type === 'part' ? '' : 'wide'}" id="${page.id}">
+  return createMarkup`<article class="card ${page.type === 'part' ? '' : 'wide'}" id="${page.id}">
     ${renderPagePicture(page)}
     <div class="text">${renderText(page, language)}</div>
   </article>`;

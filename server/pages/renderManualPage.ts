@@ -5,14 +5,14 @@ import {
   type ChapterId,
 } from '@/domain/manual';
 
-import { html, type Markup } from '../html';
+import { createMarkup, type Markup } from '../markup';
 import { MANUAL_TEXTS, TEXTS, type Language } from '../locales/languages';
 import { COVER_PICTURE_ID, renderImage, renderPagePicture } from './pictures';
 import { renderDocument } from './renderDocument';
 import { renderManualCard } from './renderManualCard';
 
 function renderChapterLink(chapterId: ChapterId, language: Language): Markup {
-  return html`<a href="#${chapterId}">
+  return createMarkup`<a href="#${chapterId}">
     ${renderPagePicture(getChapterCoverPage(chapterId))}
     <span>${MANUAL_TEXTS[language].chapters[chapterId].title}</span>
   </a>`;
@@ -21,7 +21,7 @@ function renderChapterLink(chapterId: ChapterId, language: Language): Markup {
 function renderChapter(chapterId: ChapterId, language: Language): Markup {
   const { title, summary } = MANUAL_TEXTS[language].chapters[chapterId];
   const cards = listChapterPages(chapterId).map((page) => renderManualCard(page, language));
-  return html`<section class="chapter" id="${chapterId}">
+  return createMarkup`<section class="chapter" id="${chapterId}">
     <header>
       <h2>${title}</h2>
       <a class="button" href="#contents">${TEXTS[language].manual.contents}</a>
@@ -34,7 +34,7 @@ function renderChapter(chapterId: ChapterId, language: Language): Markup {
 export function renderManualPage(language: Language): string {
   const { title } = MANUAL_TEXTS[language];
   const { contents, summary } = TEXTS[language].manual;
-  const content = html`<header class="cover">
+  const content = createMarkup`<header class="cover">
       ${renderImage(COVER_PICTURE_ID)}
       <p class="brand">Boltlings</p>
       <h1>${title}</h1>

@@ -1,21 +1,21 @@
 import { getManualPage } from '@/domain/manual';
 
-import { html, type Markup } from '../html';
+import { createMarkup, type Markup } from '../markup';
 import { TEXTS, type Language } from '../locales/languages';
 import { renderImage } from './pictures';
 import { renderDocument } from './renderDocument';
 
 const PICTURE_ID = getManualPage('ethics-consent').id;
 
-type Section = { title: string; topics: Record<string, { title: string; body: string }> };
+type PrivacySection = { title: string; topics: Record<string, { title: string; body: string }> };
 
-function renderSection(section: Section): Markup {
+function renderSection(section: PrivacySection): Markup {
   const rows = Object.values(section.topics).map(
     ({ title, body }) =>
-      html`<dt>${title}</dt>
+      createMarkup`<dt>${title}</dt>
         <dd>${body}</dd>`,
   );
-  return html`<section class="group">
+  return createMarkup`<section class="group">
     <h2>${section.title}</h2>
     <dl>${rows}</dl>
   </section>`;
@@ -23,7 +23,7 @@ function renderSection(section: Section): Markup {
 
 export function renderPrivacyPage(language: Language): string {
   const { title, headline, summary, sections } = TEXTS[language].privacy;
-  const content = html`<header class="cover">
+  const content = createMarkup`<header class="cover">
       ${renderImage(PICTURE_ID)}
       <p class="brand">Boltlings · ${title}</p>
       <h1>${headline}</h1>

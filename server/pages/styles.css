@@ -332,6 +332,10 @@ h4 small {
   .wide .picture img {
     height: 300px;
   }
+
+  .wide .text {
+    justify-content: center;
+  }
 }
 
 @media (min-width: 1060px) {

@@ -12,8 +12,11 @@ export async function readChanges(
   accountId: string,
   since: Date,
 ): Promise<CloudChanges> {
-  const row = expressionBuilder<Tables, 'profiles' | 'robots' | 'sounds' | 'deleted_profiles'>();
-  const isOwned = row('account_id', '=', accountId);
+  const builder = expressionBuilder<
+    Tables,
+    'profiles' | 'robots' | 'sounds' | 'deleted_profiles'
+  >();
+  const isOwned = builder('account_id', '=', accountId);
   const isChanged = isOwned.and('changed_at', '>', since);
 
   const profiles = database.selectFrom('profiles').select('record').where(isChanged);

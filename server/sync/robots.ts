@@ -68,8 +68,8 @@ export function putRobot(database: Database, accountId: string, robot: Robot) {
     if (storedRobot && !isNewerVersion(robot, storedRobot)) {
       return storedRobot;
     }
-    const isAddedOrRevived = !robot.deleted && (!storedRobot || storedRobot.deleted);
-    if (isAddedOrRevived) {
+    const isNewLiveRobot = !robot.deleted && (!storedRobot || storedRobot.deleted);
+    if (isNewLiveRobot) {
       await assertRobotCapacity(transaction, accountId, robot.profileId);
     }
     await writeRobot(transaction, accountId, robot);

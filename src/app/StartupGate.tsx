@@ -23,7 +23,7 @@ export function StartupGate({ FailureView = FailureScreen, children }: Props) {
   const isLoading = !useBundledFonts() || hydrationStatus === 'loading';
 
   useEffect(() => {
-    void stores.hydrate();
+    void stores.hydrateRecords();
   }, [stores]);
 
   useEffect(() => {
@@ -42,7 +42,7 @@ export function StartupGate({ FailureView = FailureScreen, children }: Props) {
     <FailureView
       title={t(`${TEXT_KEYS[hydrationStatus]}.title`)}
       message={t(`${TEXT_KEYS[hydrationStatus]}.message`)}
-      action={{ icon: RefreshCw, label: t('retry'), onPress: () => void stores.hydrate() }}
+      action={{ icon: RefreshCw, label: t('retry'), onPress: () => void stores.hydrateRecords() }}
     />
   );
 }

@@ -20,7 +20,7 @@ export type Stores = ReturnType<typeof createStores>;
 
 /**
  * Builds the state of one device. An action changes memory at once and the write follows; a failed
- * write sets `SessionState.saveError`. Actions on records throw until `hydrate` has succeeded.
+ * write sets `SessionState.saveError`. Actions on records throw until `hydrateRecords` has succeeded.
  */
 export function createStores(services: StoreServices, syncMode: SyncMode = 'twoWay') {
   const stateStores = {
@@ -28,13 +28,13 @@ export function createStores(services: StoreServices, syncMode: SyncMode = 'twoW
     sessionStore: createSessionStore(),
     syncStore: createSyncStore(),
   };
-  const { hydrate, flushWrites } = createPersistence(services, stateStores);
+  const { hydrateRecords, flushWrites } = createPersistence(services, stateStores);
   const context = createActionContext({ ...services, ...stateStores, syncMode, flushWrites });
   const coordinator = createSyncCoordinator(context);
 
   return {
     ...stateStores,
-    hydrate,
+    hydrateRecords,
     flushWrites,
     profiles: createProfileActions(context),
     robots: { ...createRobotActions(context), ...createDeletionActions(context) },

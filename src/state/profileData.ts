@@ -40,7 +40,7 @@ export const robotStickerSchema = stickerSchema.extend({
   /** True when the robot's appearance changed after the image was drawn. */
   isStale: z.boolean(),
   /** True when the image shows the robot's name. */
-  hasNameBanner: z.boolean().optional(),
+  hasNameBanner: z.boolean(),
 });
 export type RobotSticker = z.infer<typeof robotStickerSchema>;
 

@@ -22,7 +22,7 @@ afterAll(() => server.close());
 
 async function createSignedInTablet(email: string) {
   const tablet = createStores({ ...createFakeStoreServices(), cloudApi: server.api });
-  await tablet.hydrate();
+  await tablet.hydrateRecords();
   tablet.sync.startTriggers();
   await tablet.account.signIn({ ...(await server.signIn(email)), email }, true);
   const profile = tablet.profiles.createProfile({

@@ -8,24 +8,24 @@ import {
   seedAccount,
   SOUND_BYTES,
   type CloudBackend,
-  type SeededAccount,
+  type TestAccount,
 } from './cloudBackends';
 
 const OTHER_BYTES = Uint8Array.of(7, 7, 7);
 
-const AUTHORIZED_REQUESTS = Object.entries<
-  (account: SeededAccount) => Promise<CloudResult<unknown>>
->({
-  deleteSession: ({ api, token }) => api.deleteSession(token),
-  deleteAccount: ({ api, token }) => api.deleteAccount(token),
-  putProfile: ({ api, token, profile }) => api.putProfile(token, createNextVersion(profile)),
-  deleteProfile: ({ api, token, profile }) => api.deleteProfile(token, profile.id),
-  putRobot: ({ api, token, robot }) => api.putRobot(token, createTombstone(robot)),
-  uploadSound: ({ api, token, sound }) => api.uploadSound(token, sound, OTHER_BYTES),
-  downloadSound: ({ api, token, sound }) => api.downloadSound(token, sound.id),
-  deleteSounds: ({ api, token }) => api.deleteSounds(token),
-  fetchChanges: ({ api, token }) => api.fetchChanges(token, null),
-});
+const AUTHORIZED_REQUESTS = Object.entries<(account: TestAccount) => Promise<CloudResult<unknown>>>(
+  {
+    deleteSession: ({ api, token }) => api.deleteSession(token),
+    deleteAccount: ({ api, token }) => api.deleteAccount(token),
+    putProfile: ({ api, token, profile }) => api.putProfile(token, createNextVersion(profile)),
+    deleteProfile: ({ api, token, profile }) => api.deleteProfile(token, profile.id),
+    putRobot: ({ api, token, robot }) => api.putRobot(token, createTombstone(robot)),
+    uploadSound: ({ api, token, sound }) => api.uploadSound(token, sound, OTHER_BYTES),
+    downloadSound: ({ api, token, sound }) => api.downloadSound(token, sound.id),
+    deleteSounds: ({ api, token }) => api.deleteSounds(token),
+    fetchChanges: ({ api, token }) => api.fetchChanges(token, null),
+  },
+);
 
 describe.each(CLOUD_BACKENDS)('%s', (_name, startBackend) => {
   let backend: CloudBackend;
@@ -35,7 +35,7 @@ describe.each(CLOUD_BACKENDS)('%s', (_name, startBackend) => {
   afterAll(() => backend.close());
 
   /** Creates another account whose records have the ids of `account` and other content. */
-  async function seedAccountWithSameIds({ api, profile, robot, sound }: SeededAccount) {
+  async function seedAccountWithSameIds({ api, profile, robot, sound }: TestAccount) {
     const { token } = await backend.signIn();
     await unwrapResult(api.putProfile(token, { ...profile, nickname: 'Other' }));
     await unwrapResult(api.putRobot(token, { ...robot, name: 'Other' }));

@@ -64,4 +64,4 @@ export async function seedAccount({ api, signIn }: CloudBackend) {
   return { api, email, token, accountId, profile, robot, sound, fetchChanges };
 }
 
-export type SeededAccount = Awaited<ReturnType<typeof seedAccount>>;
+export type TestAccount = Awaited<ReturnType<typeof seedAccount>>;

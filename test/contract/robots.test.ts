@@ -15,7 +15,7 @@ import {
   createTombstone,
   seedAccount,
   type CloudBackend,
-  type SeededAccount,
+  type TestAccount,
 } from './cloudBackends';
 
 describe.each(CLOUD_BACKENDS)('%s', (_name, startBackend) => {
@@ -109,15 +109,15 @@ describe.each(CLOUD_BACKENDS)('%s', (_name, startBackend) => {
   test('revives a deleted robot with a newer edit', async () => {
     const { api, token, robot, fetchChanges } = await seedAccount(backend);
     const { updatedAt } = await unwrapResult(api.putRobot(token, createTombstone(robot)));
-    const revivedRobot = createNextVersion({ ...robot, updatedAt });
+    const restoredRobot = createNextVersion({ ...robot, updatedAt });
 
-    await api.putRobot(token, revivedRobot);
+    await api.putRobot(token, restoredRobot);
 
-    expect((await fetchChanges()).robots).toEqual([revivedRobot]);
+    expect((await fetchChanges()).robots).toEqual([restoredRobot]);
   });
 
   describe('with 240 live robots and a tombstone in a profile', () => {
-    let account: SeededAccount;
+    let account: TestAccount;
     beforeAll(async () => {
       account = await seedAccount(backend);
       const liveRobots = createTestRobots(240, { profileId: account.profile.id });
@@ -135,9 +135,9 @@ describe.each(CLOUD_BACKENDS)('%s', (_name, startBackend) => {
     });
 
     test('refuses a revival', async () => {
-      const revivedRobot = createNextVersion(createTombstone(account.robot), { deleted: false });
+      const restoredRobot = createNextVersion(createTombstone(account.robot), { deleted: false });
 
-      const result = await account.api.putRobot(account.token, revivedRobot);
+      const result = await account.api.putRobot(account.token, restoredRobot);
 
       expect(result).toEqual(createFailure('tooManyRobots'));
     });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { seedAccount, type SeededAccount } from '../contract/cloudBackends';
+import { seedAccount, type TestAccount } from '../contract/cloudBackends';
 import { generateTestId } from '../fakes/createFakeIdGenerator';
 import {
   createTestPlacement,
@@ -13,7 +13,7 @@ import { startTestServer, type TestServer } from './support/startTestServer';
 const BINARY_TYPE = 'application/octet-stream';
 
 let server: TestServer;
-let account: SeededAccount;
+let account: TestAccount;
 beforeAll(async () => {
   server = await startTestServer();
   account = await seedAccount(server);

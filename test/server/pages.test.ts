@@ -1,6 +1,6 @@
 import { PART_CATALOG } from '@/domain/partCatalog';
 
-import { html } from '../../server/html';
+import { createMarkup } from '../../server/markup';
 import { MANUAL_TEXTS } from '../../server/locales/languages';
 import { startTestServer, type TestServer } from './support/startTestServer';
 
@@ -63,7 +63,9 @@ test.each(['en', 'es'] as const)('shows every text of the %s manual', async (lan
 
   const { text } = await fetchText('manual', language);
 
-  expect(expectedTexts.filter((entry) => !text.includes(html`${entry}`.source))).toEqual([]);
+  expect(expectedTexts.filter((entry) => !text.includes(createMarkup`${entry}`.source))).toEqual(
+    [],
+  );
 });
 
 test('shows a picture of every part', async () => {

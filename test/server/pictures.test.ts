@@ -4,9 +4,9 @@ import { computePose } from '@/domain/poses/computePose';
 import { getBodyTransform } from '@/domain/poses/pose';
 import { buildRig } from '@/domain/poses/rig';
 import { resolveShapes } from '@/domain/resolveShapes';
-import { createPlacements } from '@/domain/sampleBuilds';
 import type { Shape } from '@/domain/shapes';
 import { buildSkeleton } from '@/domain/skeleton';
+import { createPlacements } from '@/domain/slots';
 
 import { PICTURES } from '../../server/pages/pictures';
 import { estimateBounds } from '../../server/pages/svg/estimateBounds';

@@ -6,6 +6,7 @@ import {
   useDraftDesign,
   useDraftRobotId,
   useHasUnsavedChanges,
+  useRobot,
   useRobotCount,
   useSaveError,
   useShowroomRobots,
@@ -30,8 +31,8 @@ beforeEach(() => {
   jest.useFakeTimers();
 });
 
-async function renderStoreHook<Result>(useResult: () => Result) {
-  const { stores, storage } = await launchDevice(createSeededServices([OTHER_ROBOT, ROBOT]));
+async function renderStoreHook<Result>(useResult: () => Result, robots = [OTHER_ROBOT, ROBOT]) {
+  const { stores, storage } = await launchDevice(createSeededServices(robots));
   stores.session.selectProfile(PROFILE.id);
   const wrapper = ({ children }: { children: ReactNode }) => (
     <StoresProvider stores={stores}>{children}</StoresProvider>
@@ -43,6 +44,14 @@ test('lists the robots of the active profile by slot', async () => {
   const { result } = await renderStoreHook(useShowroomRobots);
 
   expect(result.current).toEqual([ROBOT, OTHER_ROBOT]);
+});
+
+test('returns a robot whose slot is taken on its display slot', async () => {
+  const earlierRobot = { ...OTHER_ROBOT, showroomSlot: 0, createdAt: '2025-01-01T00:00:00.000Z' };
+
+  const { result } = await renderStoreHook(() => useRobot(ROBOT.id), [ROBOT, earlierRobot]);
+
+  expect(result.current?.showroomSlot).toBe(1);
 });
 
 test('lists no robot of the previous profile after a switch', async () => {

@@ -27,12 +27,12 @@ test('orders the profiles by createdAt', async () => {
   expect(profiles).toEqual([olderProfile, PROFILE]);
 });
 
-test('keeps an unwritten change when hydrate is called again', async () => {
+test('keeps an unwritten change when hydrateRecords is called again', async () => {
   const { stores, storage } = await launchDevice();
   storage.pause();
   stores.robots.renameRobot(ROBOT.id, 'Widget');
 
-  await stores.hydrate();
+  await stores.hydrateRecords();
 
   expect(getProfileData(stores).robots).toMatchObject([{ name: 'Widget' }]);
 });
@@ -52,9 +52,9 @@ test('loads the records when the files cannot be listed', async () => {
 describe('slow storage', () => {
   function startSlowHydration() {
     const services = createSeededServices();
-    const resume = services.storage.pause();
+    const resumeStorage = services.storage.pause();
     const stores = createStores(services);
-    return { stores, resume, hydration: stores.hydrate() };
+    return { stores, resumeStorage, hydration: stores.hydrateRecords() };
   }
 
   test('refuses a change before hydration ends', () => {
@@ -64,9 +64,9 @@ describe('slow storage', () => {
   });
 
   test('loads the stored robots when the read ends', async () => {
-    const { stores, resume, hydration } = startSlowHydration();
+    const { stores, resumeStorage, hydration } = startSlowHydration();
 
-    resume();
+    resumeStorage();
     await hydration;
 
     expect(getProfileData(stores).robots).toEqual([ROBOT]);
@@ -97,7 +97,7 @@ describe('a failed read', () => {
     const { stores, storage } = await launchDevice(createUnreadableServices());
     storage.setReadError(null);
 
-    await stores.hydrate();
+    await stores.hydrateRecords();
 
     expect(getProfileData(stores).robots).toEqual([ROBOT]);
   });

@@ -30,7 +30,7 @@ export function createSeededServices(robots: Robot[] = [ROBOT]) {
 /** Creates and hydrates stores, as a launch of the app does. */
 export async function launchDevice(services: TestServices = createSeededServices()) {
   const stores = createStores(services);
-  await stores.hydrate();
+  await stores.hydrateRecords();
   await stores.flushWrites();
   return { ...services, stores };
 }

@@ -33,7 +33,7 @@ export function createFullProfileData(robotCount: number, partId: string): Profi
     STICKER_POSES.map((pose) => {
       const id = generateTestId();
       const imagePath = getStickerPath(profile.id, id);
-      return { id, robotId: robot.id, pose, imagePath, isStale: false };
+      return { id, robotId: robot.id, pose, imagePath, isStale: false, hasNameBanner: false };
     }),
   );
   return { ...createProfileData(profile, generateTestId()), robots, drafts, sounds, stickers };

@@ -1,4 +1,5 @@
 import { getItem } from '@/domain/arrays';
+import { RADIANS_PER_DEGREE } from '@/domain/math';
 import type { ResolvedGroup, ResolvedShape } from '@/domain/resolveShapes';
 import type { Point } from '@/domain/shapes';
 
@@ -84,7 +85,7 @@ export function isVisibleAtRest(shape: ResolvedShape): boolean {
 }
 
 function listGroupPoints({ shapes, clipPath, translate, rotate, scale }: ResolvedGroup): Point[] {
-  const angleRad = (rotate * Math.PI) / 180;
+  const angleRad = rotate * RADIANS_PER_DEGREE;
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
   const localPoints = clipPath === null ? listOutlinePoints(shapes) : listPathPoints(clipPath);

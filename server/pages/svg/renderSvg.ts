@@ -1,14 +1,14 @@
 import type { ResolvedGroup, ResolvedPath, ResolvedShape } from '@/domain/resolveShapes';
 import type { Point } from '@/domain/shapes';
 
-import { html, type Markup } from '../../html';
+import { createMarkup, type Markup } from '../../markup';
 import { estimateBounds, isVisibleAtRest } from './estimateBounds';
 
 /** Of the longer side. It absorbs the error of `estimateBounds`. */
 const MARGIN_FRACTION = 0.05;
 
 function renderClip(id: string, pathData: string, offset: Point, content: Markup[]): Markup {
-  return html`<clipPath id="${id}">
+  return createMarkup`<clipPath id="${id}">
       <path d="${pathData}" transform="translate(${offset.join()})" />
     </clipPath>
     <g clip-path="url(#${id})">${content}</g>`;
@@ -18,9 +18,12 @@ function renderFill({ d, fillColor, shade }: ResolvedPath, id: string): Markup[]
   if (fillColor === null) {
     return [];
   }
-  const litFill = [html`<path d="${d}" fill="${fillColor}" />`];
+  const litFill = [createMarkup`<path d="${d}" fill="${fillColor}" />`];
   return shade
-    ? [html`<path d="${d}" fill="${shade.color}" />`, renderClip(id, d, shade.offset, litFill)]
+    ? [
+        createMarkup`<path d="${d}" fill="${shade.color}" />`,
+        renderClip(id, d, shade.offset, litFill),
+      ]
     : litFill;
 }
 
@@ -29,9 +32,11 @@ function renderStroke({ d, stroke }: ResolvedPath): Markup[] {
     return [];
   }
   const dash = stroke.dash
-    ? html` stroke-dasharray="${stroke.dash.join()}" stroke-linecap="butt"`
+    ? createMarkup` stroke-dasharray="${stroke.dash.join()}" stroke-linecap="butt"`
     : '';
-  return [html`<path d="${d}" stroke="${stroke.color}" stroke-width="${stroke.width}" ${dash} />`];
+  return [
+    createMarkup`<path d="${d}" stroke="${stroke.color}" stroke-width="${stroke.width}" ${dash} />`,
+  ];
 }
 
 function renderGroup(group: ResolvedGroup, id: string): Markup {
@@ -39,7 +44,7 @@ function renderGroup(group: ResolvedGroup, id: string): Markup {
   const transform = `translate(${translate.join()}) rotate(${rotate}) scale(${scale.join()})`;
   const children = renderShapes(shapes, id);
   const content = clipPath === null ? children : renderClip(id, clipPath, [0, 0], children);
-  return html`<g transform="${transform}">${content}</g>`;
+  return createMarkup`<g transform="${transform}">${content}</g>`;
 }
 
 /** The id of a shape's clip path is its position in the tree. */
@@ -48,7 +53,7 @@ function renderShapes(shapes: readonly ResolvedShape[], parentId: string): Marku
     const id = `${parentId}-${index}`;
     return shape.type === 'group'
       ? renderGroup(shape, id)
-      : html`<g opacity="${shape.opacity}">${renderFill(shape, id)}${renderStroke(shape)}</g>`;
+      : createMarkup`<g opacity="${shape.opacity}">${renderFill(shape, id)}${renderStroke(shape)}</g>`;
   });
 }
 
@@ -59,7 +64,7 @@ export function renderSvg(shapes: readonly ResolvedShape[], minSizeCm = 0): stri
   const width = Math.max(minSizeCm, x.max - x.min + 2 * margin);
   const height = Math.max(minSizeCm, y.max - y.min + 2 * margin);
   const viewBox = [(x.min + x.max - width) / 2, (y.min + y.max - height) / 2, width, height];
-  return html`<svg
+  return createMarkup`<svg
     xmlns="http://www.w3.org/2000/svg"
     viewBox="${viewBox.map((value) => value.toFixed(1)).join(' ')}"
     fill="none"

@@ -8,6 +8,7 @@ import {
   type PropLayer,
   type RobotLayer,
 } from '@/domain/illustrations';
+import { DEGREES_PER_RADIAN } from '@/domain/math';
 import type { PartDef } from '@/domain/partDef';
 import { computePose } from '@/domain/poses/computePose';
 import { getBodyTransform, type Pose } from '@/domain/poses/pose';
@@ -27,7 +28,7 @@ function attachToBody(shapes: ResolvedShape[], pose: Pose, bodyIndex: number, is
   const { x, y, angle } = getBodyTransform(pose, bodyIndex);
   return transformShapes(shapes, {
     translate: [x * CENTIMETERS_PER_METER, -y * CENTIMETERS_PER_METER],
-    rotate: (-angle * 180) / Math.PI,
+    rotate: -angle * DEGREES_PER_RADIAN,
     scale: [isMirrored ? -1 : 1, 1],
   });
 }

@@ -43,10 +43,10 @@ export function createAccountActions(context: ActionContext, coordinator: SyncCo
 
   /** A response that arrives after its sign-in has ended counts as `unauthorized`. */
   async function sendRequest(
-    request: (token: string) => Promise<CloudResult>,
+    callApi: (token: string) => Promise<CloudResult>,
   ): Promise<AccountResult> {
     const { credentials } = syncStore.getState();
-    const result = credentials && (await request(credentials.token));
+    const result = credentials && (await callApi(credentials.token));
     if (!result || syncStore.getState().credentials !== credentials) {
       return { status: 'failed', reason: 'unauthorized' };
     }

@@ -56,16 +56,15 @@ export function createDeletionActions(context: ActionContext) {
       context.setProfileData({ ...data, deletions: [...data.deletions, deletion] });
     },
 
-    /** Returns false when the robot has already been purged. */
-    undoDeletion(robotId: string): boolean {
+    /** Does nothing when the robot has already been purged. */
+    undoDeletion(robotId: string): void {
       const owner = findOwner(context.getRecords().profiles, robotId);
       if (!owner) {
-        return false;
+        return;
       }
       const robot = context.getRobot(robotId);
       const data = replaceRobot(owner, robot, { ...robot, deleted: false });
       context.setProfileData({ ...data, deletions: omitByRobotId(data.deletions, robotId) });
-      return true;
     },
 
     purgeExpiredRobots(): void {

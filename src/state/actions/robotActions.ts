@@ -12,9 +12,9 @@ type DuplicateResult = { status: 'saved'; robot: Robot } | { status: 'showroomFu
 export function createRobotActions(context: ActionContext) {
   const { fileStore, idGenerator } = context;
 
-  function updateRobot(robotId: string, update: (robot: Robot) => Robot): void {
+  function updateRobot(robotId: string, applyChange: (robot: Robot) => Robot): void {
     const robot = context.getRobot(robotId);
-    context.setProfileData(replaceRobot(context.getOwner(robotId), robot, update(robot)));
+    context.setProfileData(replaceRobot(context.getOwner(robotId), robot, applyChange(robot)));
   }
 
   function insertCopy(copy: Robot, sound?: Sound): DuplicateResult {

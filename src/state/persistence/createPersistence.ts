@@ -63,7 +63,7 @@ export function createPersistence(
 
   return {
     /** Reports through `SessionState.hydration`. Reads again only after a failed attempt. */
-    hydrate(): Promise<void> {
+    hydrateRecords(): Promise<void> {
       if (!hydrationAttempt || sessionStore.getState().hydration.status === 'failed') {
         hydrationAttempt = attemptHydration();
       }
@@ -71,6 +71,6 @@ export function createPersistence(
     },
 
     /** Waits for queued writes and retries failed ones. Resolves to true when all are stored. */
-    flushWrites: queue.flush,
+    flushWrites: queue.flushTasks,
   };
 }

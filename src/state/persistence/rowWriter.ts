@@ -42,7 +42,7 @@ export function createRowWriter(
   }
 
   function enqueueDeviceWrite(device: DeviceData): void {
-    queue.enqueue(DEVICE_KEY, () => writeRow(DEVICE_KEY, encodeDeviceRow(device)));
+    queue.enqueueTask(DEVICE_KEY, () => writeRow(DEVICE_KEY, encodeDeviceRow(device)));
   }
 
   function enqueueProfileWrite(data: ProfileData, previous: ProfileData = data): void {
@@ -53,7 +53,7 @@ export function createRowWriter(
     const releasedPaths = [...(releasedPathsByKey.get(key) ?? []), ...newPaths];
     releasedPathsByKey.set(key, releasedPaths);
 
-    queue.enqueue(key, async () => {
+    queue.enqueueTask(key, async () => {
       await writeRow(key, encodeProfileRow(data));
       await deleteFiles(fileStore, releasedPaths);
       if (releasedPathsByKey.get(key) === releasedPaths) {
@@ -64,7 +64,7 @@ export function createRowWriter(
 
   function enqueueProfileRemoval(profileId: string): void {
     const key = getProfileKey(profileId);
-    queue.enqueue(key, async () => {
+    queue.enqueueTask(key, async () => {
       for (const backup of getBackups(key)) {
         await storage.removeItem(backup.key);
       }
@@ -112,7 +112,7 @@ export function createRowWriter(
         enqueueProfileWrite(data);
       }
     }
-    queue.enqueue(MEDIA_DIRECTORY, () => deleteFiles(fileStore, findOrphanedPaths()));
+    queue.enqueueTask(MEDIA_DIRECTORY, () => deleteFiles(fileStore, findOrphanedPaths()));
   }
 
   return { enqueueChanges, enqueueRepairs };

@@ -2,9 +2,9 @@ type WriteTask = () => Promise<void>;
 
 export type WriteQueue = {
   /** Replaces any task of `key` that is waiting or has failed, and starts a flush. */
-  enqueue(key: string, task: WriteTask): void;
+  enqueueTask(key: string, task: WriteTask): void;
   /** Runs the waiting and the failed tasks. Resolves to true when all succeed; never rejects. */
-  flush(): Promise<boolean>;
+  flushTasks(): Promise<boolean>;
 };
 
 /** Runs one task at a time. A failed task stays queued and does not block other keys. */
@@ -28,15 +28,15 @@ export function createWriteQueue(onFlushed: (error: Error | null) => void): Writ
     return error === null;
   }
 
-  function flush(): Promise<boolean> {
+  function flushTasks(): Promise<boolean> {
     lastFlush = lastFlush.then(runTasks);
     return lastFlush;
   }
 
-  function enqueue(key: string, task: WriteTask): void {
+  function enqueueTask(key: string, task: WriteTask): void {
     tasksByKey.set(key, task);
-    void flush();
+    void flushTasks();
   }
 
-  return { enqueue, flush };
+  return { enqueueTask, flushTasks };
 }

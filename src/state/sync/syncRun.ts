@@ -8,7 +8,7 @@ import type { SyncFailureReason } from './syncStore';
 const FATAL_REASONS: CloudFailureReason[] = ['network', 'timeout', 'unauthorized', 'rateLimited'];
 
 /** These only report a change that another device made. */
-const BENIGN_REASONS: CloudFailureReason[] = ['profileDeleted', 'unknownSound'];
+const NON_ERROR_REASONS: CloudFailureReason[] = ['profileDeleted', 'unknownSound'];
 
 /** Ends a run early. The run has already recorded its failure, if it has one. */
 export class RunAbortedError extends Error {}
@@ -29,7 +29,7 @@ export function createSyncRun(
     }
   }
 
-  function abort(reason: SyncFailureReason): never {
+  function abortRun(reason: SyncFailureReason): never {
     failure = reason;
     throw new RunAbortedError(`The run failed with reason "${reason}"`);
   }
@@ -48,15 +48,15 @@ export function createSyncRun(
     getFailure: () => failure,
 
     async sendRequest<Value>(
-      request: (api: CloudApi, token: string) => Promise<CloudResult<Value>>,
+      callApi: (api: CloudApi, token: string) => Promise<CloudResult<Value>>,
     ): Promise<CloudResult<Value>> {
       abortIfSignInEnded();
-      const result = await request(context.cloudApi, credentials.token);
+      const result = await callApi(context.cloudApi, credentials.token);
       abortIfSignInEnded();
       if (result.status === 'failed' && FATAL_REASONS.includes(result.reason)) {
-        abort(result.reason);
+        abortRun(result.reason);
       }
-      if (result.status === 'failed' && !BENIGN_REASONS.includes(result.reason)) {
+      if (result.status === 'failed' && !NON_ERROR_REASONS.includes(result.reason)) {
         recordFailure(result.reason);
       }
       return result;
@@ -65,7 +65,7 @@ export function createSyncRun(
     /** Returns only when every change so far is stored. */
     async awaitWrites(): Promise<void> {
       if (!(await context.flushWrites())) {
-        abort('storage');
+        abortRun('storage');
       }
       abortIfSignInEnded();
     },

@@ -8,7 +8,7 @@ import {
   replaceDatabaseName,
   runMaintenanceQuery,
 } from '../../../dev/database';
-import { describeError } from '../../../server/runServer';
+import { formatErrorChain } from '../../../server/runServer';
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
@@ -18,7 +18,7 @@ export async function createTestDatabase() {
   const url = replaceDatabaseName(DEV_DATABASE_URL, name);
   await createDatabaseIfMissing(url).catch((error: unknown) => {
     throw new Error(
-      `cannot use PostgreSQL at DATABASE_URL (${describeError(error)}); see docs/server.md`,
+      `cannot use PostgreSQL at DATABASE_URL (${formatErrorChain(error)}); see docs/server.md`,
     );
   });
 

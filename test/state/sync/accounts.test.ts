@@ -5,10 +5,19 @@ import { deleteAndPurgeRobot, launchSyncedDevices } from './syncDevice';
 
 const OTHER_EMAIL = 'alex@family.test';
 
+test.each(['signOut', 'deleteAccount'] as const)('keeps the records after %s', async (action) => {
+  const { phone } = await launchSyncedDevices();
+
+  await phone.stores.account[action]();
+  await phone.launchAndSync();
+
+  expect(phone.listRobots()).toEqual([ROBOT, OTHER_ROBOT]);
+});
+
 test.each([
   ['signOut', 'deleteSession'],
   ['deleteAccount', 'deleteAccount'],
-] as const)('keeps the records and makes no further request after %s', async (action, request) => {
+] as const)('makes no further request after %s', async (action, request) => {
   const { phone } = await launchSyncedDevices();
 
   await phone.stores.account[action]();
@@ -16,7 +25,6 @@ test.each([
   phone.stores.profiles.editProfile(PROFILE.id, { nickname: 'Mimi' });
   await phone.runSync();
 
-  expect(phone.listRobots()).toEqual([ROBOT, OTHER_ROBOT]);
   expect(phone.cloudApi.requests).toEqual([request]);
 });
 

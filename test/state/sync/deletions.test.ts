@@ -2,6 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { UNDO_DURATION_MS } from '@/domain/robotRules';
 import { getCurrentTimestamp } from '@/domain/timestamps';
+import type { Stores } from '@/state/createStores';
 import { getProfileKey } from '@/state/persistence/storageKeys';
 
 import { createTestResult } from '../../support/recordFactories';
@@ -102,24 +103,20 @@ test('removes and deselects a profile that another device deleted', async () => 
   expect(tablet.stores.sessionStore.getState().activeProfileId).toBeNull();
 });
 
-test.each(['profile', 'robot'])(
-  'removes the profile when a %s is refused with a 410',
-  async (type) => {
-    const { phone, tablet } = await launchSyncedDevices();
-    phone.stores.profiles.deleteProfile(PROFILE.id);
-    await phone.waitUntilIdle();
-    tablet.cloudApi.setFault('timeout', 'fetchChanges');
+test.each<[string, (stores: Stores) => void]>([
+  ['profile', ({ profiles }) => profiles.editProfile(PROFILE.id, { nickname: 'Mimi' })],
+  ['robot', ({ robots }) => robots.renameRobot(ROBOT.id, 'Bolt')],
+])('removes the profile when a %s is refused with a 410', async (_type, editRecord) => {
+  const { phone, tablet } = await launchSyncedDevices();
+  phone.stores.profiles.deleteProfile(PROFILE.id);
+  await phone.waitUntilIdle();
+  tablet.cloudApi.setFault('timeout', 'fetchChanges');
 
-    if (type === 'profile') {
-      tablet.stores.profiles.editProfile(PROFILE.id, { nickname: 'Mimi' });
-    } else {
-      tablet.stores.robots.renameRobot(ROBOT.id, 'Bolt');
-    }
-    await tablet.waitUntilIdle();
+  editRecord(tablet.stores);
+  await tablet.waitUntilIdle();
 
-    expect(tablet.listProfiles()).toEqual([]);
-  },
-);
+  expect(tablet.listProfiles()).toEqual([]);
+});
 
 test('does not restore a profile that is deleted while a pull is in progress', async () => {
   const { phone, tablet } = await launchSyncedDevices();

@@ -16,7 +16,7 @@ import { createFakeTokenStore } from '../../fakes/createFakeTokenStore';
 import { seedProfile } from '../../support/seedStorage';
 import { OTHER_ROBOT, PROFILE, ROBOT } from '../testDevice';
 
-export const EMAIL = 'sam@family.test';
+const EMAIL = 'sam@family.test';
 
 export type SyncDevice = ReturnType<typeof createSyncDevice>;
 
@@ -50,7 +50,7 @@ export function createSyncDevice<Api extends CloudApi>(
     stopTriggers();
     device.stores = createStores(services, syncMode);
     stopTriggers = device.stores.sync.startTriggers();
-    await device.stores.hydrate();
+    await device.stores.hydrateRecords();
     device.stores.sync.requestRun();
   }
 

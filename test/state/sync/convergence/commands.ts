@@ -46,24 +46,24 @@ function recordRobotVersion({ device, history }: Context, robotId: string): void
     .forEach((robot) => history.robotVersions.add(robot));
 }
 
-function createProfileCommand(run: (context: Context, profile: Profile) => void): Command {
+function createProfileCommand(runCommand: (context: Context, profile: Profile) => void): Command {
   return (context) => {
     const profile = selectItem(context.device.listProfiles(), context.operand);
-    return profile && run(context, profile);
+    return profile && runCommand(context, profile);
   };
 }
 
-function createRobotCommand(run: (context: Context, robot: Robot) => unknown): Command {
+function createRobotCommand(runCommand: (context: Context, robot: Robot) => unknown): Command {
   return (context) => {
     const liveRobots = context.device.listRobots().filter(({ deleted }) => !deleted);
     const robot = selectItem(liveRobots, context.operand);
-    return robot && run(context, robot);
+    return robot && runCommand(context, robot);
   };
 }
 
-function createEditCommand(edit: (stores: Stores, robot: Robot, history: History) => unknown) {
+function createEditCommand(editRobot: (stores: Stores, robot: Robot, history: History) => unknown) {
   return createRobotCommand(async (context, robot) => {
-    await edit(context.device.stores, robot, context.history);
+    await editRobot(context.device.stores, robot, context.history);
     context.history.supersededRobots.add(robot);
     recordRobotVersion(context, robot.id);
   });

@@ -5,7 +5,7 @@ import type { CloudApi, CloudResult } from '@/services/api/CloudApi';
 import { createFailure } from '../../../fakes/cloud/cloudResults';
 
 /** A request on its way to the server, or a response on its way back. */
-type Message = { deliver(): void | Promise<void>; drop(): void };
+type Message = { deliverMessage(): void | Promise<void>; dropMessage(): void };
 
 /** Holds each sync message until the test moves it, so a seed fixes the interleaving of devices. */
 export function createSteppedApi(api: CloudApi) {
@@ -17,12 +17,12 @@ export function createSteppedApi(api: CloudApi) {
   ) {
     return (...args: Args) =>
       new Promise<CloudResult<Value>>((resolve) => {
-        const drop = () => resolve(createFailure('timeout'));
+        const dropMessage = () => resolve(createFailure('timeout'));
         async function deliverRequest() {
           const result = await sendRequest(...args);
-          messages.push({ deliver: () => resolve(result), drop });
+          messages.push({ deliverMessage: () => resolve(result), dropMessage });
         }
-        messages.push({ deliver: deliverRequest, drop });
+        messages.push({ deliverMessage: deliverRequest, dropMessage });
       });
   }
 
@@ -40,7 +40,7 @@ export function createSteppedApi(api: CloudApi) {
     async deliverMessages(maxCount = Infinity): Promise<void> {
       await flushPromises();
       for (let count = 0; count < maxCount && messages.length > 0; count += 1) {
-        await messages.shift()?.deliver();
+        await messages.shift()?.deliverMessage();
         await flushPromises();
       }
     },
@@ -48,7 +48,7 @@ export function createSteppedApi(api: CloudApi) {
     setThrottled(nextIsThrottled: boolean): void {
       isThrottled = nextIsThrottled;
     },
-    dropMessage: () => messages.shift()?.drop(),
+    dropMessage: () => messages.shift()?.dropMessage(),
     /** The run that waits for a message never continues, as when its process is killed. */
     abandonMessages: () => void messages.splice(0),
   };

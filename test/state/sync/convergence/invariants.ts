@@ -3,7 +3,7 @@ import { listQueuedRecords } from '@/state/sync/uploadQueue';
 
 import type { History, SteppedDevice } from './commands';
 
-export function readRecords(device: SteppedDevice) {
+function readRecords(device: SteppedDevice) {
   return { profiles: sortById(device.listProfiles()), robots: sortById(device.listRobots()) };
 }
 type Records = ReturnType<typeof readRecords>;

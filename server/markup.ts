@@ -15,7 +15,7 @@ function renderContent(content: Content): string {
 }
 
 /** A template tag that escapes every value except `Markup`. Attribute values need quotes. */
-export function html(literals: TemplateStringsArray, ...values: Content[]): Markup {
+export function createMarkup(literals: TemplateStringsArray, ...values: Content[]): Markup {
   const compactLiterals = literals.map((literal) => literal.replace(/\s+/g, ' '));
   return { source: String.raw({ raw: compactLiterals }, ...values.map(renderContent)) };
 }
