@@ -1,3 +1,4 @@
+import { clampValue } from '@/domain/math';
 import type { Robot } from '@/domain/records';
 import { MAX_ROBOTS_PER_PROFILE } from '@/domain/robotRules';
 import type { ShowroomLayout } from '@/rendering/showroom/showroomLayout';
@@ -26,7 +27,7 @@ export function getScrollRange(pedestalCount: number, layout: ShowroomLayout): S
 
 export function clampPosition(position: number, { min, max }: ScrollRange): number {
   'worklet';
-  return Math.max(min, Math.min(max, position));
+  return clampValue(position, min, max);
 }
 
 /** Beyond either end, the result approaches `MAX_OVERSCROLL` asymptotically. */

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { SHOWROOM_PALETTES } from '@/rendering/showroom/showroomPalettes';
@@ -6,13 +6,9 @@ import { SHOWROOM_PALETTES } from '@/rendering/showroom/showroomPalettes';
 import { emitAppStateChange } from '../../support/emitAppStateChange';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { createTestResult } from '../../support/recordFactories';
-import {
-  getScrollText,
-  queryButton,
-  readScenePixels,
-  renderShowroom,
-} from '../../support/showroom';
-import { pressAndroidBackButton, pressButton } from '../../support/userActions';
+import { readScenePixels } from '../../support/sceneCanvas';
+import { getScrollText, renderShowroom } from '../../support/showroom';
+import { pressAndroidBackButton, pressButton, queryButton } from '../../support/userActions';
 
 afterEach(uninstallFakeFrameClock);
 
@@ -50,10 +46,16 @@ describe('a pedestal', () => {
   });
 });
 
-test('keeps names and drops labels in icons mode', async () => {
+test.each(['Mia', 'Robot 1'])('shows the name "%s" in icons mode', async (name) => {
   await renderShowroom({ readingMode: 'icons' });
 
-  expect(screen.getByText('Robot 1', { includeHiddenElements: true })).toBeOnTheScreen();
+  const showroom = within(screen.getByTestId('ShowroomScreen'));
+  expect(showroom.getByText(name, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('hides labels in icons mode', async () => {
+  await renderShowroom({ readingMode: 'icons' });
+
   expect(screen.queryByText('New robot')).toBeNull();
 });
 

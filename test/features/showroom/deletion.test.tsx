@@ -3,13 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { UNDO_DURATION_MS } from '@/domain/robotRules';
 
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
-import {
-  deleteRobot,
-  queryButton,
-  renderRobotDetail,
-  renderShowroom,
-} from '../../support/showroom';
-import { pressButton } from '../../support/userActions';
+import { deleteRobot, renderRobotDetail, renderShowroom } from '../../support/showroom';
+import { pressButton, queryButton } from '../../support/userActions';
 
 const SHOWROOM_ROUTE = { name: 'Showroom', params: {} } as const;
 
@@ -63,6 +58,34 @@ test('counts a deleted robot towards the limit until its 10 s end', async () => 
   await advanceTime(UNDO_DURATION_MS);
 
   expect(queryButton('New robot')).toBeOnTheScreen();
+});
+
+describe('the full dialog during an undo period', () => {
+  async function deleteAndOpenDialog(robotCount: number) {
+    await renderShowroom({ robotCount });
+    await deleteRobot('Robot 1');
+    await pressButton('Showroom full');
+  }
+
+  test('asks to wait for the slot that is being freed', async () => {
+    await deleteAndOpenDialog(60);
+
+    expect(screen.getByRole('alert', { name: /^Nearly ready/ })).toBeOnTheScreen();
+  });
+
+  test('closes when the slot is free', async () => {
+    await deleteAndOpenDialog(60);
+
+    await advanceTime(UNDO_DURATION_MS);
+
+    expect(queryButton('OK')).toBeNull();
+  });
+
+  test('asks for another deletion when the profile had 61 robots', async () => {
+    await deleteAndOpenDialog(61);
+
+    expect(screen.getByRole('alert', { name: /To make room/ })).toBeOnTheScreen();
+  });
 });
 
 test('keeps the toast on another screen', async () => {

@@ -3,18 +3,14 @@ import type { PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useAnimatedReaction, useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
+import { ShowroomScene } from '@/rendering/showroom/ShowroomScene';
+
 import { startCommitCounter } from '../../support/commitCounter';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
-import {
-  getSceneProps,
-  getScrollText,
-  queryButton,
-  readScenePixels,
-  renderShowroom,
-  SCROLL_DURATION_MS,
-} from '../../support/showroom';
-import { pressButton, setWindowSize } from '../../support/userActions';
+import { getSceneProps, readScenePixels } from '../../support/sceneCanvas';
+import { getScrollText, renderShowroom, SCROLL_DURATION_MS } from '../../support/showroom';
+import { pressButton, queryButton, setWindowSize } from '../../support/userActions';
 
 const DRAG_EVENT_COUNT = 30;
 
@@ -104,6 +100,26 @@ test('fills the viewport with pedestals after a rotation to landscape', async ()
   expect(screen.getAllByRole('button', { name: /^Robot \d, pedestal/ })).toHaveLength(4);
 });
 
+test('returns to the same pedestal after a rotation to landscape and back', async () => {
+  await renderShowroom();
+  setWindowSize({ width: 1180, height: 820 });
+  await advanceTime(SCROLL_DURATION_MS);
+
+  setWindowSize({ width: 820, height: 1180 });
+  await advanceTime(SCROLL_DURATION_MS);
+
+  expect(getScrollText()).toBe('Pedestal 1 of 4');
+});
+
+test('points the spotlight at a first pedestal that landscape cannot center', async () => {
+  setWindowSize({ width: 1180, height: 820 });
+
+  await renderShowroom({ focusSlot: 0 });
+  await advanceTime(SCROLL_DURATION_MS);
+
+  expect(screen.UNSAFE_getByType(ShowroomScene).props.spotlightPosition.get()).toBeCloseTo(0);
+});
+
 test.each([
   { behavior: 'animates', isMotionReduced: false },
   { behavior: 'stays still', isMotionReduced: true },
@@ -123,6 +139,7 @@ test('shares only worklets and plain data with the UI thread', async () => {
 
   const violations = findWorkletViolations({
     drawScene: getSceneProps('ShowroomScreen').drawScene,
+    // The query's type also covers the legacy handler components, which have no `handlers`.
     panCallbacks: (getByGestureTestId('showroom-pan') as PanGesture).handlers,
     reactions: jest.mocked(useAnimatedReaction).mock.calls,
     derivedValues: jest.mocked(useDerivedValue).mock.calls,

@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { LightingIndicator } from '@/components/LightingIndicator';
 import { RADII, SHADOWS, TapTarget, useThemeColors, useWindowLayout } from '@/design-system';
-import type { Lighting } from '@/state/sessionStore';
+import { useLighting } from '@/hooks/useLighting';
+import { useStores } from '@/state/StoresProvider';
 
 const TRACK_PADDING = 5;
 
-type Props = { lighting: Lighting; onChange: (lighting: Lighting) => void };
-
-export function LightingSwitch({ lighting, onChange }: Props) {
+export function LightingSwitch() {
   const { t } = useTranslation('showroom');
+  const { session } = useStores();
+  const lighting = useLighting();
   const colors = useThemeColors();
   const thumbDiameter = useWindowLayout().sizes.control - 2 * TRACK_PADDING;
   const isNight = lighting === 'night';
@@ -20,7 +21,7 @@ export function LightingSwitch({ lighting, onChange }: Props) {
       role="switch"
       accessibilityLabel={t('night')}
       isChecked={isNight}
-      onPress={() => onChange(isNight ? 'day' : 'night')}
+      onPress={() => session.overrideLighting(isNight ? 'day' : 'night')}
       style={[styles.track, { backgroundColor: colors.surface }]}
     >
       <LightingIndicator lighting={lighting} thumbDiameter={thumbDiameter} />

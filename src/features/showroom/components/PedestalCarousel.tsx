@@ -14,7 +14,7 @@ import type { Lighting } from '@/state/sessionStore';
 import { useShowroomLayout } from '../hooks/useShowroomLayout';
 import { useShowroomScroll } from '../hooks/useShowroomScroll';
 import { useTouchReaction } from '../hooks/useTouchReaction';
-import { countPedestals, getScrollRange } from '../scrollPositions';
+import { countPedestals } from '../scrollPositions';
 import { PedestalControls } from './PedestalControls';
 
 const SCROLL_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -39,15 +39,11 @@ export function PedestalCarousel(props: Props) {
   const { width, slotWidth } = layout;
   const timeS = useSceneClock(!useReducedMotion());
   const { slotPosture, handleTouchChange } = useTouchReaction();
-  const standingRobots = useMemo(() => robots.filter((robot) => !robot.deleted), [robots]);
+  const liveRobots = useMemo(() => robots.filter((robot) => !robot.deleted), [robots]);
   const placeholderSlot = isShowroomFull(robots) ? null : findFreeShowroomSlot(robots);
   const pedestalCount = countPedestals(robots, layout);
-  const range = useMemo(() => getScrollRange(pedestalCount, layout), [layout, pedestalCount]);
-  const { centerSlot, scrollPosition, panGesture, scrollToSlot } = useShowroomScroll({
-    range,
-    slotWidth,
-    initialSlot: focusSlot ?? 0,
-  });
+  const { centerSlot, scrollPosition, spotlightPosition, panGesture, scrollToSlot } =
+    useShowroomScroll({ layout, pedestalCount, initialSlot: focusSlot ?? 0 });
   const nearbySlots = Array.from({ length: pedestalCount }, (_, slot) => slot).filter((slot) =>
     isSlotNearby(layout, centerSlot, slot),
   );
@@ -68,13 +64,13 @@ export function PedestalCarousel(props: Props) {
       <View collapsable={false} style={styles.viewport}>
         <ShowroomScene
           layout={layout}
-          robots={standingRobots}
+          robots={liveRobots}
           pedestalCount={pedestalCount}
           placeholderSlot={placeholderSlot}
           centerSlot={centerSlot}
           lighting={lighting}
           scrollPosition={scrollPosition}
-          spotlightPosition={scrollPosition}
+          spotlightPosition={spotlightPosition}
           slotPosture={slotPosture}
           timeS={timeS}
         />

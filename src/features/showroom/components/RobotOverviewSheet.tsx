@@ -7,6 +7,7 @@ import { getAvatarBackgroundColor } from '@/components/ProfileAvatar';
 import {
   AppText,
   CHILD_COLORS,
+  MAX_CONTENT_WIDTH,
   ModalOverlay,
   RADII,
   SHADOWS,
@@ -18,8 +19,9 @@ import type { Robot } from '@/domain/records';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 
 const MAX_ROW_COUNT = 3;
-/** The columns that fit on the narrowest phone. Each thumbnail is rasterized when it mounts. */
-const VISIBLE_COLUMN_COUNT = 3;
+const WHOLE_COLUMN_COUNTS = { phone: 3, tablet: 4 };
+/** The visible fraction of the next column, which shows that the grid scrolls. */
+const PARTIAL_COLUMN_FRACTION = 0.45;
 
 type Props = {
   robots: readonly Robot[];
@@ -27,8 +29,8 @@ type Props = {
   onClose: () => void;
 };
 
-function splitIntoColumns(robots: readonly Robot[]): Robot[][] {
-  const rowCount = Math.min(MAX_ROW_COUNT, Math.ceil(robots.length / VISIBLE_COLUMN_COUNT));
+function splitIntoColumns(robots: readonly Robot[], wholeColumnCount: number): Robot[][] {
+  const rowCount = Math.min(MAX_ROW_COUNT, Math.ceil(robots.length / wholeColumnCount));
   return robots.flatMap((_, index) =>
     index % rowCount === 0 ? [robots.slice(index, index + rowCount)] : [],
   );
@@ -37,24 +39,29 @@ function splitIntoColumns(robots: readonly Robot[]): Robot[][] {
 /** A grid of every robot, which jumps to the pedestal of the selected one. */
 export function RobotOverviewSheet({ robots, onSelectSlot, onClose }: Props) {
   const { t } = useTranslation('showroom');
-  const { sizes } = useWindowLayout();
+  const { width, sizes, isTablet } = useWindowLayout();
+  const wholeColumnCount = WHOLE_COLUMN_COUNTS[isTablet ? 'tablet' : 'phone'];
+  const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - sizes.gutter;
+  const columnWidth = Math.floor(gridWidth / (wholeColumnCount + PARTIAL_COLUMN_FRACTION));
 
   return (
     <ModalOverlay variant="sheet" onClose={onClose}>
       <OverlayHeader title={t('allRobots')} icon={LayoutGrid} onClose={onClose} />
       <FlatList
         horizontal
-        data={splitIntoColumns(robots)}
-        initialNumToRender={VISIBLE_COLUMN_COUNT + 1}
+        data={splitIntoColumns(robots, wholeColumnCount)}
+        // Each thumbnail is rasterized when it mounts.
+        initialNumToRender={wholeColumnCount + 1}
         maxToRenderPerBatch={2}
         windowSize={3}
-        contentContainerStyle={{ padding: sizes.gutter }}
+        contentContainerStyle={[styles.grid, { padding: sizes.gutter }]}
         renderItem={({ item: column }) => (
           <View style={styles.column}>
             {column.map((robot) => (
               <RobotTile
                 key={robot.id}
                 robot={robot}
+                width={columnWidth - SPACING.xs}
                 onPress={() => onSelectSlot(robot.showroomSlot)}
               />
             ))}
@@ -65,9 +72,10 @@ export function RobotOverviewSheet({ robots, onSelectSlot, onClose }: Props) {
   );
 }
 
-function RobotTile({ robot, onPress }: { robot: Robot; onPress: () => void }) {
+type TileProps = { robot: Robot; width: number; onPress: () => void };
+
+function RobotTile({ robot, width, onPress }: TileProps) {
   const { t } = useTranslation('showroom');
-  const width = useWindowLayout().sizes.trayTile;
   const { name, parts, colorScheme } = robot;
   const number = robot.showroomSlot + 1;
 
@@ -93,7 +101,8 @@ function RobotTile({ robot, onPress }: { robot: Robot; onPress: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.xs, paddingRight: SPACING.xs },
+  grid: { flexGrow: 1, justifyContent: 'center' },
+  column: { gap: SPACING.xs, paddingHorizontal: SPACING.xs / 2 },
   tile: {
     gap: SPACING.xxs,
     padding: SPACING.xxs,

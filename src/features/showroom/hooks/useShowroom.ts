@@ -55,7 +55,6 @@ export function useShowroom(navigation: ScreenProps<'Showroom'>['navigation']) {
     openRobot,
     startNewRobot,
     clearFocusSlot,
-    overrideLighting: session.overrideLighting,
     openProfilePicker: () => navigation.popTo('ProfilePicker'),
     showSlot(focusSlot: number) {
       navigation.setParams({ focusSlot });

@@ -1,9 +1,17 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useAnimatedReaction, useSharedValue, withSpring } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { clampPosition, dampOverscroll, getSnapSlot, type ScrollRange } from '../scrollPositions';
+import { clampValue } from '@/domain/math';
+import type { ShowroomLayout } from '@/rendering/showroom/showroomLayout';
+
+import { clampPosition, dampOverscroll, getScrollRange, getSnapSlot } from '../scrollPositions';
 
 /** Critically damped. */
 const SNAP_SPRING = { mass: 1, stiffness: 100, damping: 20 };
@@ -12,16 +20,21 @@ const DRAG_THRESHOLD = 14;
 /** A longer scroll skips ahead, so that the robots in between are never recorded. */
 const MAX_ANIMATED_DISTANCE = 2;
 
-type Options = { range: ScrollRange; slotWidth: number; initialSlot: number };
+type Options = { layout: ShowroomLayout; pedestalCount: number; initialSlot: number };
 
 /**
  * Scrolls on the UI thread and renders only when `centerSlot` changes. One shared value positions
  * both the canvas and the views above it, which a native scroll view would move ahead of the canvas.
  */
-export function useShowroomScroll({ range, slotWidth, initialSlot }: Options) {
+export function useShowroomScroll({ layout, pedestalCount, initialSlot }: Options) {
+  const { slotWidth } = layout;
+  const range = useMemo(() => getScrollRange(pedestalCount, layout), [layout, pedestalCount]);
   const [centerSlot, setCenterSlot] = useState(clampPosition(initialSlot, range));
   const scrollPosition = useSharedValue(centerSlot);
-  const targetSlot = useSharedValue(centerSlot);
+  // A wide viewport cannot center a slot near either end, so the spotlight covers the difference.
+  const targetSlot = useSharedValue(initialSlot);
+  const spotlightOffset = useSharedValue(initialSlot - centerSlot);
+  const spotlightPosition = useDerivedValue(() => scrollPosition.get() + spotlightOffset.get());
   const dragStartPosition = useSharedValue(centerSlot);
 
   useAnimatedReaction(
@@ -36,19 +49,21 @@ export function useShowroomScroll({ range, slotWidth, initialSlot }: Options) {
   const animateToSlot = useCallback(
     (slot: number) => {
       'worklet';
-      const target = clampPosition(slot, range);
-      const distance = target - scrollPosition.get();
+      const target = clampValue(slot, 0, pedestalCount - 1);
+      const endPosition = clampPosition(target, range);
+      const distance = endPosition - scrollPosition.get();
       if (Math.abs(distance) > MAX_ANIMATED_DISTANCE) {
-        scrollPosition.set(target - Math.sign(distance));
+        scrollPosition.set(endPosition - Math.sign(distance));
       }
       targetSlot.set(target);
-      scrollPosition.set(withSpring(target, SNAP_SPRING));
+      scrollPosition.set(withSpring(endPosition, SNAP_SPRING));
+      spotlightOffset.set(withSpring(target - endPosition, SNAP_SPRING));
     },
-    [range, scrollPosition, targetSlot],
+    [pedestalCount, range, scrollPosition, spotlightOffset, targetSlot],
   );
 
   useEffect(() => {
-    // Applies a range that a rotation or a purge has narrowed.
+    // Applies a range that a rotation or a purge has changed.
     scheduleOnUI(() => {
       'worklet';
       animateToSlot(targetSlot.get());
@@ -62,6 +77,7 @@ export function useShowroomScroll({ range, slotWidth, initialSlot }: Options) {
         .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .onStart(() => {
           dragStartPosition.set(scrollPosition.get());
+          spotlightOffset.set(withSpring(0, SNAP_SPRING));
         })
         .onUpdate(({ translationX }) => {
           const position = dragStartPosition.get() - translationX / slotWidth;
@@ -77,7 +93,7 @@ export function useShowroomScroll({ range, slotWidth, initialSlot }: Options) {
             withSpring(target, { ...SNAP_SPRING, velocity, overshootClamping: true }),
           );
         }),
-    [dragStartPosition, range, scrollPosition, slotWidth, targetSlot],
+    [dragStartPosition, range, scrollPosition, slotWidth, spotlightOffset, targetSlot],
   );
 
   const scrollToSlot = useCallback(
@@ -85,5 +101,5 @@ export function useShowroomScroll({ range, slotWidth, initialSlot }: Options) {
     [animateToSlot],
   );
 
-  return { centerSlot, scrollPosition, panGesture, scrollToSlot };
+  return { centerSlot, scrollPosition, spotlightPosition, panGesture, scrollToSlot };
 }

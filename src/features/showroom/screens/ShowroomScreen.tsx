@@ -1,27 +1,17 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CloudStatusIcon } from '@/components/CloudStatusIcon';
 import { ShowroomFullDialog } from '@/components/showroom-full/ShowroomFullDialog';
-import {
-  IconButton,
-  ScreenHeader,
-  ScreenLayout,
-  SPACING,
-  ThemeScope,
-  useWindowLayout,
-} from '@/design-system';
+import { IconButton, ScreenLayout, SPACING, ThemeScope, useWindowLayout } from '@/design-system';
 import { useLighting } from '@/hooks/useLighting';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { LightingSwitch } from '../components/LightingSwitch';
 import { NewRobotButton } from '../components/NewRobotButton';
 import { PedestalCarousel } from '../components/PedestalCarousel';
-import { ProfileButton } from '../components/ProfileButton';
 import { ProfileDrawer } from '../components/ProfileDrawer';
 import { RobotOverviewSheet } from '../components/RobotOverviewSheet';
+import { ShowroomHeader } from '../components/ShowroomHeader';
 import { useShowroom } from '../hooks/useShowroom';
 
 /** The overview is offered once a robot is this many slots from the first. */
@@ -29,10 +19,10 @@ const MIN_FAR_SLOT = 3;
 
 export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
   const { t } = useTranslation(['showroom', 'manual']);
-  const { sizes, isTablet } = useWindowLayout();
+  const { sizes } = useWindowLayout();
   const lighting = useLighting();
   const { profile, robots, overlayName, closeOverlay, ...showroom } = useShowroom(navigation);
-  const standingRobots = robots.filter((robot) => !robot.deleted);
+  const liveRobots = robots.filter((robot) => !robot.deleted);
 
   const overlay = (
     <ThemeScope theme="child">
@@ -45,7 +35,7 @@ export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
       )}
       {overlayName === 'overview' && (
         <RobotOverviewSheet
-          robots={standingRobots}
+          robots={liveRobots}
           onSelectSlot={showroom.showSlot}
           onClose={closeOverlay}
         />
@@ -71,29 +61,14 @@ export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
         />
       }
     >
-      <ScreenHeader
-        leading={
-          profile && (
-            <>
-              <ProfileButton profile={profile} onPress={() => showroom.openOverlay('profiles')} />
-              <CloudStatusIcon profileId={profile.id} />
-            </>
-          )
-        }
-        title={isTablet ? profile?.nickname : undefined}
-        trailing={
-          <>
-            {standingRobots.some((robot) => robot.showroomSlot >= MIN_FAR_SLOT) && (
-              <IconButton
-                icon={LayoutGrid}
-                accessibilityLabel={t('allRobots')}
-                onPress={() => showroom.openOverlay('overview')}
-              />
-            )}
-            <LightingSwitch lighting={lighting} onChange={showroom.overrideLighting} />
-          </>
-        }
-      />
+      {profile && (
+        <ShowroomHeader
+          profile={profile}
+          hasOverview={liveRobots.some((robot) => robot.showroomSlot >= MIN_FAR_SLOT)}
+          onOpenProfiles={() => showroom.openOverlay('profiles')}
+          onOpenOverview={() => showroom.openOverlay('overview')}
+        />
+      )}
       <View style={[styles.footer, { padding: sizes.gutter }]}>
         <IconButton
           icon={BookOpen}
@@ -115,6 +90,7 @@ export function ShowroomScreen({ navigation, route }: ScreenProps<'Showroom'>) {
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
     marginTop: 'auto',
