@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GrownUpIllustration } from '@/components/parent-gate/GrownUpIllustration';
+import { AdultIllustration } from '@/components/parent-gate/AdultIllustration';
 import { LockCountdown } from '@/components/parent-gate/LockCountdown';
 import { useLockCountdown } from '@/components/parent-gate/useLockCountdown';
 import { AppText, PARENT_COLORS, RADII, SPACING, ThemeScope } from '@/design-system';
@@ -35,7 +35,7 @@ export function SignOutScreen() {
       <TvScreenLayout>
         <View style={styles.columns}>
           <FocusGroup style={styles.summary}>
-            <GrownUpIllustration size={ILLUSTRATION_SIZE * scale} />
+            <AdultIllustration size={ILLUSTRATION_SIZE * scale} />
             <AppText variant="title" role="heading" isCentered>
               {t('parent:gate.title')}
             </AppText>

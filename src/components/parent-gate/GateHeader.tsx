@@ -12,7 +12,7 @@ import {
   useWindowLayout,
 } from '@/design-system';
 
-import { GrownUpIllustration } from './GrownUpIllustration';
+import { AdultIllustration } from './AdultIllustration';
 
 type Props = { status: string; onClose: () => void };
 
@@ -23,7 +23,7 @@ export function GateHeader({ status, onClose }: Props) {
 
   return (
     <View style={styles.header}>
-      <GrownUpIllustration size={sizes.mainAction} />
+      <AdultIllustration size={sizes.largeControl} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" role="heading">
           {t('gate.title')}

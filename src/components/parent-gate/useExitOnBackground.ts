@@ -15,18 +15,18 @@ function removeIntermediateRoutes(state: NavigationState): NavigationAction {
 
 /**
  * Closes the screens behind the gate when the app enters the background, so that a child who
- * reopens the app does not inherit the pass. `isScreenKept` exempts the calling screen.
+ * reopens the app does not inherit the pass. `canStayOpen` exempts the calling screen.
  */
-export function useExitOnBackground(isScreenKept: boolean): void {
+export function useExitOnBackground(canStayOpen: boolean): void {
   const navigation = useNavigation();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       // iOS reports `inactive` for Control Center and system prompts, which do not leave the app.
       if (appState === 'background' && navigation.isFocused()) {
-        navigation.dispatch(isScreenKept ? removeIntermediateRoutes : StackActions.popToTop());
+        navigation.dispatch(canStayOpen ? removeIntermediateRoutes : StackActions.popToTop());
       }
     });
     return () => subscription.remove();
-  }, [isScreenKept, navigation]);
+  }, [canStayOpen, navigation]);
 }

@@ -10,6 +10,8 @@ type GridArea = { width: number; height: number; gap: number };
 
 export type TileSize = { width: number; height: number };
 
+type TileGrid = { columnCount: number; rowCount: number; tileSize: TileSize; canScroll: boolean };
+
 function createTileSize(width: number): TileSize {
   return { width: Math.floor(width), height: Math.floor(width * TILE_ASPECT_RATIO) };
 }
@@ -21,10 +23,7 @@ function roundUpToPartialColumn(columnCount: number): number {
 }
 
 /** Fills the rows that fit in the area, then adds columns, which scroll horizontally. */
-export function computeTileGrid(
-  tileCount: number,
-  { width, height, gap }: GridArea,
-): { columnCount: number; rowCount: number; tileSize: TileSize } {
+export function computeTileGrid(tileCount: number, { width, height, gap }: GridArea): TileGrid {
   const getTileLength = (length: number, trackCount: number) => (length - gap) / trackCount - gap;
   const getTrackCount = (length: number, tileLength: number) => (length - gap) / (tileLength + gap);
 
@@ -43,8 +42,18 @@ export function computeTileGrid(
   );
   const columnCount = Math.ceil(tileCount / rowCount);
   if (columnCount <= columnCapacity) {
-    return { columnCount, rowCount, tileSize };
+    return { columnCount, rowCount, tileSize, canScroll: false };
   }
   const reducedWidth = getTileLength(width, roundUpToPartialColumn(columnCapacity));
-  return { columnCount, rowCount, tileSize: createTileSize(reducedWidth) };
+  return { columnCount, rowCount, tileSize: createTileSize(reducedWidth), canScroll: true };
+}
+
+/** A grid that scrolls is filled column by column, so that the first tiles are wholly visible. */
+export function splitIntoRows<Tile>(tiles: readonly Tile[], grid: TileGrid): Tile[][] {
+  const getRowIndex = (tileIndex: number) =>
+    grid.canScroll ? tileIndex % grid.rowCount : Math.floor(tileIndex / grid.columnCount);
+
+  return Array.from({ length: grid.rowCount }, (_row, rowIndex) =>
+    tiles.filter((_tile, tileIndex) => getRowIndex(tileIndex) === rowIndex),
+  );
 }

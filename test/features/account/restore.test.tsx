@@ -72,3 +72,13 @@ test('completes a failed restore on a retry', async () => {
 
   expect(screen.getByLabelText('Mia, 1 robot')).toBeOnTheScreen();
 });
+
+test('lets the child play with the profiles that a failed restore has fetched', async () => {
+  const { services } = await restoreDevice({ pullFault: 'timeout' });
+  services.storage.setWriteError(new Error('disk full'));
+  await pressAndFlush('Try again');
+
+  await pressButton('Start playing');
+
+  expect(screen.getByRole('button', { name: 'Mia' })).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ import { createTestProfile } from '../../support/recordFactories';
 import { pressButton } from '../../support/userActions';
 
 const PARENT_AREA = { name: 'ParentArea' } as const;
+const CONSENT = { name: 'CloudConsent', params: {} } as const;
 const OTHER_EMAIL = 'alex@family.test';
 
 afterEach(uninstallFakeFrameClock);
@@ -32,14 +33,25 @@ async function renderCodeStep() {
   return app;
 }
 
-test('says what is stored and requires a recordings choice before it asks for an address', async () => {
+test('says what is stored before it asks for an address', async () => {
   await renderWithCloud({ route: PARENT_AREA });
 
   await pressButton('Set up the cloud copy');
-  await pressButton('Continue');
 
   expect(screen.getByRole('heading', { name: 'What is stored' })).toBeOnTheScreen();
+});
+
+test('preselects no recordings choice', async () => {
+  await renderWithCloud({ route: CONSENT });
+
   expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(2);
+});
+
+test('does not continue without a recordings choice', async () => {
+  await renderWithCloud({ route: CONSENT });
+
+  await pressButton('Continue');
+
   expect(screen.getByRole('alert')).toHaveTextContent('Choose yes or no first.');
 });
 
@@ -47,7 +59,7 @@ test.each([
   [/^Yes/, true],
   [/^No/, false],
 ])('signs in with the recordings choice %p', async (answer, checked) => {
-  const { cloud } = await renderWithCloud({ route: { name: 'CloudConsent', params: {} } });
+  const { cloud } = await renderWithCloud({ route: CONSENT });
 
   await requestCode(EMAIL, answer);
   await enterCode(cloud.getLatestCode(EMAIL));

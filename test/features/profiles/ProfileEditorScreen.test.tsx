@@ -124,6 +124,16 @@ test('keeps updatedAt when an unchanged profile is saved', async () => {
   expect(listProfiles(stores)).toEqual([PROFILE]);
 });
 
+test('keeps a field that another device changes during the edit', async () => {
+  const { stores } = await openExistingProfile();
+  await typeNickname('Mimi');
+  await act(async () => stores.profiles.editProfile(PROFILE.id, { readingMode: 'icons' }));
+
+  await pressButton('Save');
+
+  expect(listProfiles(stores)).toMatchObject([{ nickname: 'Mimi', readingMode: 'icons' }]);
+});
+
 test('returns to the picker when another device deletes the profile', async () => {
   const { stores } = await openExistingProfile();
   await typeNickname('Mimi');

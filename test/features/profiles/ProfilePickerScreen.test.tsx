@@ -52,6 +52,14 @@ test.each([
   expect(screen.queryAllByText('Who is building?')).toHaveLength(labelCount);
 });
 
+test('speaks at the gate to a pre-reader after a reader has played', async () => {
+  const { services } = await renderApp({ profiles: PROFILES, activeProfile: TEXT_PROFILE });
+
+  await pressButton('Add a builder');
+
+  expect(services.speech.spokenTexts).toEqual(['Ask a grown-up']);
+});
+
 describe.each([
   { label: 'Add a builder', screenId: 'ProfileEditorScreen' },
   { label: 'For grown-ups', screenId: 'ParentAreaScreen' },

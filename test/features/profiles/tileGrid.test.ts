@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { computeTileGrid } from '@/features/profiles/tileGrid';
+import { computeTileGrid, splitIntoRows } from '@/features/profiles/tileGrid';
 
 const tileCountArbitrary = fc.integer({ min: 2, max: 40 });
 const areaArbitrary = fc.record({
@@ -13,6 +13,17 @@ test('puts four tiles in two rows on a phone', () => {
   const grid = computeTileGrid(4, { width: 390, height: 575, gap: 16 });
 
   expect(grid).toMatchObject({ rowCount: 2, columnCount: 2, tileSize: { width: 171 } });
+});
+
+test.each([
+  { order: 'row by row when it fits', tiles: 'abcd', expectedRows: ['ab', 'cd'] },
+  { order: 'column by column when it scrolls', tiles: 'abcde', expectedRows: ['ace', 'bd'] },
+])('fills the grid $order', ({ tiles, expectedRows }) => {
+  const grid = computeTileGrid(tiles.length, { width: 390, height: 575, gap: 16 });
+
+  const rows = splitIntoRows([...tiles], grid);
+
+  expect(rows.map((row) => row.join(''))).toEqual(expectedRows);
 });
 
 test('has a cell for every tile within the height of the area', () => {

@@ -11,14 +11,9 @@ import { generateTestId } from '../../fakes/createFakeIdGenerator';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import { createTestResult } from '../../support/recordFactories';
-import {
-  getSceneProps,
-  getScrollText,
-  queryButton,
-  renderRobotDetail,
-  SCROLL_DURATION_MS,
-} from '../../support/showroom';
-import { pressButton } from '../../support/userActions';
+import { getSceneProps } from '../../support/sceneCanvas';
+import { getScrollText, renderRobotDetail, SCROLL_DURATION_MS } from '../../support/showroom';
+import { pressButton, queryButton } from '../../support/userActions';
 
 afterEach(uninstallFakeFrameClock);
 

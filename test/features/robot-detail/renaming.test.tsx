@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { getItem } from '@/domain/arrays';
 
 import { uninstallFakeFrameClock } from '../../support/fakeFrameClock';
-import { queryButton, renderRobotDetail } from '../../support/showroom';
-import { pressButton } from '../../support/userActions';
+import { renderRobotDetail } from '../../support/showroom';
+import { pressButton, queryButton } from '../../support/userActions';
 
 afterEach(uninstallFakeFrameClock);
 
@@ -50,6 +52,26 @@ test('rolls a name that is neither in use nor already in the field', async () =>
   randomSpy.mockRestore();
 
   expect(getNameField()).toHaveDisplayValue('Widget');
+});
+
+test('repeats the spoken prompt for the dice after a refusal in icons mode', async () => {
+  const { services } = await renderRobotDetail({ readingMode: 'icons' });
+  await typeName('🤖');
+
+  await pressButton('Save');
+
+  const expectedPrompt = expect.stringMatching(/^Press the yellow dice/);
+  expect(services.speech.spokenTexts).toEqual([expectedPrompt, expectedPrompt]);
+});
+
+test('keeps a name from another device when the untouched field is saved', async () => {
+  const { stores, listRobots } = await renderRobotDetail();
+  await pressButton('Rename Robot 1');
+  await act(async () => stores.robots.renameRobot(getItem(listRobots(), 0).id, 'Zippy'));
+
+  await pressButton('Save');
+
+  expect(queryButton('Rename Zippy')).toBeOnTheScreen();
 });
 
 describe('closing the dialog', () => {

@@ -41,7 +41,7 @@ export function CodeForm({ signIn }: Props) {
       />
       <SettingsGroup footer={t('footer')}>
         {signIn.hasResentCode && <NoticeRow variant="success" message={t('resent')} />}
-        <SettingsRow icon={RefreshCw} label={t('resend')} onPress={signIn.resendCode} />
+        <SettingsRow icon={RefreshCw} label={t('resend')} isCommand onPress={signIn.resendCode} />
         <SettingsRow icon={Pencil} label={t('editEmail')} onPress={signIn.editEmail} />
       </SettingsGroup>
     </ScrollContent>

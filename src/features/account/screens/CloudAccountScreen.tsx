@@ -50,6 +50,7 @@ export function CloudAccountScreen({ navigation }: ScreenProps<'CloudAccount'>) 
         <SettingsRow
           icon={actions.pendingName === name ? SpinnerIcon : icon}
           label={t(`actions.${name}.label`)}
+          isCommand
           isDanger={tone === 'danger'}
           onPress={() => actions.requestConfirmation(name)}
         />

@@ -38,6 +38,7 @@ export function CloudRestoreScreen({ navigation }: ScreenProps<'CloudRestore'>) 
   // An offline run makes no request, so it has no failure of its own.
   const failureMessage = useFailureMessage(failure ?? 'network');
   const { sendRequest, errorMessage } = useAccountRequest();
+  const startPlaying = () => navigation.popTo('ProfilePicker');
   const restartSignIn = () => navigation.replace('CloudConsent', { isRestoring: true });
 
   const illustration = (
@@ -66,11 +67,7 @@ export function CloudRestoreScreen({ navigation }: ScreenProps<'CloudRestore'>) 
                 <ProfileRow key={profile.id} profile={profile} />
               ))}
             </SettingsGroup>
-            <PrimaryButton
-              icon={Play}
-              label={t('restore.play')}
-              onPress={() => navigation.popTo('ProfilePicker')}
-            />
+            <PrimaryButton icon={Play} label={t('restore.play')} onPress={startPlaying} />
           </>
         )}
         {(status === 'nothingFound' || status === 'failed') && (
@@ -87,11 +84,15 @@ export function CloudRestoreScreen({ navigation }: ScreenProps<'CloudRestore'>) 
                 label={t('signIn.code.editEmail')}
                 onPress={() => sendRequest(account.signOut, restartSignIn)}
               />
-              <SettingsRow
-                icon={Plus}
-                label={t('restore.addProfile')}
-                onPress={() => navigation.popTo('ProfileEditor', {})}
-              />
+              {profiles.length > 0 ? (
+                <SettingsRow icon={Play} label={t('restore.play')} onPress={startPlaying} />
+              ) : (
+                <SettingsRow
+                  icon={Plus}
+                  label={t('restore.addProfile')}
+                  onPress={() => navigation.popTo('ProfileEditor', {})}
+                />
+              )}
             </SettingsGroup>
           </>
         )}

@@ -33,7 +33,7 @@ export function CloudSignInScreen(screenProps: ScreenProps<'CloudSignIn'>) {
       testID="CloudSignInScreen"
       title={t('title')}
       overlay={overlay}
-      isKeptInBackground
+      canStayOpenInBackground
     >
       {signIn.step === 'email' ? <EmailForm signIn={signIn} /> : <CodeForm signIn={signIn} />}
     </ParentScreenLayout>

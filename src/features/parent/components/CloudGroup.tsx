@@ -50,6 +50,7 @@ export function CloudGroup({ onSignIn, onOpenAccount, onOpenTvGuide }: Props) {
         <SettingsRow
           icon={isRunning ? SpinnerIcon : RefreshCw}
           label={t(isRunning ? 'group.copying' : 'group.copyNow')}
+          isCommand
           onPress={sync.requestRun}
         />
       )}

@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 const BADGE_DIAMETER = 64;
 
-const TOPICS = [
+const PRIVACY_TOPICS = [
   { topicId: 'storage', icon: Smartphone },
   { topicId: 'cloud', icon: Cloud },
   { topicId: 'sharing', icon: Sticker },
@@ -44,7 +44,7 @@ export function PrivacyNoticeScreen({ navigation }: ScreenProps<'PrivacyNotice'>
           summary={t('privacy.summary')}
         />
         <SettingsGroup>
-          {TOPICS.map(({ topicId, icon }) => (
+          {PRIVACY_TOPICS.map(({ topicId, icon }) => (
             <TopicRow
               key={topicId}
               icon={icon}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '@/design-system';
 import type { Profile } from '@/domain/records';
 
-import { computeTileGrid } from '../tileGrid';
+import { computeTileGrid, splitIntoRows } from '../tileGrid';
 import { AddProfileTile } from './AddProfileTile';
 import { ProfileTile } from './ProfileTile';
 
@@ -23,7 +23,7 @@ export function ProfileGrid({ profiles, timeS, onSelectProfile, onAddProfile }: 
   const insets = useSafeAreaInsets();
   const { width, height, isTablet, sizes } = useWindowLayout();
   const gap = sizes.gutter;
-  const { columnCount, rowCount, tileSize } = computeTileGrid(profiles.length + 1, {
+  const grid = computeTileGrid(profiles.length + 1, {
     width: width - insets.left - insets.right,
     height: height - insets.top - insets.bottom - RESERVED_HEIGHT[isTablet ? 'tablet' : 'phone'],
     gap,
@@ -34,12 +34,12 @@ export function ProfileGrid({ profiles, timeS, onSelectProfile, onAddProfile }: 
       <ProfileTile
         key={profile.id}
         profile={profile}
-        size={tileSize}
+        size={grid.tileSize}
         timeS={timeS}
         onPress={() => onSelectProfile(profile.id)}
       />
     )),
-    <AddProfileTile key="add" size={tileSize} onPress={onAddProfile} />,
+    <AddProfileTile key="add" size={grid.tileSize} onPress={onAddProfile} />,
   ];
 
   return (
@@ -51,9 +51,9 @@ export function ProfileGrid({ profiles, timeS, onSelectProfile, onAddProfile }: 
       contentContainerStyle={styles.content}
     >
       <View style={{ gap, padding: gap }}>
-        {Array.from({ length: rowCount }, (_, rowIndex) => (
+        {splitIntoRows(tiles, grid).map((rowTiles, rowIndex) => (
           <View key={rowIndex} style={[styles.row, { gap }]}>
-            {tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
+            {rowTiles}
           </View>
         ))}
       </View>

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { suggestAvatarColor } from '@/domain/avatars';
 import type { Profile } from '@/domain/records';
@@ -6,16 +7,9 @@ import { validateNickname } from '@/domain/typedText';
 import type { ProfileFields } from '@/state/actions/profileActions';
 import { useStores } from '@/state/StoresProvider';
 
-function createInitialFields(
-  profile: Profile | undefined,
-  otherProfiles: readonly Profile[],
-): ProfileFields {
+function createDefaultFields(otherProfiles: readonly Profile[]): ProfileFields {
   const usedColors = otherProfiles.map(({ avatarColor }) => avatarColor);
-  return {
-    nickname: profile?.nickname ?? '',
-    avatarColor: profile?.avatarColor ?? suggestAvatarColor(usedColors),
-    readingMode: profile?.readingMode ?? 'text',
-  };
+  return { nickname: '', avatarColor: suggestAvatarColor(usedColors), readingMode: 'text' };
 }
 
 /** Edits `profile`, or creates a profile when it is undefined. `fields.nickname` is the raw input. */
@@ -25,19 +19,19 @@ export function useProfileForm(
   onSaved: () => void,
 ) {
   const { profiles } = useStores();
-  const [initialFields] = useState(() => createInitialFields(profile, otherProfiles));
-  const [fields, setFields] = useState(initialFields);
+  const [defaultFields] = useState(() => createDefaultFields(otherProfiles));
+  // Only the edited fields, so that Save keeps what another device has changed meanwhile.
+  const [edits, setEdits] = useState<Partial<ProfileFields>>({});
   const [refusedSaveCount, setRefusedSaveCount] = useState(0);
   // A ref, because both presses of a double tap can arrive before the next render.
   const hasSavedRef = useRef(false);
 
+  const baseFields: ProfileFields = profile ?? defaultFields;
+  const fields = { ...baseFields, ...edits };
   const validation = validateNickname(fields.nickname);
   const isErrorDeferred = validation.status === 'empty' && refusedSaveCount === 0;
-  const hasTypedText = fields.nickname !== initialFields.nickname;
-  const hasChanges =
-    hasTypedText ||
-    fields.avatarColor !== initialFields.avatarColor ||
-    fields.readingMode !== initialFields.readingMode;
+  const hasTypedText = fields.nickname !== baseFields.nickname;
+  const hasChanges = !shallow(fields, baseFields);
 
   const saveProfile = () => {
     if (validation.status !== 'valid') {
@@ -64,7 +58,7 @@ export function useProfileForm(
     hasTypedText,
     hasChanges,
     updateFields: (changes: Partial<ProfileFields>) =>
-      setFields((currentFields) => ({ ...currentFields, ...changes })),
+      setEdits((currentEdits) => ({ ...currentEdits, ...changes })),
     saveProfile,
   };
 }

@@ -15,6 +15,8 @@ export function useProfilePicker(navigation: ScreenProps<'ProfilePicker'>['navig
   };
 
   const runAfterApproval = async (runAction: () => void) => {
+    // The child at the picker may not be the last one who played, whose reading mode the gate uses.
+    session.selectProfile(null);
     if (await requestParentApproval()) {
       runAction();
     }

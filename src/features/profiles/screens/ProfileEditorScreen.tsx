@@ -89,7 +89,7 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileE
         <PrimaryButton icon={Check} label={t('editor.save')} onPress={form.saveProfile} />
       }
       overlay={overlay}
-      isKeptInBackground={form.hasTypedText}
+      canStayOpenInBackground={form.hasTypedText}
     >
       {/* A refused save remounts the form, which scrolls to the nickname and focuses it. */}
       <TwoColumnContent

@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GrownUpIllustration } from '@/components/parent-gate/GrownUpIllustration';
+import { AdultIllustration } from '@/components/parent-gate/AdultIllustration';
 import {
   AppText,
   IconButton,
@@ -37,7 +37,7 @@ export function PermissionControls({
   return (
     <LabelVisibilityContext value>
       <View style={[styles.explanation, !isLandscape && styles.row]}>
-        <GrownUpIllustration
+        <AdultIllustration
           size={isLandscape ? 2 * sizes.mainAction : sizes.mainAction + sizes.gutter}
         />
         <View style={!isLandscape && styles.fill}>

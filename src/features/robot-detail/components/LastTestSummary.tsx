@@ -15,7 +15,9 @@ import { listEarnedBadges } from '@/domain/badges';
 import type { TestResult } from '@/domain/records';
 import { truncateDistanceM } from '@/domain/truncateDistanceM';
 
-const BADGE_SCALE = 0.8;
+// In units of the control size. More than three badges shrink, so that the card keeps one row.
+const MAX_BADGE_SIZE = 0.8;
+const MAX_BADGE_ROW_WIDTH = 2.4;
 
 type Props = { result: TestResult };
 
@@ -25,6 +27,7 @@ export function LastTestSummary({ result }: Props) {
   const hasLabels = useLabelVisibility();
   const pictogramSize = sizes.icon + SPACING.sm;
   const badgeIds = listEarnedBadges(result);
+  const badgeSize = sizes.control * Math.min(MAX_BADGE_SIZE, MAX_BADGE_ROW_WIDTH / badgeIds.length);
   const arenaName = t(`arenas.${result.arenaId}`);
   const distanceM = truncateDistanceM(result.distanceM);
   const details = [
@@ -43,12 +46,7 @@ export function LastTestSummary({ result }: Props) {
       {badgeIds.length > 0 && (
         <View style={styles.badges}>
           {badgeIds.map((badgeId) => (
-            <Badge
-              key={badgeId}
-              badgeId={badgeId}
-              shape="rosette"
-              size={sizes.control * BADGE_SCALE}
-            />
+            <Badge key={badgeId} badgeId={badgeId} shape="rosette" size={badgeSize} />
           ))}
         </View>
       )}
@@ -83,7 +81,7 @@ const styles = StyleSheet.create({
     // Translucent and without a shadow, so that it does not look like a button.
     backgroundColor: `${CHILD_COLORS.surface}B8`,
   },
-  badges: { flexDirection: 'row', gap: SPACING.xxs },
+  badges: { flexDirection: 'row' },
   arena: { overflow: 'hidden', borderRadius: SPACING.sm },
   run: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import {
   AppText,
@@ -18,9 +18,9 @@ import { countCodePoints } from '@/domain/typedText';
 const MAX_SINGLE_LINE_LENGTH = 10;
 const ICON_SCALE = 0.8;
 
-type Props = { name: string; onPress: () => void };
+type Props = Pick<ViewProps, 'style'> & { name: string; onPress: () => void };
 
-export function NameButton({ name, onPress }: Props) {
+export function NameButton({ name, onPress, style }: Props) {
   const { t } = useTranslation('robotDetail');
   const { sizes, isTablet } = useWindowLayout();
   const isSingleLine = isTablet || countCodePoints(name) <= MAX_SINGLE_LINE_LENGTH;
@@ -29,7 +29,7 @@ export function NameButton({ name, onPress }: Props) {
     <TapTarget
       accessibilityLabel={t('rename.open', { name })}
       onPress={onPress}
-      style={[styles.pill, { minHeight: sizes.control }]}
+      style={[styles.pill, { minHeight: sizes.control }, style]}
     >
       <AppText
         variant={isSingleLine ? 'heading' : 'bodyStrong'}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CloudStatusIcon } from '@/components/CloudStatusIcon';
-import { AppText, SPACING, TapTarget, useWindowLayout } from '@/design-system';
+import { AppText, TapTarget, useWindowLayout } from '@/design-system';
 import type { Robot } from '@/domain/records';
 import type { ViewTransform } from '@/rendering/bounds';
 import { PEDESTAL_DEPTH_CM, PEDESTAL_RIM_HEIGHT_CM } from '@/rendering/showroom/recordPedestal';
@@ -39,7 +39,7 @@ export function StageControls({ robot, view, onPressRobot, onLayout, style }: Pr
       />
       <CloudStatusIcon
         profileId={robot.profileId}
-        style={{ width: sizes.control, marginTop: SPACING.xs, marginLeft: sizes.gutter }}
+        style={{ width: sizes.control, marginLeft: sizes.gutter }}
       />
       {view && (
         <View style={[styles.pedestalSide, sideBounds]}>

@@ -13,11 +13,13 @@ export function useRenameForm(robot: Robot, onClose: () => void) {
   const { robots } = useStores();
   const generateRobotName = useRobotNameGenerator();
   const playEffect = useSoundEffect();
-  const [text, setText] = useState(robot.name);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  // Null until an edit, so that an untouched field follows a rename on another device.
+  const [editedText, setText] = useState<string | null>(null);
+  const [refusalCount, setRefusalCount] = useState(0);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const text = editedText ?? robot.name;
   const validation = validateRobotName(text);
-  useSpokenPrompt(isConfirmingClose ? t('rename.prompt') : null);
+  useSpokenPrompt(t(isConfirmingClose ? 'rename.prompt' : 'rename.randomPrompt'), refusalCount);
 
   function getErrorMessage(): string | undefined {
     switch (validation.status) {
@@ -25,7 +27,7 @@ export function useRenameForm(robot: Robot, onClose: () => void) {
         return undefined;
       case 'empty':
         // Clearing the field is the usual first step of typing a name.
-        return hasSubmitted ? t('rename.empty') : undefined;
+        return refusalCount > 0 ? t('rename.empty') : undefined;
       case 'tooLong':
         return t('rename.tooLong', { maxLength: validation.maxLength });
       case 'invalidCharacter':
@@ -34,12 +36,14 @@ export function useRenameForm(robot: Robot, onClose: () => void) {
   }
 
   function submitName() {
-    setHasSubmitted(true);
     setIsConfirmingClose(false);
-    playEffect(validation.status === 'valid' ? 'saved' : 'refused');
     if (validation.status === 'valid') {
+      playEffect('saved');
       robots.renameRobot(robot.id, validation.value);
       onClose();
+    } else {
+      playEffect('refused');
+      setRefusalCount(refusalCount + 1);
     }
   }
 

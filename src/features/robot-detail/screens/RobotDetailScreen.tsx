@@ -28,7 +28,8 @@ import { useGreeting } from '../hooks/useGreeting';
 import { useRobotDuplication } from '../hooks/useRobotDuplication';
 import { useStageView } from '../hooks/useStageView';
 
-const SIDE_COLUMN_WIDTH = '42%';
+/** The share of the window's width that the actions take in landscape. */
+const SIDE_COLUMN_FRACTION = 0.42;
 
 export function RobotDetailScreen(props: ScreenProps<'RobotDetail'>) {
   const robot = useRobot(props.route.params.robotId);
@@ -41,7 +42,8 @@ type Props = ScreenProps<'RobotDetail'> & { robot: Robot; detailNavigation: Deta
 
 function RobotDetail({ navigation, route, robot, detailNavigation }: Props) {
   const { t } = useTranslation(['robotDetail', 'common']);
-  const { sizes, isLandscape, isTablet } = useWindowLayout();
+  const { width, sizes, isLandscape, isTablet } = useWindowLayout();
+  const sideColumnWidth = SIDE_COLUMN_FRACTION * width;
   const stage = useStageView();
   const { posture, playGreeting } = useGreeting(robot);
   const [dialogName, setDialogName] = useState<'rename' | 'delete' | 'full' | null>(null);
@@ -78,18 +80,22 @@ function RobotDetail({ navigation, route, robot, detailNavigation }: Props) {
           />
         }
       >
-        <NameButton name={robot.name} onPress={() => setDialogName('rename')} />
+        <NameButton
+          name={robot.name}
+          onPress={() => setDialogName('rename')}
+          style={isLandscape && { marginRight: sideColumnWidth }}
+        />
       </ScreenHeader>
       <StageControls
         robot={robot}
         view={stage.localView}
         onLayout={stage.handleLayout}
         onPressRobot={playGreeting}
-        style={isLandscape && styles.stageBesideColumn}
+        style={isLandscape && { marginRight: sideColumnWidth, marginBottom: SPACING.lg }}
       />
       <View
         style={[
-          isLandscape ? styles.sideColumn : styles.bottomColumn,
+          isLandscape ? [styles.sideColumn, { width: sideColumnWidth }] : styles.bottomColumn,
           { gap: isTablet ? SPACING.lg : SPACING.sm, padding: sizes.gutter },
         ]}
       >
@@ -109,13 +115,11 @@ function RobotDetail({ navigation, route, robot, detailNavigation }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stageBesideColumn: { marginRight: SIDE_COLUMN_WIDTH, marginBottom: SPACING.lg },
   sideColumn: {
     position: 'absolute',
     top: 0,
     right: 0,
     bottom: 0,
-    width: SIDE_COLUMN_WIDTH,
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },

@@ -12,7 +12,7 @@ const COLORS = {
 type Props = { size: number };
 
 /** A child holding an adult's hand: the picture for "Ask a grown-up". */
-export function GrownUpIllustration({ size }: Props) {
+export function AdultIllustration({ size }: Props) {
   return (
     <Svg width={size} height={size} viewBox="0 0 72 72" aria-hidden>
       <Circle cx={36} cy={36} r={36} fill={CHILD_COLORS.backgroundStrong} />
