@@ -1,15 +1,17 @@
 import type { Page } from '@playwright/test';
 
+import { DURATIONS_MS } from '@/design-system/tokens/motion';
 import { INITIAL_DEVICE_DATA } from '@/state/deviceData';
 import { encodeDeviceRow } from '@/state/persistence/rowFormat';
 import { DEVICE_KEY } from '@/state/persistence/storageKeys';
 
 import type { PreviewQuery } from '../../../dev/previewQuery';
-import { signInOnPhone, submitCode, submitEmail } from '../../../e2e/support/signIn';
 import { tapButton } from '../../../e2e/support/touch';
 import { generateTestId } from '../../../test/fakes/createFakeIdGenerator';
+import { matchLabel } from '../matchLabel';
 import type { Scenario } from '../Scenario';
 import { STUB_CREDENTIALS, stubApi, type StubOptions } from '../stubApi';
+import { tapLabel } from '../tapLabel';
 
 const SIGNED_IN = { isSignedIn: true };
 
@@ -28,9 +30,14 @@ function createRestoreScenario(name: string, stubOptions: StubOptions): Scenario
   return { name, query: { screen: 'CloudRestore' }, preparePage };
 }
 
+async function submitEmail(page: Page, email: string) {
+  await page.getByRole('textbox').fill(email);
+  await tapLabel(page, ({ account }) => account.signIn.email.submit);
+}
+
 async function enterEmailAndCode(page: Page) {
   await submitEmail(page, STUB_CREDENTIALS.email);
-  await submitCode(page, '482913');
+  await page.getByLabel(matchLabel(({ account }) => account.signIn.code.label)).fill('482913');
 }
 
 async function seedOtherAccount(page: Page) {
@@ -43,7 +50,7 @@ async function seedOtherAccount(page: Page) {
 export const SCENARIOS: Scenario[] = [
   createScenario('form-consent', { screen: 'CloudConsent' }, {}, async (page, captureFrame) => {
     await captureFrame('initial');
-    await tapButton(page, 'Continue');
+    await tapLabel(page, ({ account }) => account.signIn.consent.continue);
     await captureFrame('unanswered');
     await page.getByRole('radio').first().tap();
   }),
@@ -66,7 +73,7 @@ export const SCENARIOS: Scenario[] = [
       await enterEmailAndCode(page);
       await page.getByRole('alert').waitFor();
       await captureFrame('wrong');
-      await tapButton(page, 'Send a new code');
+      await tapLabel(page, ({ account }) => account.signIn.code.resend);
     },
   ),
   {
@@ -76,12 +83,17 @@ export const SCENARIOS: Scenario[] = [
     runSteps: enterEmailAndCode,
   },
 
-  createScenario('group-signed-in', { screen: 'ParentArea' }, {}, async (page, captureFrame) => {
-    await signInOnPhone(page, STUB_CREDENTIALS.email);
-    await page.context().setOffline(true);
-    await captureFrame('offline');
-    await page.context().setOffline(false);
-  }),
+  createScenario(
+    'group-signed-in',
+    { screen: 'ParentArea' },
+    SIGNED_IN,
+    async (page, captureFrame) => {
+      await page.getByText(matchLabel(({ account }) => account.lastCopied.justNow)).waitFor();
+      await page.context().setOffline(true);
+      await captureFrame('offline');
+      await page.context().setOffline(false);
+    },
+  ),
   createScenario('group-copying', { screen: 'ParentArea' }, { ...SIGNED_IN, fault: 'pending' }),
   createScenario('group-full', { screen: 'ParentArea' }, { ...SIGNED_IN, fault: 'tooManyRobots' }),
   createScenario(
@@ -91,7 +103,7 @@ export const SCENARIOS: Scenario[] = [
     async (page, captureFrame) => {
       await page.getByRole('alert').waitFor();
       await captureFrame('group');
-      await tapButton(page, /^Account/);
+      await tapButton(page, new RegExp(STUB_CREDENTIALS.email));
     },
   ),
   createScenario(
@@ -100,28 +112,30 @@ export const SCENARIOS: Scenario[] = [
     { ...SIGNED_IN, fault: 'network', faultyPath: '/account' },
     async (page, captureFrame) => {
       await captureFrame('initial');
-      await tapButton(page, 'Remove cloud recordings');
-      await tapButton(page, 'Remove');
+      await tapLabel(page, ({ account }) => account.actions.removeRecordings.label);
+      await page.waitForTimeout(DURATIONS_MS.doubleTapTimeout);
+      await tapLabel(page, ({ account }) => account.actions.removeRecordings.confirm);
       await page.getByRole('alert').waitFor();
       await captureFrame('recordings-removed');
-      await tapButton(page, 'Delete cloud account');
-      await tapButton(page, 'Delete');
+      await tapLabel(page, ({ account }) => account.actions.deleteAccount.label);
+      await page.waitForTimeout(DURATIONS_MS.doubleTapTimeout);
+      await tapLabel(page, ({ account }) => account.actions.deleteAccount.confirm);
     },
   ),
   createScenario('dialog-sign-out', { screen: 'CloudAccount' }, SIGNED_IN, (page) =>
-    tapButton(page, 'Sign out'),
+    tapLabel(page, ({ account }) => account.actions.signOut.label),
   ),
   createScenario('dialog-recordings', { screen: 'CloudAccount' }, SIGNED_IN, (page) =>
-    tapButton(page, 'Remove cloud recordings'),
+    tapLabel(page, ({ account }) => account.actions.removeRecordings.label),
   ),
   createScenario('dialog-delete-account', { screen: 'CloudAccount' }, SIGNED_IN, (page) =>
-    tapButton(page, 'Delete cloud account'),
+    tapLabel(page, ({ account }) => account.actions.deleteAccount.label),
   ),
   createScenario(
     'dialog-delete-profile',
     { screen: 'ProfileEditor', profile: 'Mia' },
     SIGNED_IN,
-    (page) => tapButton(page, 'Delete this builder'),
+    (page) => tapLabel(page, ({ profiles }) => profiles.editor.delete),
   ),
   createScenario('guide-signed-out', { screen: 'TvGuide' }),
   createScenario('guide-signed-in', { screen: 'TvGuide' }, SIGNED_IN),

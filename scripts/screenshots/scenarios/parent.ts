@@ -3,12 +3,13 @@ import type { Page } from '@playwright/test';
 import { MAX_GATE_FAILURES } from '@/domain/gateLock';
 
 import { failParentGate, findGateCard } from '../../../e2e/support/parentGate';
-import { startTouch, tapButton } from '../../../e2e/support/touch';
+import { startTouch } from '../../../e2e/support/touch';
 import type { Scenario } from '../Scenario';
 import { installClock, pauseClock } from '../steppedClock';
+import { tapLabel } from '../tapLabel';
 
 async function openGate(page: Page, failureCount = 0) {
-  await tapButton(page, /For grown-ups|Para adultos/);
+  await tapLabel(page, ({ profiles }) => profiles.picker.parentArea);
   for (let failureIndex = 0; failureIndex < failureCount; failureIndex += 1) {
     await failParentGate(page);
   }

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from '../../../e2e/support/touch';
 import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import { createTestProfile } from '../../../test/support/recordFactories';
 import { seedProfile } from '../../../test/support/seedStorage';
+import { matchLabel } from '../matchLabel';
 import type { Scenario } from '../Scenario';
+import { tapLabel } from '../tapLabel';
 
 const NICKNAMES = ['Ava', 'Maximiliano', 'Noor', 'Kai', 'Mia', 'Theo', 'Nguyễn', 'Zoë', 'Sam'];
 
@@ -28,13 +29,16 @@ export const SCENARIOS: Scenario[] = [
   { name: 'picker', query: { sample: true } },
   { name: 'picker-one', query: {}, preparePage: (page) => seedProfiles(page, 1) },
   { name: 'picker-many', query: {}, preparePage: (page) => seedProfiles(page, NICKNAMES.length) },
+  { name: 'create-first', query: { screen: 'ProfileEditor' } },
   { name: 'create', query: CREATE_QUERY },
   { name: 'edit', query: EDIT_QUERY },
   {
     name: 'nickname-refused',
     query: CREATE_QUERY,
     runSteps: async (page) => {
-      await page.getByRole('radio', { name: /Blue bird|Pájaro azul/ }).tap();
+      await page
+        .getByRole('radio', { name: matchLabel(({ profiles }) => profiles.avatar.names.blueberry) })
+        .tap();
       await page.getByRole('textbox').fill('Leo!');
     },
   },
@@ -43,12 +47,12 @@ export const SCENARIOS: Scenario[] = [
     query: CREATE_QUERY,
     runSteps: async (page) => {
       await page.getByRole('textbox').fill('Leo');
-      await tapButton(page, /^(Back|Atrás)$/);
+      await tapLabel(page, ({ common }) => common.back);
     },
   },
   {
     name: 'delete',
     query: EDIT_QUERY,
-    runSteps: (page) => tapButton(page, /Delete this builder|Borrar este perfil/),
+    runSteps: (page) => tapLabel(page, ({ profiles }) => profiles.editor.delete),
   },
 ];
