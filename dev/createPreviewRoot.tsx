@@ -5,6 +5,8 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '@/app/App';
 import type { Services } from '@/services/Services';
 import { createStores, type Stores } from '@/state/createStores';
+import { FORMAT_VERSION } from '@/state/persistence/rowFormat';
+import { DEVICE_KEY } from '@/state/persistence/storageKeys';
 
 import { createNavigationState } from './createNavigationState';
 import { createPreviewServices } from './createPreviewServices';
@@ -21,6 +23,10 @@ const MIN_NOTCH_ASPECT_RATIO = 2;
 const STORAGE_FAULTS = {
   unreadable: { getAllKeys: () => Promise.reject(new Error('Simulated storage read failure')) },
   full: { setItem: () => Promise.reject(new Error('Simulated storage write failure')) },
+  newer: {
+    getAllKeys: async () => [DEVICE_KEY],
+    getItem: async () => JSON.stringify({ version: FORMAT_VERSION + 1 }),
+  },
 };
 
 function applyQueryOverrides(services: Services, query: PreviewQuery): Services {

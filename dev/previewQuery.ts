@@ -17,8 +17,8 @@ const previewQuerySchema = z
     insets: flagSchema,
     /** Replaces the browser's language. */
     locale: z.string(),
-    /** Makes every storage read, or every write, fail. */
-    storage: z.enum(['unreadable', 'full']),
+    /** Makes every storage read or write fail, or every row have a newer format version. */
+    storage: z.enum(['unreadable', 'full', 'newer']),
     /** Makes the microphone deny permission, capture silence or be interrupted. */
     microphone: z.enum(['denied', 'blocked', 'silent', 'interrupted']),
     /** Makes the capture of a sticker fail or never end. */

@@ -14,7 +14,7 @@ import { DANCE_BUILDS } from '../../test/support/danceBuilds';
 import { loadHeadlessGraphics } from './headlessGraphics';
 import { writeGridImage } from './writeGridImage';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots/filmstrips');
+const OUTPUT_DIRECTORY = 'screenshots/filmstrips';
 const SPACE = { radiusCm: 98, heightCm: 225 };
 const PIXELS_PER_CM = 0.6;
 const GRID = { columnCount: 16, cellWidthPx: 120, cellHeightPx: 142 };

@@ -14,7 +14,11 @@ import {
   tapRobot,
   type TrackedTouch,
 } from '@/features/free-play/session/input';
-import { advanceSession, createSession, type Session } from '@/features/free-play/session/session';
+import {
+  advanceSession,
+  createSession,
+  type FreePlaySession,
+} from '@/features/free-play/session/session';
 import { STEPS_PER_SECOND } from '@/physics';
 import type { Graphics } from '@/rendering/graphics';
 import { DEFAULT_CONDITIONS, type Conditions } from '@/simulation/free-play/conditions';
@@ -32,11 +36,11 @@ type Strip = {
   firstStepIndex: number;
   intervalSteps: number;
   /** The input at each step index. */
-  actions: Record<number, (session: Session) => void>;
+  actions: Record<number, (session: FreePlaySession) => void>;
 };
 
 function createTouchAction(phase: TrackedTouch['phase'], point: Point) {
-  return (session: Session) => handleSceneTouch(session, VIEWPORT, { phase, id: 0, point });
+  return (session: FreePlaySession) => handleSceneTouch(session, VIEWPORT, { phase, id: 0, point });
 }
 
 const STRIPS: Record<string, Strip> = {

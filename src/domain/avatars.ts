@@ -2,8 +2,8 @@ import { getItem } from './arrays';
 import { COLOR_SCHEME_IDS, type ColorSchemeId } from './colorSchemes';
 import { getPart } from './partCatalog';
 import type { PartDef } from './partDef';
-import { createPlacements, SAMPLE_BUILDS } from './sampleBuilds';
-import type { PartPlacement } from './slots';
+import { SAMPLE_BUILDS } from './sampleBuilds';
+import { createPlacements, type PartPlacement } from './slots';
 
 /** No two share a head or legs, so that an avatar is recognizable without color vision. */
 const AVATAR_BUILDS: Record<ColorSchemeId, readonly PartPlacement[]> = {

@@ -6,9 +6,8 @@ import objectProps from '@assets/illustrations/props/objects.json';
 import symbolProps from '@assets/illustrations/props/symbols.json';
 
 import { COLOR_SCHEME_IDS } from './colorSchemes';
-import { createPlacements } from './sampleBuilds';
 import { pointSchema, shapeSchema, type Shape } from './shapes';
-import { PLACEMENT_SLOTS } from './slots';
+import { createPlacements, PLACEMENT_SLOTS } from './slots';
 
 // An illustration uses the units of part art: centimeters, y down and clockwise degrees.
 

@@ -5,7 +5,7 @@ import { HEAD_PARTS } from '@assets/parts/head';
 import { LEGS_PARTS } from '@assets/parts/legs';
 import { TORSO_PARTS } from '@assets/parts/torso';
 
-import { partDefSchema, type PartDef } from './partDef';
+import { parsePartDef, type PartDef } from './partDef';
 import type { PartSlot } from './slots';
 
 /** Every part, in tray order. */
@@ -16,7 +16,7 @@ export const PART_CATALOG: readonly PartDef[] = [
   ...LEGS_PARTS,
   ...BACK_PARTS,
   ...EXTRA_PARTS,
-].map((json) => partDefSchema.parse(json));
+].map(parsePartDef);
 
 const PARTS_BY_ID = new Map(PART_CATALOG.map((part) => [part.id, part]));
 

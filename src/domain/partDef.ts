@@ -113,3 +113,12 @@ export const partDefSchema = z.strictObject({
   art: z.record(z.string(), z.array(shapeSchema)),
 });
 export type PartDef = z.infer<typeof partDefSchema>;
+
+export function parsePartDef(json: unknown): PartDef {
+  const result = partDefSchema.safeParse(json);
+  if (!result.success) {
+    const { id } = partDefSchema.pick({ id: true }).loose().parse(json);
+    throw new Error(`part "${id}" is invalid:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

@@ -1,12 +1,4 @@
-import { PLACEMENT_SLOTS, type PartPlacement, type PlacementSlot } from './slots';
-
-/** Returns unflipped placements for a map of slots to part ids. */
-export function createPlacements(partIds: Partial<Record<PlacementSlot, string>>): PartPlacement[] {
-  return PLACEMENT_SLOTS.flatMap((slot) => {
-    const partId = partIds[slot];
-    return partId === undefined ? [] : [{ partId, slot, flipped: false }];
-  });
-}
+import { createPlacements, type PartPlacement } from './slots';
 
 /** Complete robots for illustrations. */
 export const SAMPLE_BUILDS = {

@@ -36,3 +36,11 @@ export const partPlacementSchema = z.object({
   flipped: z.boolean(),
 });
 export type PartPlacement = z.infer<typeof partPlacementSchema>;
+
+/** Returns unflipped placements for a map of slots to part ids. */
+export function createPlacements(partIds: Partial<Record<PlacementSlot, string>>): PartPlacement[] {
+  return PLACEMENT_SLOTS.flatMap((slot) => {
+    const partId = partIds[slot];
+    return partId === undefined ? [] : [{ partId, slot, flipped: false }];
+  });
+}

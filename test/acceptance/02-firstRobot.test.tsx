@@ -1,7 +1,7 @@
 import { tapTile } from '../features/builder/renderBuilder';
 import { uninstallFakeFrameClock } from '../support/fakeFrameClock';
-import { queryButton, renderShowroom } from '../support/showroom';
-import { pressButton } from '../support/userActions';
+import { renderShowroom } from '../support/showroom';
+import { pressButton, queryButton } from '../support/userActions';
 
 afterEach(uninstallFakeFrameClock);
 

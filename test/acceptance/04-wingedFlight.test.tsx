@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getPart } from '@/domain/partCatalog';
-import { createPlacements } from '@/domain/sampleBuilds';
+import { createPlacements } from '@/domain/slots';
 import { computeThrustToWeight } from '@/domain/thrustToWeight';
 
 import { COUNTDOWN_DURATION_MS, renderArena, RUN_DURATION_MS } from '../support/arena';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getPart } from '@/domain/partCatalog';
-import { createPlacements } from '@/domain/sampleBuilds';
+import { createPlacements } from '@/domain/slots';
 import type { MicrophonePermission } from '@/services/audio/Microphone';
 
 import { createFakeMicrophone } from '../fakes/createFakeMicrophone';

@@ -1,6 +1,6 @@
 import { uninstallFakeFrameClock } from '../support/fakeFrameClock';
-import { queryButton, renderShowroom } from '../support/showroom';
-import { pressButton } from '../support/userActions';
+import { renderShowroom } from '../support/showroom';
+import { pressButton, queryButton } from '../support/userActions';
 
 const ROBOT_LABEL = /^[^,]+, pedestal \d+$/;
 

@@ -1,6 +1,6 @@
 import { advanceTime, uninstallFakeFrameClock } from '../support/fakeFrameClock';
-import { deleteRobot, queryButton, renderShowroom } from '../support/showroom';
-import { pressButton } from '../support/userActions';
+import { deleteRobot, renderShowroom } from '../support/showroom';
+import { pressButton, queryButton } from '../support/userActions';
 
 afterEach(uninstallFakeFrameClock);
 

@@ -1,8 +1,8 @@
 import { getItem } from '@/domain/arrays';
 import type { Position } from '@/domain/colliders';
 import { mechanismSchema } from '@/domain/mechanisms';
-import { findPart, listPartsForSlot, PART_CATALOG } from '@/domain/partCatalog';
-import { PART_CATEGORIES } from '@/domain/partDef';
+import { findPart, getPart, listPartsForSlot, PART_CATALOG } from '@/domain/partCatalog';
+import { parsePartDef, PART_CATEGORIES } from '@/domain/partDef';
 import { buildPartSkeleton } from '@/domain/skeleton';
 import englishManual from '@assets/manual/en.json';
 import spanishManual from '@assets/manual/es.json';
@@ -47,6 +47,12 @@ test('has a unique id for each part', () => {
 
 test('uses the id of each part as its manualText', () => {
   expect(PART_CATALOG.filter((part) => part.manualText !== part.id)).toEqual([]);
+});
+
+test('names the part and the field in the error for an invalid definition', () => {
+  const json = { ...getPart('head-cat'), mass: 0 };
+
+  expect(() => parsePartDef(json)).toThrow(/"head-cat".*mass/s);
 });
 
 test('returns undefined for an unknown partId', () => {

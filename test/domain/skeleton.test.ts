@@ -1,9 +1,9 @@
 import { sumBy } from '@/domain/arrays';
 import { getPart } from '@/domain/partCatalog';
 import { PLACEHOLDER_TORSO } from '@/domain/placeholderTorso';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { buildPartSkeleton, buildSkeleton, getSocket } from '@/domain/skeleton';
-import { PLACEMENT_SLOTS } from '@/domain/slots';
+import { createPlacements, PLACEMENT_SLOTS } from '@/domain/slots';
 
 test('puts the torso first', () => {
   expect(buildSkeleton(SAMPLE_BUILDS.walker).parts[0]).toMatchObject({

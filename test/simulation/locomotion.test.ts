@@ -1,7 +1,7 @@
 import { getItem } from '@/domain/arrays';
 import { getPart, listPartsForSlot } from '@/domain/partCatalog';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import { PART_SLOTS } from '@/domain/slots';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements, PART_SLOTS } from '@/domain/slots';
 import { measureMaxPenetration } from '@/physics';
 import { runArenaTest } from '@/simulation/runArenaTest';
 import { createSimulation } from '@/simulation/simulation';

@@ -3,9 +3,8 @@ import type { Mechanism } from '@/domain/mechanisms';
 import { PART_CATALOG } from '@/domain/partCatalog';
 import type { PartDef } from '@/domain/partDef';
 import { getBodyTransform } from '@/domain/poses/pose';
-import { createPlacements } from '@/domain/sampleBuilds';
 import { buildSkeleton } from '@/domain/skeleton';
-import type { PartPlacement } from '@/domain/slots';
+import { createPlacements, type PartPlacement } from '@/domain/slots';
 
 import { clearSocket, fillSocket, recordSimulation } from '../support/simulationFixtures';
 import {

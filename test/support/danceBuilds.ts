@@ -1,4 +1,5 @@
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements } from '@/domain/slots';
 
 /** One robot for each kind of body that a choreography has to suit. */
 export const DANCE_BUILDS = {

@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
-import { setWindowSize } from './userActions';
+import { PHONE_WINDOW_SIZE, setWindowSize } from './userActions';
 
 /** The only members of `Intl` that Hermes implements. */
 const HERMES_INTL_MEMBERS = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
@@ -19,4 +19,4 @@ setUpTests();
 configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
 
 // The preset's default window of 750 by 1334 points would select the tablet layout.
-beforeEach(() => setWindowSize({ width: 390, height: 844 }));
+beforeEach(() => setWindowSize(PHONE_WINDOW_SIZE));

@@ -1,12 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getItem } from '@/domain/arrays';
 import type { ArenaId, ReadingMode, Robot } from '@/domain/records';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { AppRoute } from '@/navigation/routes';
-import { rasterizeImage } from '@/rendering/rasterizeImage';
-import { SceneCanvas } from '@/rendering/SceneCanvas';
-import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 
 import { advanceTime, installFakeFrameClock } from './fakeFrameClock';
 import { createTestProfile, createTestRobots, createTestSound } from './recordFactories';
@@ -60,10 +57,6 @@ export function renderRobotDetail(options: Options & { slot?: number; arenaId?: 
   }));
 }
 
-export function queryButton(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
-}
-
 /** Returns the Showroom's scroll position as a screen reader announces it. */
 export function getScrollText(): string {
   return screen.getByRole('adjustable', { name: 'Showroom' }).props['aria-valuetext'];
@@ -74,16 +67,4 @@ export async function deleteRobot(name: string): Promise<void> {
   await pressButton(new RegExp(`^${name}, pedestal`));
   await pressButton('Delete robot');
   await pressButton('Delete');
-}
-
-export function getSceneProps(screenTestId: string) {
-  return within(screen.getByTestId(screenTestId)).UNSAFE_getByType(SceneCanvas).props;
-}
-
-/** Draws the current frame of a screen's scene with Skia and returns its RGBA bytes. */
-export function readScenePixels(screenTestId: string): Buffer {
-  const image = rasterizeImage(SKIA_GRAPHICS, 390, 844, getSceneProps(screenTestId).drawScene);
-  const bytes = Buffer.from(Uint8Array.from(image.readPixels() ?? []));
-  image.dispose();
-  return bytes;
 }

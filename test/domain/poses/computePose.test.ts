@@ -3,9 +3,9 @@ import { computePose } from '@/domain/poses/computePose';
 import { getBodyTransform } from '@/domain/poses/pose';
 import type { Posture } from '@/domain/poses/posture';
 import { buildRig } from '@/domain/poses/rig';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { buildSkeleton } from '@/domain/skeleton';
-import type { PartPlacement } from '@/domain/slots';
+import { createPlacements, type PartPlacement } from '@/domain/slots';
 import { readPose } from '@/simulation/assembly/measureRobot';
 import { createSimulation } from '@/simulation/simulation';
 

@@ -1,7 +1,7 @@
 import { getItem } from '@/domain/arrays';
 import type { ArenaId } from '@/domain/records';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import type { PartPlacement } from '@/domain/slots';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements, type PartPlacement } from '@/domain/slots';
 import { sampleScene } from '@/features/arena/scene/sampleScene';
 import { computeCamera, type Viewport } from '@/rendering/landscape/camera';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';

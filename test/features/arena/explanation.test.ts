@@ -1,5 +1,6 @@
 import { findPlacement } from '@/domain/placementEdits';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements } from '@/domain/slots';
 import { explainDiagnosis, getChangeType } from '@/features/arena/explanation';
 
 import { FAILING_ROBOTS } from '../../simulation/diagnosis/failingRobots';

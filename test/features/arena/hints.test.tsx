@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements } from '@/domain/slots';
 import { truncateDistanceM } from '@/domain/truncateDistanceM';
 import { BuilderScreen } from '@/features/builder/screens/BuilderScreen';
 import { searchHint, type Hint } from '@/simulation/diagnosis/searchHint';
@@ -32,7 +33,7 @@ describe('the explanation', () => {
     await renderArenaRun({ parts: topHeavy });
 
     expect(
-      screen.getByRole('img', { name: 'Anvil: This part is heavy up high!' }),
+      screen.getByRole('button', { name: 'Anvil: This part is heavy up high!' }),
     ).toBeOnTheScreen();
   });
 
@@ -53,8 +54,7 @@ describe('the explanation', () => {
     expect(screen.queryByRole('button', { name: 'Give me a hint' })).toBeNull();
   });
 
-  test('alternates with the scene picker on a short phone', async () => {
-    setWindowSize({ width: 360, height: 640 });
+  test('alternates with the scene picker on a phone', async () => {
     await renderArenaRun();
     expect(screen.queryByRole('radio', { name: 'Gap' })).toBeNull();
 
@@ -62,6 +62,23 @@ describe('the explanation', () => {
 
     expect(screen.getByRole('radio', { name: 'Gap' })).toBeOnTheScreen();
     expect(screen.queryByText('It needs more speed.')).toBeNull();
+  });
+
+  test('appears together with the scene picker on a tablet', async () => {
+    setWindowSize({ width: 820, height: 1180 });
+
+    await renderArenaRun();
+
+    expect(screen.getByRole('radio', { name: 'Gap' })).toBeOnTheScreen();
+    expect(screen.getByText('It needs more speed.')).toBeOnTheScreen();
+  });
+
+  test('is replaced by the hint when it is tapped', async () => {
+    await renderArenaRun({ parts: topHeavy });
+
+    await pressButton(/^Anvil:/);
+
+    expect(screen.getByText('Try this swap!')).toBeOnTheScreen();
   });
 });
 
@@ -109,7 +126,16 @@ describe('a hint', () => {
     ).toBeUndefined();
   });
 
-  test('is spoken with its promised result in icons mode', async () => {
+  test('opens the Builder at its part when it is tapped', async () => {
+    await renderArenaRun({ parts: topHeavy });
+    await pressButton('Give me a hint');
+
+    await pressButton(/^Try this swap!/);
+
+    expect(screen.getByRole('button', { name: /, hint$/ })).toBeOnTheScreen();
+  });
+
+  test('is spoken with its predicted result in icons mode', async () => {
     const { services } = await renderArenaRun({ readingMode: 'icons' });
 
     await pressButton('Give me a hint');
@@ -131,7 +157,7 @@ describe('a hint', () => {
     await pressButton('Give me a hint');
 
     const expectedName = 'Try flipping this! Plodders. Then your robot goes 3.1 metres.';
-    expect(screen.getByRole('img', { name: expectedName })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
   });
 });
 
@@ -144,16 +170,16 @@ describe('following a hint through the Builder', () => {
     await advanceTime(COUNTDOWN_DURATION_MS + RUN_DURATION_MS);
   }
 
-  test('gives the promised result', async () => {
+  test('gives the predicted result', async () => {
     const { getLastTest } = await renderArenaRun({ parts: runner, arenaId: 'gap' });
     await pressButton('Give me a hint');
-    const hintBubble = screen.getByRole('img', { name: /Then your robot reaches the flag!$/ });
-    const promisedDistance: string = within(hintBubble).getByText(/ m$/).props.children;
+    const hintBubble = screen.getByRole('button', { name: /Then your robot reaches the flag!$/ });
+    const predictedDistance: string = within(hintBubble).getByText(/ m$/).props.children;
 
     await applyHintAndRetest();
 
     expect(screen.getByText('You made it!')).toBeOnTheScreen();
-    expect(screen.getByText(promisedDistance)).toBeOnTheScreen();
+    expect(screen.getByText(predictedDistance)).toBeOnTheScreen();
     expect(getLastTest()).toMatchObject({ arenaId: 'gap', tipped: false });
   });
 

@@ -1,6 +1,7 @@
 import { getItem } from '@/domain/arrays';
 import { getBodyTransform } from '@/domain/poses/pose';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements } from '@/domain/slots';
 import type { Timeline } from '@/features/arena/playback/timeline';
 import { sampleScene } from '@/features/arena/scene/sampleScene';
 import { STEPS_PER_SECOND } from '@/physics';

@@ -1,5 +1,7 @@
 import { Picture } from '@shopify/react-native-skia';
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ReadingMode } from '@/domain/records';
@@ -19,10 +21,11 @@ import {
   uninstallFakeFrameClock,
 } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
+import { getGesture, runGestureCallback } from '../../support/manualGesture';
 import { countDifferentPixels } from '../../support/pixels';
 import { createTestProfile, createTestRobot, createTestSound } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
-import { renderScenePixels } from '../../support/renderScenePixels';
+import { renderScenePixels } from '../../support/sceneCanvas';
 import { pressButton, setWindowSize } from '../../support/userActions';
 
 jest.mock('react-native-reanimated', () => ({
@@ -31,9 +34,16 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: jest.fn(),
 }));
 
+jest.mock('expo-keep-awake');
+
 const ROBOT_LABEL = 'Sprocket is dancing';
 
-async function renderDance(readingMode: ReadingMode = 'text') {
+type DanceOptions = { readingMode?: ReadingMode; hasPreviousScreens?: boolean };
+
+async function renderDance({
+  readingMode = 'text',
+  hasPreviousScreens = false,
+}: DanceOptions = {}) {
   const profile = createTestProfile({ readingMode });
   const robot = createTestRobot({
     profileId: profile.id,
@@ -46,15 +56,19 @@ async function renderDance(readingMode: ReadingMode = 'text') {
     robots: [robot],
     sounds: [sound],
     route: { name: 'Dance', params: { robotId: robot.id } },
+    hasPreviousScreens,
   });
+  return { ...app, robot, sound, playback: app.services.audioPlayback };
+}
+
+/** Also mounts the scene, which waits for the layout that Jest does not perform. */
+async function renderDanceScene() {
+  const app = await renderDance();
   const layout = { x: 0, y: 72, width: 390, height: 570 };
   await fireEventAsync(screen.getByTestId('dance-stage'), 'layout', { nativeEvent: { layout } });
   const { timeline, timeS } = screen.UNSAFE_getByType(DanceCanvas).props;
   return {
     ...app,
-    robot,
-    sound,
-    playback: app.services.audioPlayback,
     getBeat: () => computeBeat(timeline.get().clock, timeS.get()),
     getPosture: () => computeTimelinePosture(timeline.get(), timeS.get()),
   };
@@ -87,8 +101,17 @@ describe('music', () => {
     expect(playback.state.activeMusicId).toBe(musicId);
   });
 
+  test('answers a tap on the selected loop with the press sound', async () => {
+    const { playback } = await renderDance();
+    const gesture = getGesture('Calypso');
+
+    await runGestureCallback(() => fireGestureHandler(gesture));
+
+    expect(playback.state.playedEffectIds).toEqual(['press']);
+  });
+
   test('dances a new loop from its first beat at its own tempo', async () => {
-    const { getBeat } = await renderDance();
+    const { getBeat } = await renderDanceScene();
     await advanceTime(1000);
 
     await pressButton('Surf', 'radio');
@@ -98,7 +121,7 @@ describe('music', () => {
   });
 
   test('follows the position that the music reports', async () => {
-    const { playback, getBeat } = await renderDance();
+    const { playback, getBeat } = await renderDanceScene();
     await advanceTime(1000);
 
     playback.emitMusicPosition(600);
@@ -108,7 +131,7 @@ describe('music', () => {
   });
 
   test('dances with the sound off', async () => {
-    const { stores, getBeat } = await renderDance();
+    const { stores, getBeat } = await renderDanceScene();
     await act(async () => stores.settings.updateSettings({ isSoundEnabled: false }));
 
     await advanceTime(1500);
@@ -117,7 +140,7 @@ describe('music', () => {
   });
 
   test('stops on Back', async () => {
-    const { playback } = await renderDance();
+    const { playback } = await renderDance({ hasPreviousScreens: true });
 
     await pressButton('Back');
 
@@ -125,7 +148,7 @@ describe('music', () => {
   });
 
   test('stops with the animation while another screen covers it', async () => {
-    const { playback, getBeat } = await renderDance();
+    const { playback, getBeat } = await renderDanceScene();
     const { navigation } = screen.UNSAFE_getByType(DanceScreen).props;
     await advanceTime(500);
 
@@ -157,7 +180,7 @@ describe('the robot', () => {
   });
 
   test('turns a backflip on the first tap', async () => {
-    const { getPosture } = await renderDance();
+    const { getPosture } = await renderDanceScene();
     await advanceTime(500);
 
     await pressButton(ROBOT_LABEL);
@@ -166,11 +189,18 @@ describe('the robot', () => {
     expect(getPosture().somersault).toBeCloseTo(-Math.PI, 0);
   });
 
-  test('asks for a tap for a few seconds when it has had none', async () => {
+  test('asks for a tap when it has had none', async () => {
     await renderDance();
 
     await advanceTime(HINT_DELAY_MS);
+
     expect(screen.getByText('Tap me!')).toBeOnTheScreen();
+  });
+
+  test('stops asking for a tap after a few seconds', async () => {
+    await renderDance();
+    await advanceTime(HINT_DELAY_MS);
+
     await advanceTime(HINT_DURATION_MS);
 
     expect(screen.queryByText('Tap me!')).toBeNull();
@@ -186,7 +216,7 @@ describe('the robot', () => {
   });
 
   test('closes the screen when it is deleted', async () => {
-    const { stores, robot } = await renderDance();
+    const { stores, robot } = await renderDance({ hasPreviousScreens: true });
 
     await act(async () => stores.robots.deleteRobot(robot.id));
 
@@ -196,7 +226,7 @@ describe('the robot', () => {
 
 describe('rendering', () => {
   test('draws new frames and takes position reports without a React commit', async () => {
-    const { playback } = await renderDance();
+    const { playback } = await renderDanceScene();
     await advanceTime(500);
     const { picture } = within(screen.getByTestId('DanceScreen')).UNSAFE_getByType(Picture).props;
     const initialPicture: unknown = picture.get();
@@ -210,7 +240,7 @@ describe('rendering', () => {
   });
 
   test('shares only worklets and plain data with the UI thread', async () => {
-    await renderDance();
+    await renderDanceScene();
     const { drawScene } = within(screen.getByTestId('DanceScreen')).UNSAFE_getByType(
       SceneCanvas,
     ).props;
@@ -225,7 +255,7 @@ describe('rendering', () => {
     { behavior: 'still moves the robot', top: 250, bottom: 600, isMoving: true },
   ])('Reduce Motion $behavior', async ({ top, bottom, isMoving }) => {
     jest.mocked(useReducedMotion).mockReturnValue(true);
-    await renderDance();
+    await renderDanceScene();
     const initialPixels = renderScenePixels('DanceScreen', top, bottom);
 
     await advanceTime(1500);
@@ -234,8 +264,16 @@ describe('rendering', () => {
     expect(countDifferentPixels(initialPixels, pixels) > 0).toBe(isMoving);
   });
 
+  test('keeps the display on', async () => {
+    jest.mocked(useKeepAwake).mockClear();
+
+    await renderDance();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
   test('labels the loops only for a screen reader in icons mode', async () => {
-    await renderDance('icons');
+    await renderDance({ readingMode: 'icons' });
 
     expect(screen.getByRole('radio', { name: 'Disco' })).toBeOnTheScreen();
     expect(screen.queryByText('Disco')).toBeNull();

@@ -2,16 +2,16 @@ import { act, screen, within } from '@testing-library/react-native';
 import { useAnimatedProps, useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { getColorScheme } from '@/domain/colorSchemes';
-import { createPlacements } from '@/domain/sampleBuilds';
+import { createPlacements } from '@/domain/slots';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
 import { startCommitCounter } from '../../support/commitCounter';
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import { countColorPixels, countDifferentPixels } from '../../support/pixels';
-import { renderScenePixels } from '../../support/renderScenePixels';
+import { renderScenePixels } from '../../support/sceneCanvas';
 import { pressButton } from '../../support/userActions';
-import { layOutStage, renderRecorder } from './renderRecorder';
+import { layOutStage, renderRecorder, startRecording } from './renderRecorder';
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
@@ -48,6 +48,27 @@ test('keeps the microphone open after a double tap on Record', async () => {
   await pressButton('Stop');
 
   expect(microphone.state.isCapturing).toBe(true);
+});
+
+test.each(['Keep', 'Record again'])(
+  'stays in the review when the second tap on Stop lands on %s',
+  async (buttonName) => {
+    await renderRecorder();
+    await startRecording();
+
+    await pressButton('Stop');
+    await pressButton(buttonName);
+
+    expect(screen.getByText('Pick a voice!')).toBeOnTheScreen();
+  },
+);
+
+test("plays the robot's current sound on a tap on the robot", async () => {
+  const { audioPlayback } = await renderRecorder();
+
+  await pressButton('Make the robot talk');
+
+  expect(audioPlayback.state.playedVoices).toMatchObject([{ recordingPath: null }]);
 });
 
 test('stops the spoken prompt before it opens the microphone', async () => {

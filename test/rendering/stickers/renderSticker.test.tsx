@@ -1,8 +1,13 @@
 import { getItem } from '@/domain/arrays';
 import { PART_CATALOG } from '@/domain/partCatalog';
 import { STICKER_POSES, type StickerPose } from '@/domain/records';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import { PLACEMENT_SLOTS, MATCHING_SLOTS, type PartPlacement } from '@/domain/slots';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import {
+  createPlacements,
+  MATCHING_SLOTS,
+  PLACEMENT_SLOTS,
+  type PartPlacement,
+} from '@/domain/slots';
 import { getStockIllustration, STOCK_STICKER_IDS } from '@/domain/stockStickers';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 import { renderSticker, STICKER_SIZE_PX } from '@/rendering/stickers/renderSticker';

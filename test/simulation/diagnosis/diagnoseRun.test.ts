@@ -1,7 +1,7 @@
 import { flipPart } from '@/domain/placementEdits';
 import type { ArenaId } from '@/domain/records';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import type { PartPlacement } from '@/domain/slots';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements, type PartPlacement } from '@/domain/slots';
 import { diagnoseRun } from '@/simulation/diagnosis/diagnoseRun';
 import { runArenaTest } from '@/simulation/runArenaTest';
 

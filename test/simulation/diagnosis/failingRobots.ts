@@ -1,6 +1,6 @@
 import type { ArenaId } from '@/domain/records';
-import { createPlacements, SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import type { PartPlacement } from '@/domain/slots';
+import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
+import { createPlacements, type PartPlacement } from '@/domain/slots';
 import type { Diagnosis } from '@/simulation/diagnosis/diagnoseRun';
 
 const UPPER_BODY = { head: 'head-screen', torso: 'torso-egg' };

@@ -1,6 +1,5 @@
 import { getItem } from '@/domain/arrays';
-import { createPlacements } from '@/domain/sampleBuilds';
-import type { PartPlacement } from '@/domain/slots';
+import { createPlacements, type PartPlacement } from '@/domain/slots';
 import { STEPS_PER_SECOND } from '@/physics';
 import { getTorsoTilt } from '@/simulation/assembly/measureRobot';
 import { grabRobot, releaseRobot } from '@/simulation/free-play/commands';
