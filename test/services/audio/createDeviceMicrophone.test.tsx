@@ -178,12 +178,20 @@ describe.each([
   });
 });
 
-test('reports interrupted and restores the session when the stream cannot start', async () => {
+test('reports interrupted when the stream cannot start', async () => {
   nativeAudio.session.canActivate = false;
 
   const capture = await startCapture();
 
   expect(await capture.result).toEqual({ status: 'interrupted' });
+});
+
+test('restores the session when the stream cannot start', async () => {
+  nativeAudio.session.canActivate = false;
+
+  const capture = await startCapture();
+  await capture.result;
+
   expect(nativeAudio.session.category).toBe('playback');
 });
 
