@@ -6,6 +6,7 @@ import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { AppRoute, RouteName } from '@/navigation/routes';
 
 import { createFakeMicrophone } from '../fakes/createFakeMicrophone';
+import { recordSound } from '../features/recorder/renderRecorder';
 import { COUNTDOWN_DURATION_MS, RUN_DURATION_MS } from '../support/arena';
 import { renderWithCloud, submitEmail } from '../support/cloud';
 import { advanceTime } from '../support/fakeFrameClock';
@@ -106,7 +107,9 @@ export const SCREEN_STATES: ScreenState[] = [
   { title: 'the color picker', route: ROUTES.Builder, steps: ['Colours'] },
   { title: 'the result', route: ROUTES.Arena, steps: ['Go!', finishRun] },
   { title: 'the replay', route: ROUTES.Arena, steps: ['Go!', finishRun, 'Slow replay'] },
-  { title: 'the recording review', route: ROUTES.Recorder, steps: ['Record', 'Stop'] },
+  { title: 'a recording in progress', route: ROUTES.Recorder, steps: ['Record'] },
+  { title: 'the recording review', route: ROUTES.Recorder, steps: [recordSound] },
+  { title: 'the sticker list', route: ROUTES.StickerMaker, steps: ['All stickers'] },
 ];
 
 /** Jest performs no layout, and scenes and rings mount only after their first layout event. */

@@ -1,21 +1,38 @@
 import type { Page } from '@playwright/test';
 
-import manualContent from '@assets/manual/en.json';
-
-import { getTile } from '../../../e2e/support/builder';
 import { tapButton } from '../../../e2e/support/touch';
+import { matchLabel } from '../matchLabel';
 import type { Scenario } from '../Scenario';
 import { installClock, pauseClock, tapAndAdvance } from '../steppedClock';
-import { waitForFrames } from '../waitForFrames';
+import { waitForEntranceAnimations, waitForFrames } from '../waitForFrames';
+
+const LABELS = {
+  continue: matchLabel(({ recorder }) => recorder.permission.continue),
+  open: matchLabel(({ recorder }) => recorder.open),
+  record: matchLabel(({ recorder }) => recorder.record),
+  keep: matchLabel(({ recorder }) => recorder.keep),
+  back: matchLabel(({ common }) => common.back),
+  nothingHeard: matchLabel(({ recorder }) => recorder.messages.nothingHeard),
+  interrupted: matchLabel(({ recorder }) => recorder.messages.interrupted),
+  saveFailure: matchLabel(({ common }) => common.saveFailure.message),
+  reset: matchLabel(({ recorder }) => recorder.useDefaultSound),
+  torso: matchLabel(({ manualContent }) => manualContent.parts['torso-boiler'].name),
+};
 
 const QUERY = { sample: true, screen: 'Recorder', profile: 'Mia', robot: 'Clanky' } as const;
-const TORSO_NAME = manualContent.parts['torso-boiler'].name;
 /** Enough for the level bars to fill. */
 const MID_CAPTURE_FRAME_COUNT = 12;
 
 async function startCapture(page: Page) {
-  await tapButton(page, 'Continue');
-  await tapButton(page, 'Record');
+  await tapButton(page, LABELS.continue);
+  await tapButton(page, LABELS.record);
+}
+
+async function openReview(page: Page) {
+  await startCapture(page);
+  await page.getByRole('radiogroup').waitFor();
+  // Outlasts the guard against a double tap on Stop.
+  await waitForEntranceAnimations(page);
 }
 
 export const SCENARIOS: Scenario[] = [
@@ -25,10 +42,10 @@ export const SCENARIOS: Scenario[] = [
     query: QUERY,
     preparePage: installClock,
     async runSteps(page) {
-      await tapButton(page, 'Continue');
-      await page.getByRole('button', { name: 'Record', exact: true }).waitFor();
+      await tapButton(page, LABELS.continue);
+      await page.getByRole('button', { name: LABELS.record }).waitFor();
       await pauseClock(page);
-      await tapAndAdvance(page, /^Record$/);
+      await tapAndAdvance(page, LABELS.record);
       await waitForFrames(page, MID_CAPTURE_FRAME_COUNT);
     },
   },
@@ -36,25 +53,25 @@ export const SCENARIOS: Scenario[] = [
     name: 'review',
     query: { ...QUERY, profile: 'Theo', robot: 'Pip' },
     async runSteps(page, captureFrame) {
-      await startCapture(page);
+      await openReview(page);
       await page.getByRole('radio', { name: 'Robot' }).tap();
       await captureFrame('filters');
-      await tapButton(page, 'Back');
+      await tapButton(page, LABELS.back);
     },
   },
   {
     name: 'ready-headless',
     query: { sample: true, screen: 'Builder', profile: 'Theo' },
     async runSteps(page) {
-      await getTile(page, TORSO_NAME).tap();
-      await tapButton(page, 'Record a sound');
-      await tapButton(page, 'Continue');
+      await tapButton(page, LABELS.torso);
+      await tapButton(page, LABELS.open);
+      await tapButton(page, LABELS.continue);
     },
   },
   {
     name: 'denied',
     query: { ...QUERY, robot: 'Boing', microphone: 'denied' },
-    runSteps: (page) => tapButton(page, 'Continue'),
+    runSteps: (page) => tapButton(page, LABELS.continue),
   },
   { name: 'blocked', query: { ...QUERY, robot: 'Zoom', microphone: 'blocked' } },
   {
@@ -62,7 +79,7 @@ export const SCENARIOS: Scenario[] = [
     query: { ...QUERY, robot: 'Blub', microphone: 'silent' },
     async runSteps(page) {
       await startCapture(page);
-      await page.getByText('Too quiet').waitFor();
+      await page.getByText(LABELS.nothingHeard).waitFor();
     },
   },
   {
@@ -70,7 +87,7 @@ export const SCENARIOS: Scenario[] = [
     query: { ...QUERY, robot: 'Wobble', microphone: 'interrupted' },
     async runSteps(page) {
       await startCapture(page);
-      await page.getByText('Oops').waitFor();
+      await page.getByText(LABELS.interrupted).waitFor();
     },
   },
   {
@@ -82,17 +99,18 @@ export const SCENARIOS: Scenario[] = [
         'void (Cache.prototype.put = () => Promise.reject(new Error("Disk full")))',
       );
       await startCapture(page);
-      await page.getByText("Couldn't save").waitFor();
+      await page.getByText(LABELS.saveFailure).waitFor();
     },
   },
   {
     name: 'reset',
     query: QUERY,
-    async runSteps(page) {
-      await startCapture(page);
-      await tapButton(page, 'Keep');
-      await tapButton(page, 'Record a sound');
-      await tapButton(page, "Go back to the robot's own sound");
+    async runSteps(page, captureFrame) {
+      await openReview(page);
+      await tapButton(page, LABELS.keep);
+      await tapButton(page, LABELS.open);
+      await captureFrame('ready');
+      await tapButton(page, LABELS.reset);
     },
   },
 ];

@@ -10,6 +10,7 @@ import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClo
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import { countColorPixels, countDifferentPixels } from '../../support/pixels';
 import { renderScenePixels } from '../../support/sceneCanvas';
+import { activateControl } from '../../support/screenReader';
 import { pressButton } from '../../support/userActions';
 import { layOutStage, renderRecorder, startRecording } from './renderRecorder';
 
@@ -41,11 +42,12 @@ test('opens the microphone on Record', async () => {
   expect(microphone.state.isCapturing).toBe(true);
 });
 
+// Unlike `pressButton`, `activateControl` passes through the press guard.
 test('keeps the microphone open after a double tap on Record', async () => {
   const { microphone } = await renderRecorder();
 
   await pressButton('Record');
-  await pressButton('Stop');
+  await activateControl('Stop');
 
   expect(microphone.state.isCapturing).toBe(true);
 });
@@ -57,7 +59,7 @@ test.each(['Keep', 'Record again'])(
     await startRecording();
 
     await pressButton('Stop');
-    await pressButton(buttonName);
+    await activateControl(buttonName);
 
     expect(screen.getByText('Pick a voice!')).toBeOnTheScreen();
   },

@@ -1,6 +1,6 @@
 import {
   appendInputLevel,
-  BAR_COUNT,
+  METER_BAR_COUNT,
   CENTER_BAR_INDEX,
   computeWaveformLevels,
   createSilentLevels,
@@ -15,7 +15,7 @@ test('moves an input level from the center to both neighbors', () => {
 });
 
 test('puts a click in the waveform bar of its time', () => {
-  const samples = new Float32Array(100 * BAR_COUNT);
+  const samples = new Float32Array(100 * METER_BAR_COUNT);
   samples[350] = -0.5;
 
   const barLevels = computeWaveformLevels({ samples, sampleRateHz: 24_000 });

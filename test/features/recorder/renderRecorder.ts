@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { ReadingMode } from '@/domain/records';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
-import { MIN_CAPTURE_DURATION_MS } from '@/features/recorder/hooks/useCapture';
+import { PRESS_GUARD_DURATION_MS } from '@/features/recorder/hooks/useCapture';
 import type { MicrophonePermission } from '@/services/audio/Microphone';
 
 import { createFakeMicrophone } from '../../fakes/createFakeMicrophone';
@@ -38,8 +38,13 @@ export async function layOutStage(): Promise<void> {
   await fireEventAsync(screen.getByTestId('recorder-stage'), 'layout', { nativeEvent: { layout } });
 }
 
-export async function recordSound(): Promise<void> {
+export async function startRecording(): Promise<void> {
   await pressButton('Record');
-  await advanceTime(MIN_CAPTURE_DURATION_MS);
+  await advanceTime(PRESS_GUARD_DURATION_MS);
+}
+
+export async function recordSound(): Promise<void> {
+  await startRecording();
   await pressButton('Stop');
+  await advanceTime(PRESS_GUARD_DURATION_MS);
 }

@@ -51,10 +51,10 @@ describe('listening', () => {
     expect(await readPlayedBytes()).toEqual(createExpectedBytes(filter));
   });
 
-  test('plays the audio again on Play', async () => {
+  test.each(['Play', 'Make the robot talk'])('plays the audio again on "%s"', async (name) => {
     const { audioPlayback } = await renderReview();
 
-    await pressButton('Play');
+    await pressButton(name);
 
     expect(audioPlayback.state.playedVoices).toHaveLength(2);
   });

@@ -11,7 +11,7 @@ import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 
 import type { Meter } from '../hooks/useMeter';
 import type { RecorderStatus } from '../recorderStatus';
-import { EXPRESSIONS } from '../scene/expressions';
+import { PORTRAIT_EXPRESSIONS } from '../scene/expressions';
 import type { MeterFrame } from '../scene/meterBars';
 import { drawRecorderScene, recordRecorderScene, SCENE_BOUNDS } from '../scene/recorderScene';
 
@@ -37,7 +37,7 @@ export function RecorderCanvas({ design, status, meter, isVoicePlaying, stageBou
   const ringTimeS = useSceneClock(!isMotionReduced && status === 'recording');
   const scene = useMemo(() => recordRecorderScene(SKIA_GRAPHICS, design), [design]);
   const view = useMemo(() => fitBounds(SCENE_BOUNDS, stageBounds), [stageBounds]);
-  const expression = EXPRESSIONS[status];
+  const expression = PORTRAIT_EXPRESSIONS[status];
   const tiltDeg = useDerivedValue(() => withSpring(expression.tiltDeg, SPRINGS.bouncy));
   const source = getMeterSource(status, isVoicePlaying);
 

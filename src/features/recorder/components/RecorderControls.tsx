@@ -43,7 +43,7 @@ export function RecorderControls({ recorder }: Props) {
   }
 }
 
-function ReviewControls({ recorder: { capture, review, keepRecording } }: Props) {
+function ReviewControls({ recorder: { capture, review, playSound, keepRecording } }: Props) {
   const { t } = useTranslation('recorder');
 
   return (
@@ -64,7 +64,7 @@ function ReviewControls({ recorder: { capture, review, keepRecording } }: Props)
           size="mainAction"
           accessibilityLabel={t('play')}
           isSilent
-          onPress={() => review.playWithFilter(review.filter)}
+          onPress={playSound}
         />
         <PrimaryButton
           icon={Check}

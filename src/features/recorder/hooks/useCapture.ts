@@ -9,8 +9,11 @@ import { appendInputLevel, computeWaveformLevels, createSilentLevels } from '../
 import type { CaptureStatus } from '../recorderStatus';
 import type { Meter } from './useMeter';
 
-/** Stop is ignored for this long, because the second tap of a double tap on Record lands on it. */
-export const MIN_CAPTURE_DURATION_MS = 500;
+/**
+ * Presses are ignored for this long after a capture starts or ends, because the controls change
+ * under the finger: a second tap on Record lands on Stop, and a second or late one on Stop on Keep.
+ */
+export const PRESS_GUARD_DURATION_MS = 500;
 
 /** `clip` is set only in the `review` status. */
 type CaptureState = { status: CaptureStatus; clip: PcmClip | null };
@@ -26,7 +29,7 @@ export function useCapture(meter: Meter) {
   const { microphone } = useServices();
   const [state, setState] = useState<CaptureState>({ status: 'ready', clip: null });
   const captureRef = useRef<Capture | null>(null);
-  const startTimeMsRef = useRef(0);
+  const statusChangeTimeMsRef = useRef(-Infinity);
   const isRecording = state.status === 'recording';
 
   // React runs all cleanups of a commit before its effects, so the spoken prompt stops first.
@@ -41,13 +44,14 @@ export function useCapture(meter: Meter) {
       meter.showLevels(barLevels);
     });
     captureRef.current = capture;
-    startTimeMsRef.current = performance.now();
+    statusChangeTimeMsRef.current = performance.now();
 
     void capture.result.then((result) => {
       if (captureRef.current === capture) {
         const resultState = createResultState(result);
         const { clip } = resultState;
         meter.showLevels(clip ? computeWaveformLevels(clip) : createSilentLevels());
+        statusChangeTimeMsRef.current = performance.now();
         setState(resultState);
       }
     });
@@ -57,15 +61,10 @@ export function useCapture(meter: Meter) {
     };
   }, [isRecording, meter, microphone]);
 
-  function stopCapture() {
-    if (performance.now() - startTimeMsRef.current >= MIN_CAPTURE_DURATION_MS) {
-      captureRef.current?.stop();
-    }
-  }
-
   return {
     ...state,
     startCapture: () => setState({ status: 'recording', clip: null }),
-    stopCapture,
+    stopCapture: () => captureRef.current?.stop(),
+    canPress: () => performance.now() - statusChangeTimeMsRef.current >= PRESS_GUARD_DURATION_MS,
   };
 }

@@ -4,7 +4,7 @@ import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-r
 import { createSilentLevels } from '../meterLevels';
 
 /** For motion that conveys a level or a time, which Reduce Motion must not stop. */
-export const LINEAR_TIMING = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+const LINEAR_TIMING = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 /** The interval between two levels from the microphone. */
 const LEVEL_INTERVAL_MS = 100;
 

@@ -76,6 +76,9 @@ export function useRecorder({ navigation, route }: ScreenProps<'Recorder'>) {
     openSettings,
     closeScreen,
     goBack: () => (status === 'review' ? setDialogName('leave') : closeScreen()),
+    /** Plays the audio under review, or else the robot's current sound. */
+    playSound: () =>
+      status === 'review' ? review.playWithFilter(review.filter) : currentVoice.playCurrentVoice(),
     keepRecording() {
       setDialogName(null);
       void review.saveRecording();

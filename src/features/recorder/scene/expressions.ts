@@ -1,7 +1,7 @@
 import type { RecorderStatus } from '../recorderStatus';
 import type { SymbolId } from './symbols';
 
-export type Expression = {
+export type PortraitExpression = {
   /** Clockwise. */
   tiltDeg: number;
   eyeOpenness: number;
@@ -10,7 +10,7 @@ export type Expression = {
   symbolIds: SymbolId[];
 };
 
-export const EXPRESSIONS: Record<RecorderStatus, Expression> = {
+export const PORTRAIT_EXPRESSIONS: Record<RecorderStatus, PortraitExpression> = {
   asking: { tiltDeg: 6, eyeOpenness: 1, gazeY: 0.6, symbolIds: [] },
   denied: {
     tiltDeg: -13,

@@ -5,7 +5,7 @@ import { createStrokePaint } from '@/rendering/drawing/paths';
 import type { Graphics } from '@/rendering/graphics';
 import { computeOscillation } from '@/rendering/poses/idleAnimation';
 
-import { BAR_COUNT, CENTER_BAR_INDEX } from '../meterLevels';
+import { METER_BAR_COUNT, CENTER_BAR_INDEX } from '../meterLevels';
 import { RECORDER_COLORS } from './recorderColors';
 
 export type MeterFrame = {
@@ -51,7 +51,7 @@ export function computeLoudness(meter: MeterFrame, timeS: number): number {
     return computeBarLevel(meter, CENTER_BAR_INDEX, timeS);
   }
   // The position runs from one bar before the first to one after the last, where the level is 0.
-  const position = meter.playedFraction * (BAR_COUNT + 1) - 1;
+  const position = meter.playedFraction * (METER_BAR_COUNT + 1) - 1;
   const barIndex = Math.floor(position);
   const level = meter.barLevels[barIndex] ?? 0;
   const nextLevel = meter.barLevels[barIndex + 1] ?? 0;
@@ -65,11 +65,12 @@ export function drawMeterBars(
   timeS: number,
 ): void {
   'worklet';
-  for (let barIndex = 0; barIndex < BAR_COUNT; barIndex++) {
+  for (let barIndex = 0; barIndex < METER_BAR_COUNT; barIndex++) {
     const x = (barIndex - CENTER_BAR_INDEX) * BAR_SPACING;
     const level = computeBarLevel(meter, barIndex, timeS);
     const radius = Math.max(MIN_BAR_RADIUS, (MAX_BAR_RADIUS - BAR_WIDTH / 2) * level);
-    const paint = barIndex < meter.playedFraction * BAR_COUNT ? paints.played : paints.unplayed;
+    const paint =
+      barIndex < meter.playedFraction * METER_BAR_COUNT ? paints.played : paints.unplayed;
     canvas.drawLine(x, METER_CENTER_Y - radius, x, METER_CENTER_Y + radius, paint);
   }
 }

@@ -17,12 +17,12 @@ import { drawRobot } from '@/rendering/robot/drawRobot';
 import { recordRobotArt, type RobotArt } from '@/rendering/robot/robotArt';
 import { computeArtBounds } from '@/rendering/robot/robotBounds';
 
-import type { Expression } from './expressions';
+import type { PortraitExpression } from './expressions';
 
 export type Portrait = { art: RobotArt; view: ViewTransform };
 
 type Appearance = Pick<RobotDesign, 'parts' | 'colorScheme'>;
-type PortraitFrame = { expression: Expression; loudness: number; timeS: number };
+type PortraitFrame = { expression: PortraitExpression; loudness: number; timeS: number };
 
 const PORTRAIT_BOUNDS: Bounds = { left: -66, top: -76, right: 66, bottom: 76 };
 const VIBRATION_PERIOD_S = 0.4;

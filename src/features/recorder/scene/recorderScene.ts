@@ -8,7 +8,7 @@ import { createFillPaint } from '@/rendering/drawing/paths';
 import { renderDrawing } from '@/rendering/drawing/renderDrawing';
 import type { Graphics } from '@/rendering/graphics';
 
-import type { Expression } from './expressions';
+import type { PortraitExpression } from './expressions';
 import {
   computeLoudness,
   createMeterPaints,
@@ -32,7 +32,7 @@ type RecorderScene = {
 type RecorderFrame = {
   /** Maps scene coordinates to the window. */
   view: ViewTransform;
-  expression: Expression;
+  expression: PortraitExpression;
   meter: MeterFrame;
   timeS: number;
   /** Advances only during a capture. */

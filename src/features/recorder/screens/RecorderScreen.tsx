@@ -1,5 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,9 +9,11 @@ import {
   CHILD_COLORS,
   IconButton,
   MAX_CONTENT_WIDTH,
+  PressGuardContext,
   ScreenHeader,
   ScreenLayout,
   SPACING,
+  TapTarget,
   useWindowLayout,
 } from '@/design-system';
 import { useStageBounds } from '@/hooks/useStageBounds';
@@ -29,6 +32,8 @@ export function RecorderScreen(screenProps: ScreenProps<'Recorder'>) {
   const recorder = useRecorder(screenProps);
   const { status, design, currentVoice, dialogName, setDialogName } = recorder;
   const closeDialog = () => setDialogName(null);
+  const canPressScreen = use(PressGuardContext);
+  const canPressControls = () => canPressScreen() && recorder.capture.canPress();
   // Every status reserves the same heights, so that the robot stays where it is.
   const calloutStyle = { minHeight: sizes.control + SPACING.lg };
   const controlsStyle = { gap: sizes.gutter, minHeight: 2 * (sizes.mainAction + sizes.gutter) };
@@ -50,7 +55,9 @@ export function RecorderScreen(screenProps: ScreenProps<'Recorder'>) {
   const panel = (
     <BottomPanel contentStyle={styles.panelContent}>
       <View style={[styles.controls, controlsStyle]}>
-        <RecorderControls recorder={recorder} />
+        <PressGuardContext value={canPressControls}>
+          <RecorderControls recorder={recorder} />
+        </PressGuardContext>
       </View>
     </BottomPanel>
   );
@@ -78,7 +85,7 @@ export function RecorderScreen(screenProps: ScreenProps<'Recorder'>) {
         icon={Volume2}
         accessibilityLabel={t('playCurrentSound')}
         isSilent
-        onPress={currentVoice.playCurrentVoice}
+        onPress={recorder.playSound}
       />
     </>
   );
@@ -93,7 +100,17 @@ export function RecorderScreen(screenProps: ScreenProps<'Recorder'>) {
         {/* The "Couldn't save" toast takes this position. */}
         {status && !recorder.review.hasFailure && <StatusCallout status={status} />}
       </View>
-      <View testID="recorder-stage" onLayout={onStageLayout} style={styles.stage} />
+      <View testID="recorder-stage" onLayout={onStageLayout} style={styles.stage}>
+        {status !== 'recording' && (
+          <TapTarget
+            accessibilityLabel={t('robot')}
+            isSilent
+            pressedScale={1}
+            onPress={recorder.playSound}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </ScreenLayout>
   );
 }
