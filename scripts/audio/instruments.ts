@@ -1,3 +1,5 @@
+import { FULL_TURN_RAD } from '@/domain/math';
+
 import { createGlide, easeInOut } from './synthesis/curves';
 import {
   createSawtoothSpectrum,
@@ -7,7 +9,7 @@ import {
   renderTone,
   type Spectrum,
 } from './synthesis/oscillators';
-import { mixLayers, TWO_PI, type Signal } from './synthesis/signal';
+import { mixLayers, type Signal } from './synthesis/signal';
 
 /** Renders one note that is held for `heldS`. The signal includes the release that follows. */
 export type Instrument = (pitchHz: number, heldS: number) => Signal;
@@ -126,7 +128,7 @@ export function renderSynthLead(pitchHz: number, heldS: number): Signal {
   const sawtooth = createSawtoothSpectrum(createGlide(4200, 2200, 0.15));
   // The vibrato fades in, as a singer's does.
   const getVibrato = (timeS: number) =>
-    0.007 * easeInOut(timeS / 0.45) * Math.sin(TWO_PI * 5.5 * timeS);
+    0.007 * easeInOut(timeS / 0.45) * Math.sin(FULL_TURN_RAD * 5.5 * timeS);
   return renderTone({
     pitchHz: (timeS) => pitchHz * (1 + getVibrato(timeS)),
     // Weak even harmonics move the timbre towards the rounder square wave.

@@ -1,3 +1,4 @@
+import { FULL_TURN_RAD } from '@/domain/math';
 import type { VoiceId } from '@/domain/voices';
 
 import { createCurve, createGlide, modulateCurve } from './synthesis/curves';
@@ -8,7 +9,7 @@ import {
   renderTone,
 } from './synthesis/oscillators';
 import { getPitchHz } from './synthesis/pitch';
-import { applyEnvelope, mixLayers, mixSequence, TWO_PI, type Signal } from './synthesis/signal';
+import { applyEnvelope, mixLayers, mixSequence, type Signal } from './synthesis/signal';
 
 /** "Bee-boo-ba-beep": four notes of a softened square wave. */
 function renderBeep(): Signal {
@@ -92,7 +93,7 @@ function renderWhistle(): Signal {
 function renderBoing(): Signal {
   const contour = createGlide(140, 262, 0.1);
   const getOscillation = (timeS: number) =>
-    0.22 * Math.exp(-timeS / 0.35) * Math.sin(TWO_PI * 14 * timeS);
+    0.22 * Math.exp(-timeS / 0.35) * Math.sin(FULL_TURN_RAD * 14 * timeS);
   return renderTone({
     pitchHz: (timeS) => contour(timeS) * (1 + getOscillation(timeS)),
     spectrum: createVowelSpectrum([() => 520, createCurve([0, 800], [0.4, 2200])]),

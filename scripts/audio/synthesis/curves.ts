@@ -1,4 +1,6 @@
-import { TWO_PI, type Curve } from './signal';
+import { FULL_TURN_RAD } from '@/domain/math';
+
+import { type Curve } from './signal';
 
 type Keyframe = readonly [timeS: number, value: number];
 
@@ -48,5 +50,5 @@ export function createGlide(startValue: number, endValue: number, glideS: number
 
 /** Varies `curve` by the fraction `depth`: vibrato on a pitch, tremolo on an amplitude. */
 export function modulateCurve(curve: Curve, rateHz: number, depth: number): Curve {
-  return (timeS) => curve(timeS) * (1 + depth * Math.sin(TWO_PI * rateHz * timeS));
+  return (timeS) => curve(timeS) * (1 + depth * Math.sin(FULL_TURN_RAD * rateHz * timeS));
 }

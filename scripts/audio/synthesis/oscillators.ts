@@ -1,3 +1,5 @@
+import { FULL_TURN_RAD } from '@/domain/math';
+
 import { createEnvelope, easeInOut, type EnvelopeOptions } from './curves';
 import { createNoiseSource } from './random';
 import {
@@ -6,7 +8,6 @@ import {
   mixLayers,
   renderSignal,
   SAMPLE_RATE_HZ,
-  TWO_PI,
   type Curve,
   type Signal,
 } from './signal';
@@ -62,7 +63,7 @@ export function renderTone(options: ToneOptions): Signal {
         sample += amplitude * bandGain * Math.sin(harmonic * phase + phaseOffset);
       }
     }
-    phase += (TWO_PI * fundamentalHz) / SAMPLE_RATE_HZ;
+    phase += (FULL_TURN_RAD * fundamentalHz) / SAMPLE_RATE_HZ;
     return sample;
   });
   return applyEnvelope(tone, createEnvelope(options));

@@ -7,7 +7,6 @@ import {
 
 /** Covers the range of a phone speaker at half the size of 48 kHz, and divides it evenly. */
 export const SAMPLE_RATE_HZ = 24_000;
-export const TWO_PI = 2 * Math.PI;
 
 /** Mono samples at `SAMPLE_RATE_HZ`. */
 export type Signal = Float32Array;

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { matchLabel } from '../matchLabel';
 import type { Scenario } from '../Scenario';
+import { installClock } from '../steppedClock';
 
 const QUERY = { sample: true, screen: 'Dance', profile: 'Mia' } as const;
 
@@ -24,5 +26,14 @@ export const SCENARIOS: Scenario[] = [
     name: 'disco',
     query: { ...QUERY, robot: 'Clanky' },
     runSteps: (page) => selectMusic(page, 'Disco'),
+  },
+  {
+    name: 'tap-hint',
+    query: { ...QUERY, robot: 'Rumble' },
+    preparePage: installClock,
+    async runSteps(page) {
+      await page.getByText(matchLabel(({ dance }) => dance.tapHint)).waitFor();
+      await page.clock.pauseAt(await page.evaluate<number>('Date.now() + 1000'));
+    },
   },
 ];

@@ -1,4 +1,5 @@
 import { getItem } from '@/domain/arrays';
+import { FULL_TURN_RAD } from '@/domain/math';
 import { addPostures } from '@/domain/poses/addPostures';
 
 import { computeSmoothRamp } from '../landscape/curves';
@@ -74,7 +75,7 @@ function computeBounce({ dipDepth, hopHeightM }: DanceMove, beat: number): Dance
     crouch: DIP_CROUCH * dip,
     stretch: DIP_STRETCH * dip,
     jumpHeight: hopHeightM * computeArc(beatFraction, CONTACT_FRACTION, 1),
-    wingLift: 0.3 * Math.cos(2 * Math.PI * beat),
+    wingLift: 0.3 * Math.cos(FULL_TURN_RAD * beat),
     waveAmplitude: 0.16,
     wavePhase: beat / 2,
   };

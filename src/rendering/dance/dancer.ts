@@ -20,8 +20,8 @@ import { poseArms } from './moves/danceMove';
 export type Dancer = DancerGeometry & { shadowWidthCm: number; shadowPaint: SkPaint };
 
 // Room that the moves need around a robot with outstretched arms.
-const TRAVEL_ALLOWANCE_CM = 22;
-const JUMP_ALLOWANCE_CM = 34;
+const TRAVEL_MARGIN_CM = 22;
+const JUMP_MARGIN_CM = 34;
 const MAX_SCALE = 1.7;
 
 const SHADOW_OPACITY = 0.35;
@@ -43,8 +43,8 @@ export function recordDancer(
   const { left, top, right } = computeArtBounds(art.bodies, pose);
   const scale = Math.min(
     MAX_SCALE,
-    space.heightCm / (JUMP_ALLOWANCE_CM - top),
-    (2 * space.radiusCm) / (right - left + TRAVEL_ALLOWANCE_CM),
+    space.heightCm / (JUMP_MARGIN_CM - top),
+    (2 * space.radiusCm) / (right - left + TRAVEL_MARGIN_CM),
   );
   const baseBodies = art.bodies.filter(({ slot }) => slot === 'torso' || slot === 'legs');
   const baseBounds = computeArtBounds(baseBodies, pose);

@@ -1,12 +1,13 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { clampValue } from '@/domain/math';
 import { computePose } from '@/domain/poses/computePose';
 import { composeTransform, getBodyTransform, type Pose } from '@/domain/poses/pose';
 
 import type { Bounds, ViewTransform } from '../bounds';
 import type { RobotArt } from '../robot/robotArt';
 import type { DancePosture } from './dancePosture';
-import { imitateLegMotion } from './missingJoints';
+import { mapLegMotionToBody } from './missingJoints';
 
 /** The room on each side of the origin and above it, in scene coordinates. */
 export type DanceSpace = { radiusCm: number; heightCm: number };
@@ -104,7 +105,7 @@ function confineToSpace(
   );
   const minX = -space.radiusCm - scale * left;
   const maxX = space.radiusCm - scale * right;
-  return { x: Math.max(minX, Math.min(maxX, scale * offset.x)), y: scale * offset.y, scale };
+  return { x: clampValue(scale * offset.x, minX, maxX), y: scale * offset.y, scale };
 }
 
 /** Poses a robot and applies the whole-body channels, above the floor and inside its space. */
@@ -114,7 +115,7 @@ export function computeDancerPlacement(
 ): DancerPlacement {
   'worklet';
   const { art, centerHeightCm } = dancer;
-  const posture = dancer.canCrouch ? dancePosture : imitateLegMotion(dancePosture);
+  const posture = dancer.canCrouch ? dancePosture : mapLegMotionToBody(dancePosture);
   const { offsetX = 0, jumpHeight = 0, bodyTilt = 0, somersault = 0, stretch = 0 } = posture;
   const facing = 1 - 2 * (posture.mirroring ?? 0);
   // The pose travels in the robot's own direction, which turns its wheels the right way.

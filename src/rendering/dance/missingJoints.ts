@@ -11,7 +11,7 @@ export function hasJointFor({ bodies }: Rig, channel: PostureChannel): boolean {
 }
 
 /** For a robot whose base does not bend: squashes it to crouch and rocks it to lift a leg. */
-export function imitateLegMotion(posture: DancePosture): DancePosture {
+export function mapLegMotionToBody(posture: DancePosture): DancePosture {
   'worklet';
   const { crouch = 0, stretch = 0, bodyTilt = 0, leftLegLift = 0, rightLegLift = 0 } = posture;
   return {

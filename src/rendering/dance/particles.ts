@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getItem } from '@/domain/arrays';
+import { FULL_TURN_RAD } from '@/domain/math';
 import type { Shape } from '@/domain/shapes';
 
 import type { Drawing } from '../drawing/drawing';
@@ -58,7 +59,7 @@ export function drawNotes(
   'worklet';
   for (let index = 0; index < NOTE_COUNT; index++) {
     const ageFraction = ((beat + index) / NOTE_COUNT) % 1;
-    const swing = Math.sin(2 * Math.PI * ageFraction + index);
+    const swing = Math.sin(FULL_TURN_RAD * ageFraction + index);
     drawParticle(canvas, getItem(art.notes, index), {
       x: (index % 2 === 0 ? -speakerX : speakerX) + 6 * swing,
       y: NOTE_START_Y - NOTE_RISE_CM * ageFraction,
@@ -77,7 +78,7 @@ export function drawSparkleBurst(canvas: SkCanvas, art: ParticleArt, moveProgres
   }
   const radiusCm = BURST_RADIUS_CM * (1 - remainingFraction ** 4);
   for (let index = 0; index < BURST_SPARKLE_COUNT; index++) {
-    const angleRad = (2 * Math.PI * index) / BURST_SPARKLE_COUNT;
+    const angleRad = (FULL_TURN_RAD * index) / BURST_SPARKLE_COUNT;
     const distanceCm = radiusCm * (0.65 + 0.35 * computeNoise(index, 1));
     drawParticle(canvas, getItem(art.sparkles, index % art.sparkles.length), {
       x: distanceCm * Math.cos(angleRad),

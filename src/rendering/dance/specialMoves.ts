@@ -1,3 +1,4 @@
+import { FULL_TURN_RAD } from '@/domain/math';
 import { addPostures } from '@/domain/poses/addPostures';
 
 import { computeSmoothRamp } from '../landscape/curves';
@@ -5,7 +6,7 @@ import { computeArc } from './choreography';
 import { blendPostures, type DancePosture } from './dancePosture';
 
 export const SPECIAL_MOVE_IDS = ['backflip', 'spin', 'wobble'] as const;
-export type SpecialMoveId = (typeof SPECIAL_MOVE_IDS)[number];
+type SpecialMoveId = (typeof SPECIAL_MOVE_IDS)[number];
 
 export const SPECIAL_MOVE_DURATION_S = 1.5;
 
@@ -13,8 +14,6 @@ export const SPECIAL_MOVE_DURATION_S = 1.5;
 export const TAKEOFF_PROGRESS = 0.14;
 const LANDING_PROGRESS = 0.7;
 const RECOVERY_PROGRESS = 0.88;
-
-const FULL_TURN_RAD = 2 * Math.PI;
 
 /** `flightProgress` runs from 0 at the takeoff to 1 at the landing. */
 function computeFlightPosture(moveId: SpecialMoveId, flightProgress: number): DancePosture {

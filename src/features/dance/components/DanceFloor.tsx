@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,8 @@ export function DanceFloor({ robot, onBack }: Props) {
   const { timeS, timeline, playSpecialMove } = useDance(musicId, useRobotVoice(robot));
   const { isHintVisible, dismissHint } = useTapHint();
   useSpokenPrompt(isHintVisible ? t('tapHint') : null);
+  // Without the option, releasing the lock rejects once Android has destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function handleRobotPress() {
     dismissHint();

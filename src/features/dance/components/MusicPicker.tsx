@@ -52,7 +52,8 @@ export function MusicPicker({ selectedId, onSelect }: Props) {
           role="radio"
           accessibilityLabel={t(`music.${musicId}`)}
           isChecked={musicId === selectedId}
-          isSilent
+          // Another loop is its own feedback. The press sound also resumes interrupted music.
+          isSilent={musicId !== selectedId}
           onPress={() => onSelect(musicId)}
           style={[styles.option, !isLandscape && styles.rowOption]}
         >

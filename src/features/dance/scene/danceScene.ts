@@ -21,7 +21,7 @@ import { CALYPSO_THEME } from './themes/calypsoTheme';
 import { DISCO_THEME } from './themes/discoTheme';
 import { SURF_THEME } from './themes/surfTheme';
 
-export type DanceScene = {
+type DanceScene = {
   layout: DanceLayout;
   dancer: Dancer;
   rooms: Record<MusicId, RoomArt>;

@@ -1,5 +1,5 @@
 import { getItem } from '@/domain/arrays';
-import type { Point, Shape, ShapeAnimation } from '@/domain/shapes';
+import type { Point, Shape } from '@/domain/shapes';
 
 import type { DanceLayout } from './danceLayout';
 
@@ -36,41 +36,4 @@ export const DISC_CENTER: Point = [0, -106];
 
 export function getLightRole(index: number): LightRole {
   return getItem(LIGHT_ROLES, Math.abs(index) % LIGHT_ROLES.length);
-}
-
-/** Returns the integers from `first` to `last`, inclusive. */
-export function listIntegers(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
-}
-
-export function translateShapes(translate: Point, shapes: DanceShape[]): DanceShape {
-  return { type: 'group', translate, shapes };
-}
-
-export function rotateShapes(angleDeg: number, shapes: DanceShape[]): DanceShape {
-  return { type: 'group', rotate: angleDeg, shapes };
-}
-
-/** Returns `shapes` and their reflection in the vertical axis. */
-export function addReflection(shapes: DanceShape[]): DanceShape[] {
-  return [...shapes, { type: 'group', scale: [-1, 1], shapes }];
-}
-
-type Oscillation = Omit<Extract<ShapeAnimation, { type: 'oscillate' }>, 'type' | 'driver'>;
-
-/** Without a `phase`, the oscillation peaks on beat 0. */
-export function oscillateShapes(oscillation: Oscillation, shapes: DanceShape[]): DanceShape {
-  return {
-    type: 'group',
-    animation: { type: 'oscillate', driver: 'time', phase: 0.25, ...oscillation },
-    shapes,
-  };
-}
-
-export function spinShapes(beatsPerTurn: number, shapes: DanceShape[]): DanceShape {
-  return {
-    type: 'group',
-    animation: { type: 'spin', driver: 'time', rate: 1 / beatsPerTurn },
-    shapes,
-  };
 }

@@ -3,17 +3,10 @@ import { SPARKLE_PATH } from '@/rendering/dance/particles';
 import { computeNoise } from '@/rendering/landscape/curves';
 
 import { HORIZON_Y, type DanceLayout } from './danceLayout';
-import {
-  addReflection,
-  getLightRole,
-  listIntegers,
-  oscillateShapes,
-  translateShapes,
-  type DancePalette,
-  type DanceShape,
-  type LightRole,
-} from './danceTheme';
+import { getLightRole, type DancePalette, type DanceShape, type LightRole } from './danceTheme';
 import type { Light } from './lightGroups';
+import { listIntegers } from './listIntegers';
+import { addReflection, oscillateShapes, translateShapes } from './shapeGroups';
 
 /** From the edge of the dance space to the center of a speaker. */
 export const SPEAKER_INSET_CM = 16;

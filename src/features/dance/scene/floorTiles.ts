@@ -3,8 +3,9 @@ import type { Point } from '@/domain/shapes';
 import { computeNoise } from '@/rendering/landscape/curves';
 
 import { HORIZON_Y, type DanceLayout } from './danceLayout';
-import { getLightRole, LIGHT_ROLES, listIntegers, type DanceTheme } from './danceTheme';
+import { getLightRole, LIGHT_ROLES, type DanceTheme } from './danceTheme';
 import type { Light } from './lightGroups';
+import { listIntegers } from './listIntegers';
 
 const VANISHING_POINT_Y = -130;
 /** The width of a tile at y = 0. */

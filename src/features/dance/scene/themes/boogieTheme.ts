@@ -1,15 +1,13 @@
 import { HORIZON_Y, type DanceLayout } from '../danceLayout';
+import { DISC_CENTER, type DanceShape, type DanceTheme } from '../danceTheme';
+import { listIntegers } from '../listIntegers';
 import {
   addReflection,
-  DISC_CENTER,
-  listIntegers,
   oscillateShapes,
   rotateShapes,
   spinShapes,
   translateShapes,
-  type DanceShape,
-  type DanceTheme,
-} from '../danceTheme';
+} from '../shapeGroups';
 
 const WHITE_KEY_COUNT = 42;
 const WHITE_KEYS_PER_OCTAVE = 7;

@@ -1,16 +1,15 @@
+import { DEGREES_PER_RADIAN } from '@/domain/math';
+
 import { HORIZON_Y, type DanceLayout } from '../danceLayout';
+import { DISC_CENTER, getLightRole, type DanceShape, type DanceTheme } from '../danceTheme';
+import { listIntegers } from '../listIntegers';
 import {
   addReflection,
-  DISC_CENTER,
-  getLightRole,
-  listIntegers,
   oscillateShapes,
   rotateShapes,
   spinShapes,
   translateShapes,
-  type DanceShape,
-  type DanceTheme,
-} from '../danceTheme';
+} from '../shapeGroups';
 
 const SUN_RAY: DanceShape = {
   type: 'path',
@@ -63,7 +62,7 @@ function createBunting({ visibleBounds, mirrorBallY }: DanceLayout): DanceShape 
     return translateShapes(
       [width * fraction, 4 * BUNTING_SAG_CM * fraction * (1 - fraction)],
       [
-        rotateShapes((Math.atan(slope) * 180) / Math.PI, [
+        rotateShapes(Math.atan(slope) * DEGREES_PER_RADIAN, [
           { type: 'path', d: 'M-6.5 0H6.5L0 14Z', fill: getLightRole(index) },
         ]),
       ],

@@ -1,15 +1,9 @@
 import { computeNoise } from '@/rendering/landscape/curves';
 
 import { HORIZON_Y, type DanceLayout } from '../danceLayout';
-import {
-  DISC_CENTER,
-  listIntegers,
-  oscillateShapes,
-  rotateShapes,
-  translateShapes,
-  type DanceShape,
-  type DanceTheme,
-} from '../danceTheme';
+import { DISC_CENTER, type DanceShape, type DanceTheme } from '../danceTheme';
+import { listIntegers } from '../listIntegers';
+import { oscillateShapes, rotateShapes, translateShapes } from '../shapeGroups';
 
 const STAR_COUNT = 70;
 

@@ -1,14 +1,6 @@
 import { HORIZON_Y, type DanceLayout } from '../danceLayout';
-import {
-  addReflection,
-  DISC_CENTER,
-  oscillateShapes,
-  rotateShapes,
-  translateShapes,
-  type DanceShape,
-  type DanceTheme,
-  type LightRole,
-} from '../danceTheme';
+import { DISC_CENTER, type DanceShape, type DanceTheme, type LightRole } from '../danceTheme';
+import { addReflection, oscillateShapes, rotateShapes, translateShapes } from '../shapeGroups';
 
 const WAVELENGTH_CM = 40;
 const WAVE_PATH = `c12 0 14-15 28-14c-7 4-3 14 ${WAVELENGTH_CM - 28} 14`;
