@@ -1,5 +1,13 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
+import { createTestResult } from '../../support/recordFactories';
 import { loadStickerImage, sendSticker } from '../../support/stickers';
 import { pressButton, setWindowSize } from '../../support/userActions';
 import { renderStickerMaker } from './renderStickerMaker';
@@ -8,6 +16,16 @@ const STOCK_LABEL = 'Owl robot asleep on the moon';
 
 async function findImageUri(): Promise<string> {
   return (await screen.findByTestId('sticker-image')).props.source.uri;
+}
+
+async function waitUntilListCloses(): Promise<void> {
+  await screen.findByRole('button', { name: 'Send' }, { timeout: 10_000 });
+}
+
+async function selectStockSticker(): Promise<void> {
+  await pressButton('All stickers');
+  await pressButton(STOCK_LABEL, 'radio');
+  await waitUntilListCloses();
 }
 
 test('draws the selected pose', async () => {
@@ -20,10 +38,15 @@ test('draws the selected pose', async () => {
   expect((await findImageUri()) === waveUri).toBe(false);
 });
 
+test('starts without the name banner', async () => {
+  await renderStickerMaker();
+
+  expect(await screen.findByTestId('sticker')).not.toHaveTextContent('Zoë');
+});
+
 test('puts the name banner inside the captured view', async () => {
   await renderStickerMaker();
   await loadStickerImage();
-  expect(screen.getByTestId('sticker')).not.toHaveTextContent('Zoë');
 
   await pressButton('Show the name Zoë', 'switch');
 
@@ -33,18 +56,34 @@ test('puts the name banner inside the captured view', async () => {
 test('shows a stock sticker without the name banner', async () => {
   await renderStickerMaker();
   await pressButton('Show the name Zoë', 'switch');
-  await pressButton('All stickers');
 
-  await pressButton(STOCK_LABEL, 'radio');
+  await selectStockSticker();
 
   expect(screen.getByRole('img', { name: STOCK_LABEL })).toBeOnTheScreen();
   expect(await screen.findByTestId('sticker')).not.toHaveTextContent('Zoë');
 });
 
+test('keeps the tapped tile under the finger for the second tap of a double tap', async () => {
+  await renderStickerMaker();
+  await pressButton('All stickers');
+
+  fireEvent.press(screen.getByRole('radio', { name: STOCK_LABEL }));
+
+  expect(screen.getByRole('radio', { name: STOCK_LABEL })).toBeChecked();
+});
+
+test('keeps the image when the robot changes in a field that is not drawn', async () => {
+  const { robot, stores } = await renderStickerMaker();
+  const image = await screen.findByTestId('sticker-image');
+
+  await act(async () => stores.robots.recordTestResult(robot.id, createTestResult()));
+
+  expect(image).toBeOnTheScreen();
+});
+
 test('sends a stock sticker from the cache, without a record', async () => {
   const { services, listStickers } = await renderStickerMaker();
-  await pressButton('All stickers');
-  await pressButton(STOCK_LABEL, 'radio');
+  await selectStockSticker();
 
   await sendSticker();
 

@@ -32,7 +32,7 @@ export function StickerList({ robot, selectedStockId, onSelect }: Props) {
     <ScrollView contentContainerStyle={styles.content}>
       {hasOwnStickers && (
         <View style={styles.section}>
-          <AppText variant="bodyStrong" color="textSubtle" role="heading">
+          <AppText variant="bodyStrong" color="textSubtle" role="heading" style={styles.heading}>
             {hasLabels ? t('pack.ownTitle', { name: robot.name }) : robot.name}
           </AppText>
           <TileGrid columnCount={COLUMN_COUNT}>
@@ -43,8 +43,8 @@ export function StickerList({ robot, selectedStockId, onSelect }: Props) {
         </View>
       )}
       <View role="radiogroup" accessibilityLabel={t('pack.stockTitle')} style={styles.section}>
-        {hasLabels && (
-          <AppText variant="bodyStrong" color="textSubtle" role="heading">
+        {hasLabels && hasOwnStickers && (
+          <AppText variant="bodyStrong" color="textSubtle" role="heading" style={styles.heading}>
             {t('pack.stockTitle')}
           </AppText>
         )}
@@ -91,6 +91,7 @@ function RobotStickerTile({ robot, pose, onSelect }: TileProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  content: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.xs },
   section: { gap: SPACING.xs },
+  heading: { paddingLeft: SPACING.xs },
 });

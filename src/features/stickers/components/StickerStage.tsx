@@ -77,5 +77,5 @@ function AnimatedSticker(props: StickerProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  callout: { position: 'absolute', bottom: SPACING.xs },
+  callout: { marginTop: SPACING.xxs, marginBottom: SPACING.sm },
 });

@@ -10,6 +10,13 @@ export type StickerImage =
 /** Bounded by the stock pack: one entry for each of its stickers and sizes. */
 const stockImageCache = new Map<string, StickerImage>();
 
+/** Omits the fields of a robot that are not drawn, so that a sync of those keeps the image. */
+function getImageKey(subject: StickerSubject, sizePx: number): string {
+  return subject.type === 'stock'
+    ? JSON.stringify([subject.stockId, sizePx])
+    : JSON.stringify([subject.robot.parts, subject.robot.colorScheme, subject.pose, sizePx]);
+}
+
 function drawImage(subject: StickerSubject, sizePx: number): StickerImage {
   try {
     const uri = convertToDataUri(renderSticker(SKIA_GRAPHICS, subject, sizePx));
@@ -22,7 +29,7 @@ function drawImage(subject: StickerSubject, sizePx: number): StickerImage {
 
 /** Draws `subject` from a timer, so that a tap or a screen transition is displayed first. */
 export function useStickerImage(subject: StickerSubject, sizePx: number) {
-  const imageKey = JSON.stringify({ subject, sizePx });
+  const imageKey = getImageKey(subject, sizePx);
   const [result, setResult] = useState<{ imageKey: string; image: StickerImage } | null>(null);
   const image = result?.imageKey === imageKey ? result.image : stockImageCache.get(imageKey);
   const isDrawing = image === undefined;
@@ -37,8 +44,8 @@ export function useStickerImage(subject: StickerSubject, sizePx: number) {
 
   useEffect(() => {
     if (isDrawing) {
-      const timer = setTimeout(() => updateImage(), 0);
-      return () => clearTimeout(timer);
+      const timeoutId = setTimeout(() => updateImage(), 0);
+      return () => clearTimeout(timeoutId);
     }
   }, [imageKey, isDrawing]);
 

@@ -1,5 +1,5 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,12 +14,12 @@ import {
   ScreenHeader,
   ScreenLayout,
   SPACING,
+  useScreenReaderAnnouncement,
   useWindowLayout,
 } from '@/design-system';
 import type { Robot } from '@/domain/records';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRequiredRobot } from '@/hooks/useRequiredRobot';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -29,6 +29,7 @@ import { SendButton } from '../components/SendButton';
 import { StickerList } from '../components/StickerList';
 import { StickerStage } from '../components/StickerStage';
 import type { StickerViewHandle } from '../components/StickerView';
+import { useListSheet } from '../hooks/useListSheet';
 import { useStickerMaker } from '../hooks/useStickerMaker';
 
 export function StickerMakerScreen({ route }: ScreenProps<'StickerMaker'>) {
@@ -42,12 +43,11 @@ type Props = { robot: Robot };
 function StickerMaker({ robot }: Props) {
   const goBack = useGoBack();
   const { t } = useTranslation(['stickers', 'common']);
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, sizes } = useWindowLayout();
   const stickerViewRef = useRef<StickerViewHandle>(null);
   const maker = useStickerMaker(robot, stickerViewRef);
   const { pose, hasNameBanner, stockId } = maker.selection;
-  const [isListOpen, setIsListOpen] = useState(false);
-  const closeList = () => setIsListOpen(false);
+  const listSheet = useListSheet();
   const isOwnRobot = stockId === null;
   const hasFailed = maker.status === 'failed';
   const failureMessage = hasFailed ? t('failure') : null;
@@ -62,7 +62,7 @@ function StickerMaker({ robot }: Props) {
       selectedStockId={stockId}
       onSelect={(changes) => {
         maker.updateSelection(changes);
-        closeList();
+        listSheet.closeSheetAfterDelay();
       }}
     />
   );
@@ -83,9 +83,9 @@ function StickerMaker({ robot }: Props) {
     </BottomPanel>
   );
 
-  const overlay = isListOpen && !isLandscape && (
-    <ModalOverlay variant="sheet" onClose={closeList}>
-      <OverlayHeader title={t('pack.title')} icon={LayoutGrid} onClose={closeList} />
+  const overlay = listSheet.isOpen && !isLandscape && (
+    <ModalOverlay variant="sheet" onClose={listSheet.closeSheet}>
+      <OverlayHeader title={t('pack.title')} icon={LayoutGrid} onClose={listSheet.closeSheet} />
       {stickerList}
     </ModalOverlay>
   );
@@ -100,11 +100,14 @@ function StickerMaker({ robot }: Props) {
       <ScreenHeader
         back={{ label: t('common:back'), onPress: goBack }}
         trailing={
-          !isLandscape && (
+          isLandscape ? (
+            // Balances the back button, so that the name is centered above the sticker.
+            <View style={{ width: sizes.control }} />
+          ) : (
             <IconButton
               icon={LayoutGrid}
               accessibilityLabel={t('pack.title')}
-              onPress={() => setIsListOpen(true)}
+              onPress={listSheet.openSheet}
             />
           )
         }
