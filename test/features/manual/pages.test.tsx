@@ -55,8 +55,8 @@ test('draws one symbol for each kilogram of weight and of lift', async () => {
   await renderManualPage('torso-blimp');
 
   // 3.1 kg, and 40 N = 4.08 kg.
-  expect(listSymbolFills(/^Weight/)).toEqual([100, 100, 100, 10]);
-  expect(listSymbolFills(/^Lift/)).toEqual([100, 100, 100, 100, 8]);
+  expect(listSymbolFills(/^It weighs/)).toEqual([100, 100, 100, 10]);
+  expect(listSymbolFills(/^It can lift/)).toEqual([100, 100, 100, 100, 8]);
 });
 
 test.each([

@@ -43,6 +43,25 @@ test.each([
   expect(screen.queryByRole('button', { name: 'Stop reading' })).toBeNull();
 });
 
+test.each([
+  ['head-goggle', 'It weighs one kilo. It has no lift of its own.'],
+  ['back-wings', 'It weighs 1.4 kilos. It can lift 16.8 kilos.'],
+])('reads the weight and the lift of %s', async (pageId, expectedText) => {
+  const { services } = await renderManualPage(pageId);
+
+  await pressButton(READ_LABEL);
+
+  expect(services.speech.getActiveText()).toContain(expectedText);
+});
+
+test('introduces each page unasked in icons mode', async () => {
+  const { services } = await renderManualPage('ethics-honesty');
+
+  await pressButton(/^Previous page/);
+
+  expect(services.speech.getActiveText()).toBe('Be kind. A good robot helps, and never hurts.');
+});
+
 test('offers to read again once the speech has finished', async () => {
   const { services } = await renderManualPage('head-cat');
   await pressButton(READ_LABEL);

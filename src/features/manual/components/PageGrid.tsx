@@ -22,8 +22,8 @@ export function PageGrid({ pages, onOpenPage }: Props) {
 
   useEffect(() => {
     if (!isComplete) {
-      const timer = setTimeout(() => setRowCount(rowCount + 1), 0);
-      return () => clearTimeout(timer);
+      const timeoutId = setTimeout(() => setRowCount(rowCount + 1), 0);
+      return () => clearTimeout(timeoutId);
     }
   }, [isComplete, rowCount]);
 

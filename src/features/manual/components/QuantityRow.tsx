@@ -25,7 +25,7 @@ export function QuantityRow({ icon: Glyph, color, symbolCount, ...texts }: Props
 
   return (
     <View accessible role="img" accessibilityLabel={texts.accessibilityLabel} style={styles.row}>
-      <View style={{ minWidth: sizes.mainAction }}>
+      <View style={{ minWidth: sizes.mainAction + SPACING.xs }}>
         <AppText variant="label" color="textSubtle">
           {texts.label}
         </AppText>

@@ -3,21 +3,24 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/design-system';
-import type { ManualPage } from '@/domain/manual';
 
-import { usePageNarration } from '../hooks/usePageNarration';
 import { useReadAloud } from '../hooks/useReadAloud';
 
-type Props = { page: ManualPage };
+/** Filled, because an outline looks like an empty checkbox. */
+function FilledSquare({ size, color }: { size: number; color: string }) {
+  return <Square size={size} color={color} fill={color} />;
+}
+
+type Props = { text: string };
 
 /** Key it by the page's id, so that turning the page stops the reading. */
-export function ReadAloudButton({ page }: Props) {
+export function ReadAloudButton({ text }: Props) {
   const { t } = useTranslation('manual');
-  const { isReading, toggleReading } = useReadAloud(usePageNarration(page));
+  const { isReading, toggleReading } = useReadAloud(text);
 
   return (
     <IconButton
-      icon={isReading ? Square : Volume2}
+      icon={isReading ? FilledSquare : Volume2}
       tone={isReading ? 'selected' : 'surface'}
       accessibilityLabel={t(isReading ? 'stopReading' : 'readAloud')}
       isHighlighted={isReading}

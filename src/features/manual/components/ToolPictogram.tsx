@@ -6,11 +6,8 @@ import Bot from 'lucide-react-native/icons/bot';
 import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Check from 'lucide-react-native/icons/check';
 import Dices from 'lucide-react-native/icons/dices';
-import Feather from 'lucide-react-native/icons/feather';
 import Flag from 'lucide-react-native/icons/flag';
 import Mic from 'lucide-react-native/icons/mic';
-import Moon from 'lucide-react-native/icons/moon';
-import Mountain from 'lucide-react-native/icons/mountain';
 import Palette from 'lucide-react-native/icons/palette';
 import Play from 'lucide-react-native/icons/play';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -18,18 +15,21 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Snail from 'lucide-react-native/icons/snail';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
-import Wind from 'lucide-react-native/icons/wind';
 import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { ArenaPictogram } from '@/components/ArenaPictogram';
 import { Badge } from '@/components/Badge';
 import { FreePlayPictogram } from '@/components/FreePlayPictogram';
 import { HintRobotFace } from '@/components/HintRobotFace';
+import { PlaygroundPictogram } from '@/components/PlaygroundPictogram';
 import {
   CHILD_COLORS,
   IconBadge,
   RADII,
+  SPACING,
   useWindowLayout,
   type IconComponent,
   type Tone,
@@ -46,7 +46,23 @@ function CenterOfMassIcon({ size, color }: { size: number; color: string }) {
   );
 }
 
-type IconToolId = Exclude<ToolId, BadgeId | 'hint' | 'freePlay'>;
+function ThrustToWeightIcon({ size, color }: { size: number; color: string }) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d="M1.5 16L22.5 11M12 15l3.5 6h-7ZM2 12.5l5-1.2L5.3 7L2 7.8Z"
+        fill={color}
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Path d="M16.5 10Q14.5 2 23 1Q25 9 16.5 10Z" fill={CHILD_COLORS.info} />
+    </Svg>
+  );
+}
+
+type IconToolId = Exclude<ToolId, BadgeId | 'scenes' | 'hint' | 'freePlay' | 'gravity' | 'wind'>;
 
 /** Each control has the symbol and the color that it has on its own screen. */
 const TOOL_ICONS: Record<IconToolId, { icon: IconComponent; tone: Tone }> = {
@@ -55,12 +71,11 @@ const TOOL_ICONS: Record<IconToolId, { icon: IconComponent; tone: Tone }> = {
   remove: { icon: Trash, tone: 'primary' },
   book: { icon: BookOpen, tone: 'selected' },
   colors: { icon: Palette, tone: 'surface' },
-  thrustToWeight: { icon: Feather, tone: 'infoSoft' },
+  thrustToWeight: { icon: ThrustToWeightIcon, tone: 'surface' },
   microphone: { icon: Mic, tone: 'surface' },
   randomize: { icon: Dices, tone: 'surface' },
   undo: { icon: Undo, tone: 'surface' },
   save: { icon: Check, tone: 'success' },
-  scenes: { icon: Mountain, tone: 'selected' },
   go: { icon: Play, tone: 'primary' },
   flag: { icon: Flag, tone: 'infoSoft' },
   retry: { icon: RefreshCw, tone: 'successSoft' },
@@ -75,8 +90,6 @@ const TOOL_ICONS: Record<IconToolId, { icon: IconComponent; tone: Tone }> = {
   steer: { icon: ArrowBigRight, tone: 'info' },
   jump: { icon: ArrowBigUp, tone: 'primary' },
   grab: { icon: Pointer, tone: 'selected' },
-  gravity: { icon: Moon, tone: 'surface' },
-  wind: { icon: Wind, tone: 'surface' },
 };
 
 function isBadgeId(toolId: ToolId): toolId is BadgeId {
@@ -87,20 +100,34 @@ type Props = { toolId: ToolId };
 
 export function ToolPictogram({ toolId }: Props) {
   const size = useWindowLayout().sizes.control;
+  const renderDisc = (picture: ReactNode, backgroundColor: string = CHILD_COLORS.surface) => (
+    <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>{picture}</View>
+  );
 
   if (isBadgeId(toolId)) {
     return <Badge badgeId={toolId} size={size} shape="rosette" />;
   }
-  if (toolId === 'hint' || toolId === 'freePlay') {
-    return (
-      <View style={[styles.disc, { width: size, height: size }]}>
-        {toolId === 'hint' ? <HintRobotFace size={size} /> : <FreePlayPictogram />}
-      </View>
-    );
+  switch (toolId) {
+    case 'scenes':
+      return renderDisc(<ArenaPictogram arenaId="stairs" />);
+    case 'hint':
+      return renderDisc(<HintRobotFace size={size} />, CHILD_COLORS.info);
+    case 'freePlay':
+      return renderDisc(<FreePlayPictogram />);
+    case 'gravity':
+      return renderDisc(<PlaygroundPictogram pictogramId="moon" size={size} />);
+    case 'wind':
+      return renderDisc(<PlaygroundPictogram pictogramId="right" size={size - SPACING.md} />);
+    default:
+      return <IconBadge {...TOOL_ICONS[toolId]} diameter={size} />;
   }
-  return <IconBadge {...TOOL_ICONS[toolId]} diameter={size} />;
 }
 
 const styles = StyleSheet.create({
-  disc: { overflow: 'hidden', borderRadius: RADII.pill, backgroundColor: CHILD_COLORS.info },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+  },
 });

@@ -10,8 +10,8 @@ function terminateSentence(text: string): string {
   return /[.!?]$/.test(text) ? text : `${text}.`;
 }
 
-/** Returns the whole text of `page`, in reading order. */
-export function usePageNarration(page: ManualPage): string {
+/** `fullText` is the page in reading order, and `introduction` its title and first paragraph. */
+export function usePageNarration(page: ManualPage): { introduction: string; fullText: string } {
   const { t } = useTranslation('manualContent');
   const getPartText = usePartText();
   const describeQuantities = useQuantityDescriptions();
@@ -50,5 +50,6 @@ export function usePageNarration(page: ManualPage): string {
     }
   }
 
-  return listTexts().map(terminateSentence).join(' ');
+  const texts = listTexts().map(terminateSentence);
+  return { introduction: texts.slice(0, 2).join(' '), fullText: texts.join(' ') };
 }

@@ -9,7 +9,7 @@ import { computeIdleArtState, computeOscillation } from '@/rendering/poses/idleA
 /** How the part moves as a whole. Its joints and its own animations move in every case. */
 export type PartMotion = 'march' | 'hop' | 'roll' | 'hover' | 'rock';
 
-export type DemonstrationFrame = { pose: Pose; heightCm: number; artState: ArtState };
+type DemonstrationFrame = { pose: Pose; heightCm: number; artState: ArtState };
 
 /** Every period below divides this one, so the pose repeats after it. */
 export const DEMONSTRATION_PERIOD_S = 2.4;

@@ -10,6 +10,7 @@ import {
   type ChapterId,
 } from '@/domain/manual';
 import { PART_SLOTS } from '@/domain/slots';
+import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 import type { ScreenProps } from '@/navigation/routes';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 
@@ -24,11 +25,12 @@ import { recordIllustrationPicture } from '../scene/pictureArt';
 const PICTURE_FRACTION = 0.25;
 
 export function ManualContentsScreen({ navigation }: ScreenProps<'ManualContents'>) {
-  const { t } = useTranslation('manualContent');
+  const { t } = useTranslation(['manualContent', 'manual']);
   const [coverArt] = useState(() =>
     recordIllustrationPicture(SKIA_GRAPHICS, getCoverIllustration()),
   );
   const openChapter = (chapterId: ChapterId) => navigation.navigate('ManualChapter', { chapterId });
+  useSpokenPrompt(t('manual:contentsPrompt'));
 
   return (
     <BookLayout

@@ -10,9 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { getAvatarBackgroundColor } from '@/components/ProfileAvatar';
-import { SPRINGS } from '@/design-system';
+import { SPRINGS, useWindowLayout } from '@/design-system';
 import { getManualPage, type ManualPage } from '@/domain/manual';
 import { useSoundEffect } from '@/hooks/useSoundEffect';
+import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSettings } from '@/state/hooks';
 
@@ -24,21 +25,28 @@ import { PartPageText } from '../components/PartPageText';
 import { PrinciplePageText } from '../components/PrinciplePageText';
 import { ReadAloudButton } from '../components/ReadAloudButton';
 import { ToolsetPageText } from '../components/ToolsetPageText';
+import { usePageNarration } from '../hooks/usePageNarration';
 import { usePagePicture } from '../hooks/usePagePicture';
 import { usePageSwipe } from '../hooks/usePageSwipe';
 import { usePageTitle } from '../hooks/usePageTitle';
 
-const PICTURE_FRACTIONS = { part: 0.3, gizmo: 0.35, toolset: 0.28, principle: 0.35 };
+const PICTURE_FRACTIONS = {
+  phone: { part: 0.3, gizmo: 0.35, toolset: 0.28, principle: 0.35 },
+  tablet: { part: 0.33, gizmo: 0.35, toolset: 0.28, principle: 0.45 },
+};
 /** A new page's picture slides in over this many points, from the side where that page lies. */
 const SLIDE_DISTANCE = 60;
 
 export function ManualPageScreen({ navigation, route }: ScreenProps<'ManualPage'>) {
   const { t } = useTranslation('manualContent');
   const { isSpeechEnabled } = useSettings();
+  const { isTablet } = useWindowLayout();
   const playEffect = useSoundEffect();
   const getPageTitle = usePageTitle();
   const page = getManualPage(route.params.pageId);
   const pictureArt = usePagePicture(page);
+  const { introduction, fullText } = usePageNarration(page);
+  useSpokenPrompt(introduction);
   const slideOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: slideOffset.get() }] }));
 
@@ -60,13 +68,13 @@ export function ManualPageScreen({ navigation, route }: ScreenProps<'ManualPage'
           testID="ManualPageScreen"
           title={t(`chapters.${page.chapterId}.title`)}
           backgroundColor={getAvatarBackgroundColor(page.colorScheme)}
-          headerButton={isSpeechEnabled && <ReadAloudButton key={page.id} page={page} />}
+          headerButton={isSpeechEnabled && <ReadAloudButton key={page.id} text={fullText} />}
           picture={
             <Animated.View style={[styles.fill, slideStyle]}>
               <AnimatedPicture art={pictureArt} />
             </Animated.View>
           }
-          pictureFraction={PICTURE_FRACTIONS[page.type]}
+          pictureFraction={PICTURE_FRACTIONS[isTablet ? 'tablet' : 'phone'][page.type]}
           footer={<PageControls page={page} onOpenPage={openPage} />}
           contentKey={page.id}
         >
