@@ -21,9 +21,9 @@ test('shows a loading state until the first sync ends', async () => {
 });
 
 test.each([
-  { situation: 'an empty account', nicknames: [], isConnected: true },
-  { situation: 'no network', nicknames: ['Mia'], isConnected: false },
-])('shows the instruction and the address with $situation', async ({ nicknames, isConnected }) => {
+  { condition: 'an empty account', nicknames: [], isConnected: true },
+  { condition: 'no network', nicknames: ['Mia'], isConnected: false },
+])('shows the instruction and the address with $condition', async ({ nicknames, isConnected }) => {
   const { services } = await seedTvAccount({ nicknames });
   services.networkMonitor.setConnected(isConnected);
 

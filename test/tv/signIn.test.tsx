@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import accountTexts from '@/services/i18n/locales/en/account.json';
 
@@ -19,6 +19,17 @@ test('starts with the focus on the e-mail field', async () => {
   const { getLastFocusRequest } = await renderTvApp({ isSignedIn: false });
 
   expect(getLastFocusRequest()).toBe('E-mail address');
+});
+
+test("stops the text input's blur before it clears the focus ring of the field", async () => {
+  await renderTvApp({ isSignedIn: false });
+  const stopPropagation = jest.fn();
+
+  await fireEventAsync(screen.getByPlaceholderText('name@example.com'), 'blur', {
+    stopPropagation,
+  });
+
+  expect(stopPropagation).toHaveBeenCalled();
 });
 
 test('makes no request while signed out', async () => {

@@ -18,16 +18,27 @@ type SurfaceProps = {
   children: ReactNode;
 };
 
-type Props = FocusTargetProps & SurfaceProps;
+type Props = FocusTargetProps &
+  SurfaceProps & {
+    /** True while a view inside the card has the focus. */
+    hasFocusWithin?: boolean;
+  };
 
 /** A raised control that grows and gains a ring while it has the focus. */
-export function FocusCard({ style, focusedColor, focusedScale, children, ...targetProps }: Props) {
+export function FocusCard({
+  style,
+  focusedColor,
+  focusedScale,
+  hasFocusWithin = false,
+  children,
+  ...targetProps
+}: Props) {
   const surfaceProps = { style, focusedColor, focusedScale, children };
 
   return (
     <FocusTarget {...targetProps}>
       {({ focused, pressed }) => (
-        <CardSurface isFocused={focused} isPressed={pressed} {...surfaceProps} />
+        <CardSurface isFocused={focused || hasFocusWithin} isPressed={pressed} {...surfaceProps} />
       )}
     </FocusTarget>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/design-system';
 import { useStores } from '@/state/StoresProvider';
 
-import { ErrorMessage } from '../components/ErrorMessage';
+import { InlineError } from '../components/InlineError';
 import { StatusMessage } from '../components/StatusMessage';
 import { TabletIllustration } from '../components/TabletIllustration';
 import { TvButton } from '../components/TvButton';
@@ -36,7 +36,7 @@ export function NoDataMessage({ failureMessage, ...focusProps }: Props) {
       title={t(failureMessage === undefined ? 'noData.emptyTitle' : 'noData.failedTitle')}
       message={t('noData.instruction')}
     >
-      {failureMessage !== undefined && <ErrorMessage message={failureMessage} />}
+      {failureMessage !== undefined && <InlineError message={failureMessage} />}
       <FocusGroup isRow style={styles.actions}>
         <TvButton
           icon={RefreshCw}

@@ -48,7 +48,7 @@ export function FocusCaption({ positions, slotWidth, ...contentProps }: Props) {
         {contentProps.hasRobot ? (
           <PressHint {...contentProps} />
         ) : (
-          <VacancyNotice {...contentProps} />
+          <EmptyPedestalNotice {...contentProps} />
         )}
       </Animated.View>
     </ThemeScope>
@@ -77,7 +77,7 @@ function PressHint({ isDancing }: ContentProps) {
   );
 }
 
-function VacancyNotice({ slot, deletedRobotName }: ContentProps) {
+function EmptyPedestalNotice({ slot, deletedRobotName }: ContentProps) {
   const { t } = useTranslation('tv');
   const styles = useStyles();
   const scale = useTvScale();

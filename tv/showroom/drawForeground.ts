@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getItem } from '@/domain/arrays';
+import { DEGREES_PER_RADIAN, FULL_TURN_RAD } from '@/domain/math';
 import { computeBeat } from '@/rendering/dance/beatClock';
 import { blendPostures, reducePostureMotion } from '@/rendering/dance/dancePosture';
 import { drawDancer, type Dancer } from '@/rendering/dance/dancer';
@@ -19,11 +20,11 @@ import { drawStandingRobot } from '@/rendering/showroom/standingRobot';
 
 import type { ForegroundArt } from './foregroundArt';
 
-export type ForegroundScene = {
+type ForegroundScene = {
   art: ForegroundArt;
   lighting: Lighting;
   /** The robot of the current or the latest dance. */
-  performer: { slot: number; dancer: Dancer } | undefined;
+  dancingRobot: { slot: number; dancer: Dancer } | undefined;
   isMotionReduced: boolean;
 };
 
@@ -64,8 +65,8 @@ export function drawStageLights(
     for (let index = 0; index < BEAM_LAMP_XS.length; index++) {
       const lampX = getItem(BEAM_LAMP_XS, index);
       const paint = getItem(art.beamPaints, index);
-      const aimDeg = (Math.atan2(lampX / 2, -art.ceilingY) * 180) / Math.PI;
-      const swing = Math.sin(2 * Math.PI * (beat / BEATS_PER_SWING + index / 2));
+      const aimDeg = Math.atan2(lampX / 2, -art.ceilingY) * DEGREES_PER_RADIAN;
+      const swing = Math.sin(FULL_TURN_RAD * (beat / BEATS_PER_SWING + index / 2));
       paint.setAlphaf(BEAM_OPACITY * frame.danceLevel);
       canvas.save();
       canvas.translate(lampX, art.ceilingY);
@@ -105,7 +106,7 @@ export function drawFocusableSlot(
   { slot, pedestal, robot, idleTimeS }: SlotArt,
 ): void {
   'worklet';
-  const { art, performer } = scene;
+  const { art, dancingRobot } = scene;
   const proximity = Math.max(0, 1 - Math.abs(slot - frame.focusPosition));
   if (proximity > 0) {
     for (const paint of art.ringPaints) {
@@ -122,10 +123,10 @@ export function drawFocusableSlot(
   const scale = UNFOCUSED_ROBOT_SCALE + emphasis * (FOCUSED_ROBOT_SCALE - UNFOCUSED_ROBOT_SCALE);
   canvas.save();
   canvas.scale(scale, scale);
-  if (performer?.slot === slot && frame.danceLevel > 0) {
+  if (dancingRobot?.slot === slot && frame.danceLevel > 0) {
     // The standing robot's scale avoids a change of size when the dance starts.
     const dancer = {
-      ...performer.dancer,
+      ...dancingRobot.dancer,
       scale: robot.scale,
       shadowWidthCm: DANCER_SHADOW_WIDTH_CM,
     };

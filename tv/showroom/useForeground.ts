@@ -64,7 +64,7 @@ export function useForeground({
 
   const art = useMemo(() => recordForegroundArt(SKIA_GRAPHICS, layout), [layout]);
   const robot = robots.find(({ id }) => id === dance.robotId);
-  const performer = useMemo(
+  const dancingRobot = useMemo(
     () =>
       robot && {
         slot: robot.showroomSlot,
@@ -74,7 +74,7 @@ export function useForeground({
   );
 
   return useMemo(() => {
-    const scene = { art, lighting, performer, isMotionReduced };
+    const scene = { art, lighting, dancingRobot, isMotionReduced };
     return {
       inputs: [frame],
       drawLights: (canvas: SkCanvas) => {
@@ -86,5 +86,5 @@ export function useForeground({
         drawFocusableSlot(canvas, scene, frame.get(), slotArt);
       },
     };
-  }, [art, frame, isMotionReduced, lighting, performer]);
+  }, [art, frame, isMotionReduced, lighting, dancingRobot]);
 }

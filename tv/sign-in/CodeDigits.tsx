@@ -15,6 +15,7 @@ export function CodeDigits({ code, hasError }: Props) {
 
   return (
     <View
+      accessible
       accessibilityLabel={t('signIn.code.label')}
       aria-valuetext={[...code].join(' ')}
       style={styles.row}

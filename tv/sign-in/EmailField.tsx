@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, type BlurEvent, type FocusEvent } from 'react-native';
 
 import { CHILD_COLORS, FONT_FAMILIES, Icon, RADII, SPACING } from '@/design-system';
 
@@ -25,12 +25,23 @@ export function EmailField({ value, onChange, onSubmit, ...focusProps }: Props) 
   const styles = useStyles();
   const scale = useTvScale();
   const inputRef = useRef<TextInput>(null);
+  const [isEditing, setIsEditing] = useState(false);
+
+  /**
+   * `Pressable` takes a bubbled event for its own. A blur that arrived after the remote's focus had
+   * returned from the keyboard would remove the card's ring.
+   */
+  function handleEditingChange(event: FocusEvent | BlurEvent, hasInputFocus: boolean) {
+    event.stopPropagation();
+    setIsEditing(hasInputFocus);
+  }
 
   return (
     <FocusCard
       accessibilityLabel={t('account:signIn.email.label')}
       aria-valuetext={value}
       focusedScale={FOCUSED_SCALE}
+      hasFocusWithin={isEditing}
       onPress={() => inputRef.current?.focus()}
       style={styles.field}
       {...focusProps}
@@ -46,6 +57,8 @@ export function EmailField({ value, onChange, onSubmit, ...focusProps }: Props) 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        onFocus={(event) => handleEditingChange(event, true)}
+        onBlur={(event) => handleEditingChange(event, false)}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
         style={styles.input}

@@ -8,7 +8,7 @@ import { CODE_LIFETIME_MINUTES, SIGN_IN_CODE_LENGTH } from '@/domain/signIn';
 import type { CloudSignIn } from '@/hooks/useCloudSignIn';
 import { useGoBack } from '@/hooks/useGoBack';
 
-import { ErrorMessage } from '../components/ErrorMessage';
+import { InlineError } from '../components/InlineError';
 import { TvButton } from '../components/TvButton';
 import { FocusGroup } from '../focus/FocusGroup';
 import { createScaledStyles } from '../layout/tvScale';
@@ -59,7 +59,7 @@ export function SignInCodeScreen({ signIn }: Props) {
                 {t(getStatusKey(signIn))}
               </AppText>
             ) : (
-              <ErrorMessage message={errorMessage} />
+              <InlineError message={errorMessage} />
             )}
           </View>
           <View style={styles.actions}>

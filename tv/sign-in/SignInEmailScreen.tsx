@@ -8,7 +8,7 @@ import { AppText, SPACING } from '@/design-system';
 import type { CloudSignIn } from '@/hooks/useCloudSignIn';
 
 import type { TvScreenProps } from '../app/tvRoutes';
-import { ErrorMessage } from '../components/ErrorMessage';
+import { InlineError } from '../components/InlineError';
 import { TvButton } from '../components/TvButton';
 import { FocusGroup } from '../focus/FocusGroup';
 import { createScaledStyles } from '../layout/tvScale';
@@ -58,7 +58,7 @@ export function SignInEmailScreen({ navigation, signIn }: Props) {
             {...getFocusProps('field')}
           />
           <View style={styles.feedback}>
-            {signIn.errorMessage !== undefined && <ErrorMessage message={signIn.errorMessage} />}
+            {signIn.errorMessage !== undefined && <InlineError message={signIn.errorMessage} />}
           </View>
           <FocusGroup isRow style={styles.actions}>
             <TvButton
@@ -87,6 +87,6 @@ const useStyles = createScaledStyles({
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.xxl },
   form: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
   label: { marginTop: SPACING.md },
-  feedback: { minHeight: 42, justifyContent: 'center' },
+  feedback: { minHeight: 52, justifyContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
 });

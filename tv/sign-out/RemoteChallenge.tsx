@@ -4,11 +4,16 @@ import { View } from 'react-native';
 import { CardShapes } from '@/components/parent-gate/CardShapes';
 import { formatCardLabel, getGrammaticalNumber } from '@/components/parent-gate/gateTexts';
 import { useGateAttempt } from '@/components/parent-gate/useGateAttempt';
-import { AppText, PARENT_COLORS, RADII, SPACING } from '@/design-system';
+import {
+  AppText,
+  PARENT_COLORS,
+  RADII,
+  SPACING,
+  useScreenReaderAnnouncement,
+} from '@/design-system';
 import { getItem } from '@/domain/arrays';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
-import { ErrorMessage } from '../components/ErrorMessage';
+import { InlineError } from '../components/InlineError';
 import { FocusCard } from '../focus/FocusCard';
 import { FocusGroup } from '../focus/FocusGroup';
 import { createScaledStyles } from '../layout/tvScale';
@@ -62,7 +67,7 @@ export function RemoteChallenge({ actionErrorMessage, onPass }: Props) {
         ))}
       </View>
       <View style={[styles.texts, styles.feedback]}>
-        {errorMessage !== undefined && <ErrorMessage message={errorMessage} />}
+        {errorMessage !== undefined && <InlineError message={errorMessage} />}
       </View>
     </FocusGroup>
   );

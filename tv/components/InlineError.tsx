@@ -1,8 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
-import { AppText, Icon, SPACING, useThemeColors } from '@/design-system';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
+import {
+  AppText,
+  Icon,
+  SPACING,
+  useScreenReaderAnnouncement,
+  useThemeColors,
+} from '@/design-system';
 
 import { createScaledStyles, useTvScale } from '../layout/tvScale';
 
@@ -10,7 +15,7 @@ const ICON_SIZE = 20;
 
 type Props = { message: string };
 
-export function ErrorMessage({ message }: Props) {
+export function InlineError({ message }: Props) {
   const styles = useStyles();
   const scale = useTvScale();
   const colors = useThemeColors();
