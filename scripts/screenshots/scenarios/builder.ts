@@ -34,6 +34,7 @@ export const SCENARIOS: Scenario[] = [
       await tapButton(page, RANDOMIZE_LABEL);
     },
   },
+  { name: 'can-fly', query: { ...QUERY, robot: 'Flappy' } },
   {
     name: 'edit',
     query: { ...QUERY, robot: 'Clanky' },
@@ -47,8 +48,9 @@ export const SCENARIOS: Scenario[] = [
       const drag = await startTouch(page, getTileAt(page, 1));
       await drag.moveTo(DRAG_POINT);
       await captureFrame('dragging');
-      await drag.moveTo(armSocket);
+      // The capture rotates the window, which cancels the drag.
       await drag.release();
+      await getTileAt(page, 1).tap();
 
       await tapButton(page, COLORS_LABEL);
       await page.getByRole('radio', { name: SCHEME_LABEL }).tap();

@@ -1,4 +1,5 @@
 import { SPACING, type PHONE_SIZES } from '@/design-system/tokens/dimensions';
+import { clampValue } from '@/domain/math';
 import type { Point } from '@/domain/shapes';
 import { PART_SLOTS, type PartSlot } from '@/domain/slots';
 import type { Bounds } from '@/rendering/bounds';
@@ -17,8 +18,10 @@ export type TrayLayout = {
   tileLength: number;
   tileHeight: number;
   thumbnailSize: number;
-  /** Includes the tile that is partly visible. */
-  visibleTileCount: number;
+  /** A line runs across the scroll axis. */
+  tilesPerLine: number;
+  /** Includes the line that is partly visible. */
+  visibleLineCount: number;
 };
 
 type TrayOptions = {
@@ -33,6 +36,7 @@ type TrayOptions = {
 /** This much of the next tile shows, which tells a child that the tray scrolls. */
 const PARTIAL_TILE_FRACTION = 0.35;
 const LABEL_HEIGHT = 22;
+const SIDE_TRAY_COLUMN_COUNT = 2;
 
 export function computeTrayLayout(options: TrayOptions): TrayLayout {
   const { safeArea, stage, sizes, isTablet, isLandscape: isVertical, hasLabels } = options;
@@ -44,13 +48,14 @@ export function computeTrayLayout(options: TrayOptions): TrayLayout {
   const trayLength = isVertical ? safeArea.bottom - safeArea.top : safeArea.right - safeArea.left;
   const listLength = trayLength - padding;
   const minTileLength = sizes.trayTile + (isVertical ? LABEL_HEIGHT : 0);
-  const wholeTileCount = Math.floor(
+  const wholeLineCount = Math.floor(
     (listLength - PARTIAL_TILE_FRACTION * minTileLength) / (minTileLength + gap),
   );
   const tileLength = Math.floor(
-    (listLength - wholeTileCount * gap) / (wholeTileCount + PARTIAL_TILE_FRACTION),
+    (listLength - wholeLineCount * gap) / (wholeLineCount + PARTIAL_TILE_FRACTION),
   );
   const tileHeight = isVertical ? tileLength : tileLength + labelHeight;
+  const pictureHeight = isVertical ? sizes.trayTile : tileLength;
 
   return {
     isVertical,
@@ -62,8 +67,9 @@ export function computeTrayLayout(options: TrayOptions): TrayLayout {
     tabThickness,
     tileLength,
     tileHeight,
-    thumbnailSize: tileHeight - labelHeight - 2 * SPACING.sm,
-    visibleTileCount: wholeTileCount + 1,
+    thumbnailSize: pictureHeight - 2 * SPACING.sm,
+    tilesPerLine: isVertical ? SIDE_TRAY_COLUMN_COUNT : 1,
+    visibleLineCount: wholeLineCount + 1,
   };
 }
 
@@ -79,21 +85,26 @@ export function getTabCenter(tray: TrayLayout, slot: PartSlot): Point {
 
 /** Assumes that the tray has not been scrolled. */
 export function getFirstTileCenter(tray: TrayLayout): Point {
-  const { bounds, padding, gap, tabThickness, tileLength, tileHeight } = tray;
+  const { bounds, padding, gap, tabThickness, tileLength, tileHeight, tilesPerLine } = tray;
   const left = bounds.left + padding;
   const top = bounds.top + padding;
-  return tray.isVertical
-    ? [(left + tabThickness + gap + bounds.right - padding) / 2, top + tileHeight / 2]
-    : [left + tileLength / 2, top + tabThickness + gap + tileHeight / 2];
+  if (!tray.isVertical) {
+    return [left + tileLength / 2, top + tabThickness + gap + tileHeight / 2];
+  }
+  const listLeft = left + tabThickness + gap;
+  const columnWidth = (bounds.right - padding - listLeft) / tilesPerLine;
+  return [listLeft + columnWidth / 2, top + tileHeight / 2];
 }
 
-/** Returns the index to scroll to, so that tile `tileIndex` of `tileCount` is near the middle. */
+/** Returns the line to scroll to, so that tile `tileIndex` of `tileCount` is near the middle. */
 export function getCenteringScrollIndex(
   tray: TrayLayout,
   tileIndex: number,
   tileCount: number,
 ): number {
-  const wholeTileCount = tray.visibleTileCount - 1;
-  const scrollIndex = tileIndex - Math.floor((wholeTileCount - 1) / 2);
-  return Math.max(0, Math.min(scrollIndex, tileCount - wholeTileCount));
+  const { tilesPerLine, visibleLineCount } = tray;
+  const wholeLineCount = visibleLineCount - 1;
+  const scrollIndex = Math.floor(tileIndex / tilesPerLine) - Math.floor((wholeLineCount - 1) / 2);
+  const maxScrollIndex = Math.max(0, Math.ceil(tileCount / tilesPerLine) - wholeLineCount);
+  return clampValue(scrollIndex, 0, maxScrollIndex);
 }

@@ -5,7 +5,7 @@ import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import { FLIGHT_DURATION_MS } from '@/features/builder/scene/drawDetachedParts';
 
 import { pressButton } from '../../support/userActions';
-import { renderBuilder, tapTile } from './renderBuilder';
+import { renderBuilderOnly, tapTile } from './renderBuilder';
 import { advanceAnimations, createSquareBounds, readColors } from './scenePixels';
 import { getSocketPoint, startTileDrag, WALL_POINT } from './touchActions';
 
@@ -29,7 +29,7 @@ function readSocketColors(socketName: string): string[] {
 }
 
 test('lights only the sockets that match the dragged part', async () => {
-  await renderBuilder();
+  await renderBuilderOnly();
   await pressButton('Arms', 'tab');
 
   const drag = await startTileDrag('arm-claw');
@@ -42,7 +42,7 @@ test('lights only the sockets that match the dragged part', async () => {
 });
 
 test('flies a replaced part to the tray', async () => {
-  await renderBuilder({ savedParts: walker });
+  await renderBuilderOnly({ savedParts: walker });
 
   await tapTile('Heads', 'Kitty');
   await advanceAnimations(0.9 * FLIGHT_DURATION_MS);
@@ -51,7 +51,7 @@ test('flies a replaced part to the tray', async () => {
 });
 
 test('draws nothing above the screen after a flight', async () => {
-  await renderBuilder({ savedParts: walker });
+  await renderBuilderOnly({ savedParts: walker });
 
   await tapTile('Heads', 'Kitty');
   await advanceAnimations(1.1 * FLIGHT_DURATION_MS);
@@ -64,7 +64,7 @@ test.each([
   { behavior: 'stands still under Reduce Motion', isMotionReduced: true },
 ])('the idle robot $behavior', async ({ isMotionReduced }) => {
   jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
-  await renderBuilder({ savedParts: walker });
+  await renderBuilderOnly({ savedParts: walker });
   const initialColors = readSocketColors('Head');
 
   await advanceAnimations(600);
@@ -76,7 +76,7 @@ test.each([
   { side: 'weight', savedParts: walker, label: /nothing lifts/, expectedAngle: /^-\d/ },
   { side: 'lift', savedParts: flyer, label: /enough lift to fly/, expectedAngle: /^[1-9]/ },
 ])('the seesaw tips to $side', async ({ savedParts, label, expectedAngle }) => {
-  await renderBuilder({ savedParts });
+  await renderBuilderOnly({ savedParts });
 
   expect(screen.getByRole('img', { name: label })).toBeOnTheScreen();
   expect(getAnimatedStyle(screen.getByTestId('balance-beam'))).toMatchObject({

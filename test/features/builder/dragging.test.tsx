@@ -6,7 +6,7 @@ import { addPoints, interpolatePoint } from '@/features/builder/scene/geometry';
 import { startCommitCounter } from '../../support/commitCounter';
 import { findWorkletViolations } from '../../support/findWorkletViolations';
 import { pressButton } from '../../support/userActions';
-import { renderBuilder, tapTile } from './renderBuilder';
+import { renderBuilderOnly, tapTile } from './renderBuilder';
 import { advanceAnimations, createSquareBounds, getDrawFunction, readColors } from './scenePixels';
 import {
   dragInScene,
@@ -24,7 +24,7 @@ jest.useFakeTimers();
 
 describe('a drag from the tray', () => {
   test('places a part that is dropped near its socket', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
 
     await dragTile('torso-boiler', addPoints(getSocketPoint('Body'), [45, 45]));
 
@@ -32,7 +32,7 @@ describe('a drag from the tray', () => {
   });
 
   test('chooses the nearer of two matching sockets', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
     await pressButton('Arms', 'tab');
 
     await dragTile('arm-claw', getSocketPoint('Left arm'));
@@ -41,7 +41,7 @@ describe('a drag from the tray', () => {
   });
 
   test('replaces the part in a filled socket', async () => {
-    const { getPartIds } = await renderBuilder({ savedParts: walker });
+    const { getPartIds } = await renderBuilderOnly({ savedParts: walker });
 
     await dragTile('head-cat', getSocketPoint('Head'));
 
@@ -49,7 +49,7 @@ describe('a drag from the tray', () => {
   });
 
   test('changes nothing when it ends on a socket that does not match', async () => {
-    const { getDesign } = await renderBuilder({ savedParts: walker });
+    const { getDesign } = await renderBuilderOnly({ savedParts: walker });
 
     await dragTile('head-cat', getSocketPoint('Legs'));
 
@@ -57,7 +57,7 @@ describe('a drag from the tray', () => {
   });
 
   test('changes nothing when the system cancels it over the socket', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
     const drag = await startTileDrag('torso-boiler');
     await drag.moveTo(getSocketPoint('Body'));
 
@@ -67,7 +67,7 @@ describe('a drag from the tray', () => {
   });
 
   test('counts as a tap when the finger only slides a little', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
 
     await dragTile('torso-boiler', addPoints(TRAY_POINT, [3, -9]));
 
@@ -75,7 +75,7 @@ describe('a drag from the tray', () => {
   });
 
   test('plays one sound on pickup and one on attachment', async () => {
-    const { services } = await renderBuilder();
+    const { services } = await renderBuilderOnly();
 
     await dragTile('torso-boiler', getSocketPoint('Body'));
 
@@ -85,7 +85,7 @@ describe('a drag from the tray', () => {
 
 describe('a drag of a placed part', () => {
   test('removes a part that is dropped away from its socket', async () => {
-    const { getDesign } = await renderBuilder({ savedParts: walker });
+    const { getDesign } = await renderBuilderOnly({ savedParts: walker });
 
     await dragInScene(getSocketPoint('Body'), WALL_POINT);
 
@@ -93,7 +93,7 @@ describe('a drag of a placed part', () => {
   });
 
   test('moves an arm to the other socket', async () => {
-    const { getPartIds } = await renderBuilder({ savedParts: walker });
+    const { getPartIds } = await renderBuilderOnly({ savedParts: walker });
 
     await dragInScene(getSocketPoint('Right arm'), getSocketPoint('Left arm'));
 
@@ -101,7 +101,7 @@ describe('a drag of a placed part', () => {
   });
 
   test('keeps a part that is dropped near its own socket', async () => {
-    const { getDesign } = await renderBuilder({ savedParts: walker });
+    const { getDesign } = await renderBuilderOnly({ savedParts: walker });
 
     await dragInScene(getSocketPoint('Head'), addPoints(getSocketPoint('Head'), [40, 0]));
 
@@ -109,7 +109,7 @@ describe('a drag of a placed part', () => {
   });
 
   test('changes nothing when the system cancels it', async () => {
-    const { getDesign } = await renderBuilder({ savedParts: walker });
+    const { getDesign } = await renderBuilderOnly({ savedParts: walker });
     const touch = await startSceneTouch(getSocketPoint('Head'));
     await touch.moveTo(WALL_POINT);
 
@@ -121,7 +121,7 @@ describe('a drag of a placed part', () => {
 
 describe('a second finger', () => {
   test('that rests on the robot does not block a drag', async () => {
-    const { getDesign } = await renderBuilder({ savedParts: walker });
+    const { getDesign } = await renderBuilderOnly({ savedParts: walker });
     await startSceneTouch(getSocketPoint('Legs'), 1);
 
     await dragInScene(getSocketPoint('Head'), WALL_POINT);
@@ -130,7 +130,7 @@ describe('a second finger', () => {
   });
 
   test('drags another part at the same time', async () => {
-    const { getPartIds } = await renderBuilder({ savedParts: walker });
+    const { getPartIds } = await renderBuilderOnly({ savedParts: walker });
     const drag = await startTileDrag('head-cat');
     await drag.moveTo(getSocketPoint('Head'));
 
@@ -141,7 +141,7 @@ describe('a second finger', () => {
   });
 
   test('keeps the part that it puts in the socket of a dragged part', async () => {
-    const { getPartIds } = await renderBuilder({ savedParts: walker });
+    const { getPartIds } = await renderBuilderOnly({ savedParts: walker });
     const touch = await startSceneTouch(getSocketPoint('Head'));
     await touch.moveTo(WALL_POINT);
 
@@ -152,7 +152,7 @@ describe('a second finger', () => {
   });
 
   test('that changes the tab leaves no dragged part on the screen', async () => {
-    await renderBuilder();
+    await renderBuilderOnly();
     const drag = await startTileDrag('torso-boiler');
     await drag.moveTo(getSocketPoint('Body'));
 
@@ -165,7 +165,7 @@ describe('a second finger', () => {
 
 describe('the UI thread', () => {
   test('draws the dragged part over the tray', async () => {
-    await renderBuilder();
+    await renderBuilderOnly();
     const drag = await startTileDrag('torso-boiler');
 
     await drag.moveTo(addPoints(TRAY_POINT, [0, -20]));
@@ -174,7 +174,7 @@ describe('the UI thread', () => {
   });
 
   test('moves a part for 60 frames without a React commit', async () => {
-    await renderBuilder({ savedParts: walker });
+    await renderBuilderOnly({ savedParts: walker });
     const headPoint = getSocketPoint('Head');
     await advanceAnimations(500);
     const getCommitCount = startCommitCounter();
@@ -191,14 +191,14 @@ describe('the UI thread', () => {
   test.each(['workshop', 'drag-head-cat'])(
     'can run the callbacks of gesture %s',
     async (testId) => {
-      await renderBuilder({ savedParts: walker });
+      await renderBuilderOnly({ savedParts: walker });
 
       expect(findWorkletViolations(getByGestureTestId(testId).handlers)).toEqual([]);
     },
   );
 
   test.each(['workshop', 'detachedParts'] as const)('can draw the %s layer', async (layerName) => {
-    await renderBuilder({ savedParts: walker });
+    await renderBuilderOnly({ savedParts: walker });
 
     await tapTile('Heads', 'Kitty');
 

@@ -6,7 +6,7 @@ import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 
 import { createTestPlacement } from '../../support/recordFactories';
 import { pressButton } from '../../support/userActions';
-import { renderBuilder, tapTile } from './renderBuilder';
+import { renderBuilderOnly, tapTile } from './renderBuilder';
 import { getSocketPoint, tapScene, WALL_POINT } from './touchActions';
 
 const { walker, wheeled } = SAMPLE_BUILDS;
@@ -15,7 +15,7 @@ jest.useFakeTimers();
 
 describe('tapping a tile', () => {
   test('places its part', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
 
     await tapTile('Heads', 'Telly');
 
@@ -23,7 +23,7 @@ describe('tapping a tile', () => {
   });
 
   test('plays a sound and a haptic', async () => {
-    const { services } = await renderBuilder();
+    const { services } = await renderBuilderOnly();
 
     await tapTile('Heads', 'Telly');
 
@@ -32,7 +32,7 @@ describe('tapping a tile', () => {
   });
 
   test('fills both arm sockets and then replaces the older arm', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
 
     await tapTile('Arms', 'Pincher');
     await tapTile('Arms', 'Floaty pup');
@@ -42,7 +42,7 @@ describe('tapping a tile', () => {
   });
 
   test('offers to remove a placed part that the torso hides', async () => {
-    const { getPartIds } = await renderBuilder({ savedParts: wheeled });
+    const { getPartIds } = await renderBuilderOnly({ savedParts: wheeled });
 
     await tapTile('Backs', 'Rocket');
     await pressButton('Remove Rocket');
@@ -53,7 +53,7 @@ describe('tapping a tile', () => {
 
 describe('tapping the workshop', () => {
   test('on a part offers to flip it', async () => {
-    const { getDesign } = await renderBuilder({ savedParts: walker });
+    const { getDesign } = await renderBuilderOnly({ savedParts: walker });
 
     await tapScene(getSocketPoint('Legs'));
     await pressButton('Flip Plodders');
@@ -66,7 +66,7 @@ describe('tapping the workshop', () => {
   });
 
   test('on the wall closes the menu', async () => {
-    await renderBuilder({ savedParts: walker });
+    await renderBuilderOnly({ savedParts: walker });
     await tapScene(getSocketPoint('Head'));
     const flipButton = screen.getByRole('button', { name: 'Flip Telly' });
 
@@ -76,7 +76,7 @@ describe('tapping the workshop', () => {
   });
 
   test('on an empty socket opens its tab', async () => {
-    await renderBuilder();
+    await renderBuilderOnly();
 
     await tapScene(getSocketPoint('Left arm'));
 
@@ -86,13 +86,13 @@ describe('tapping the workshop', () => {
 
 describe('undo', () => {
   test('is disabled until the first edit', async () => {
-    await renderBuilder();
+    await renderBuilderOnly();
 
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
   test('reverts only the latest edit', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
     await tapTile('Heads', 'Telly');
     await tapTile('Heads', 'Kitty');
 
@@ -102,7 +102,7 @@ describe('undo', () => {
   });
 
   test('skips an action that changed nothing', async () => {
-    const { getDesign } = await renderBuilder();
+    const { getDesign } = await renderBuilderOnly();
     await pressButton('Colours');
     await pressButton('Grape purple', 'radio');
     await pressButton('Grape purple', 'radio');
@@ -113,7 +113,7 @@ describe('undo', () => {
   });
 
   test('restores the build that a random robot replaced', async () => {
-    const { getPartIds } = await renderBuilder();
+    const { getPartIds } = await renderBuilderOnly();
     await tapTile('Heads', 'Telly');
     await pressButton('Surprise robot');
 
@@ -125,7 +125,7 @@ describe('undo', () => {
 
 describe('the random robot', () => {
   test('can be saved', async () => {
-    const { getDesign } = await renderBuilder();
+    const { getDesign } = await renderBuilderOnly();
 
     await pressButton('Surprise robot');
 
@@ -133,7 +133,7 @@ describe('the random robot', () => {
   });
 
   test('is not offered for a saved robot', async () => {
-    await renderBuilder({ savedParts: walker });
+    await renderBuilderOnly({ savedParts: walker });
 
     expect(screen.queryByRole('button', { name: 'Surprise robot' })).toBeNull();
   });
@@ -143,7 +143,9 @@ describe('an unknown part', () => {
   const unknownPlacement = createTestPlacement('back', 'back-from-a-newer-version');
 
   test('survives the saved edit of another slot', async () => {
-    const { listSavedRobots } = await renderBuilder({ savedParts: [...walker, unknownPlacement] });
+    const { listSavedRobots } = await renderBuilderOnly({
+      savedParts: [...walker, unknownPlacement],
+    });
 
     await tapTile('Heads', 'Kitty');
     await pressButton('Save');
@@ -154,7 +156,7 @@ describe('an unknown part', () => {
   });
 
   test('is replaced by a part in its slot', async () => {
-    const { getPartIds } = await renderBuilder({ savedParts: [...walker, unknownPlacement] });
+    const { getPartIds } = await renderBuilderOnly({ savedParts: [...walker, unknownPlacement] });
 
     await tapTile('Backs', 'Rocket');
 
@@ -166,7 +168,7 @@ describe('a screen reader', () => {
   test.each(['accessibilityTap', 'accessibilityAction'])(
     'flips a part after %s',
     async (eventName) => {
-      await renderBuilder({ savedParts: walker });
+      await renderBuilderOnly({ savedParts: walker });
 
       await fireEventAsync(screen.getByRole('button', { name: 'Head: Telly' }), eventName);
       await pressButton('Flip Telly');
@@ -176,7 +178,7 @@ describe('a screen reader', () => {
   );
 
   test('announces which part was added', async () => {
-    await renderBuilder();
+    await renderBuilderOnly();
 
     await tapTile('Heads', 'Kitty');
 

@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { findPlacement, flipPart, placePart } from '@/domain/placementEdits';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { PartPlacement } from '@/domain/slots';
 
 import { pressButton } from '../../support/userActions';
-import { renderBuilder, tapTile } from './renderBuilder';
+import { renderBuilderOnly, tapTile } from './renderBuilder';
+import { getSocketPoint, tapScene } from './touchActions';
 
 const { walker, runner } = SAMPLE_BUILDS;
 /** A socket's label contains a colon, and a tile's does not. */
@@ -17,7 +18,10 @@ const LEVEL_HINT: PartPlacement = { partId: 'extra-level', slot: 'extra2', flipp
 jest.useFakeTimers();
 
 test('highlights the socket and the tile, and leaves the change to the child', async () => {
-  const { getDesign } = await renderBuilder({ savedParts: runner, hintedPlacement: LEVEL_HINT });
+  const { getDesign } = await renderBuilderOnly({
+    savedParts: runner,
+    hintedPlacement: LEVEL_HINT,
+  });
 
   expect(screen.getByRole('button', { name: 'Front extra: empty, hint' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: HINTED_TILE_NAME })).toBeOnTheScreen();
@@ -37,15 +41,40 @@ test.each([
     hintedPlacement: { partId: 'legs-piston', slot: 'legs', flipped: false },
   },
 ] as const)('a tap on the hinted tile $action', async ({ savedParts, hintedPlacement }) => {
-  const { getDesign } = await renderBuilder({ savedParts, hintedPlacement });
+  const { getDesign } = await renderBuilderOnly({ savedParts, hintedPlacement });
 
   await pressButton(HINTED_TILE_NAME);
 
   expect(getDesign().parts).toEqual(placePart(savedParts, hintedPlacement));
 });
 
+test('a double tap on the hinted tile places the part once', async () => {
+  const { getDesign } = await renderBuilderOnly({
+    savedParts: runner,
+    hintedPlacement: LEVEL_HINT,
+  });
+  const tile = screen.getByRole('button', { name: HINTED_TILE_NAME });
+
+  await fireEventAsync.press(tile);
+  await fireEventAsync.press(tile);
+
+  expect(getDesign().parts).toEqual(placePart(runner, LEVEL_HINT));
+});
+
+test('a tap on the empty hinted socket places the part, whichever tab is open', async () => {
+  const { getDesign } = await renderBuilderOnly({
+    savedParts: runner,
+    hintedPlacement: LEVEL_HINT,
+  });
+  await pressButton('Heads', 'tab');
+
+  await tapScene(getSocketPoint('Front extra'));
+
+  expect(getDesign().parts).toEqual(placePart(runner, LEVEL_HINT));
+});
+
 test('makes the hinted placement in an earlier draft, and keeps its other changes', async () => {
-  const { stores, robotId, restartApp } = await renderBuilder({ savedParts: runner });
+  const { stores, robotId, restartApp } = await renderBuilderOnly({ savedParts: runner });
   await tapTile('Heads', 'Telly');
   const draftParts = stores.drafts.getDesign(robotId).parts;
   const app = await restartApp({
@@ -59,7 +88,7 @@ test('makes the hinted placement in an earlier draft, and keeps its other change
 
 test('lets the child choose another part', async () => {
   const hintedPlacement = { partId: 'legs-pony', slot: 'legs', flipped: false } as const;
-  const { getDesign } = await renderBuilder({ savedParts: runner, hintedPlacement });
+  const { getDesign } = await renderBuilderOnly({ savedParts: runner, hintedPlacement });
 
   await tapTile('Legs', 'Skates');
 
@@ -67,7 +96,7 @@ test('lets the child choose another part', async () => {
 });
 
 test('highlights the socket only while the robot lacks the hinted part', async () => {
-  await renderBuilder({ savedParts: runner, hintedPlacement: LEVEL_HINT });
+  await renderBuilderOnly({ savedParts: runner, hintedPlacement: LEVEL_HINT });
   await pressButton(HINTED_TILE_NAME);
   expect(screen.queryByRole('button', { name: HINTED_SOCKET_NAME })).toBeNull();
 
@@ -77,7 +106,7 @@ test('highlights the socket only while the robot lacks the hinted part', async (
 });
 
 test('opens the tab of the responsible part without a hint', async () => {
-  await renderBuilder({ savedParts: runner, arenaId: 'sky', traySlot: 'back' });
+  await renderBuilderOnly({ savedParts: runner, arenaId: 'sky', traySlot: 'back' });
 
   expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Backs');
 });

@@ -15,11 +15,13 @@ type Options = Omit<RouteParams['Builder'], 'robotId'> & {
   /** The parts of the saved robot to edit. Without them the Builder opens a new robot. */
   savedParts?: readonly PartPlacement[];
   readingMode?: ReadingMode;
+  hasPreviousScreens?: boolean;
 };
 
 export async function renderBuilder({
   savedParts,
   readingMode = 'text',
+  hasPreviousScreens,
   ...routeParams
 }: Options = {}) {
   const profile = createTestProfile({ readingMode });
@@ -28,6 +30,7 @@ export async function renderBuilder({
     profiles: [profile],
     robots: robot ? [robot] : [],
     route: { name: 'Builder', params: { robotId: robot?.id, ...routeParams } },
+    hasPreviousScreens,
   });
   await fireEventAsync(screen.getByTestId('builder-stage'), 'layout', {
     nativeEvent: { layout: STAGE_FRAME },
@@ -44,6 +47,11 @@ export async function renderBuilder({
       Object.fromEntries(drafts.getDesign(robotId).parts.map(({ slot, partId }) => [slot, partId])),
     listSavedRobots: () => recordStore.getState().profiles.flatMap((data) => data.robots),
   };
+}
+
+/** Faster than `renderBuilder`, for a test that does not leave the screen. */
+export function renderBuilderOnly(options?: Options) {
+  return renderBuilder({ ...options, hasPreviousScreens: false });
 }
 
 export async function tapTile(tabName: string, partName: string): Promise<void> {

@@ -59,8 +59,8 @@ describe('Save', () => {
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
     await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
+      fireEvent(saveButton, 'accessibilityTap');
+      fireEvent(saveButton, 'accessibilityTap');
     });
 
     expect(listSavedRobots()).toHaveLength(1);

@@ -4,7 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 
 import { pressButton, setWindowSize } from '../../support/userActions';
-import { renderBuilder } from './renderBuilder';
+import { renderBuilderOnly } from './renderBuilder';
 
 const PHONE = { width: 390, height: 844 };
 const LANDSCAPE_TABLET = { width: 1180, height: 820 };
@@ -12,13 +12,13 @@ const LANDSCAPE_TABLET = { width: 1180, height: 820 };
 jest.useFakeTimers();
 
 test('mounts only the tiles in view when it opens', async () => {
-  await renderBuilder();
+  await renderBuilderOnly();
 
   expect(within(screen.getByTestId('part-tray')).getAllByRole('button')).toHaveLength(4);
 });
 
 test('marks the part in use', async () => {
-  await renderBuilder({ savedParts: SAMPLE_BUILDS.walker });
+  await renderBuilderOnly({ savedParts: SAMPLE_BUILDS.walker });
 
   const tile = within(screen.getByTestId('part-tray')).getByRole('button', { selected: true });
 
@@ -26,7 +26,7 @@ test('marks the part in use', async () => {
 });
 
 test('names the traits of a part', async () => {
-  await renderBuilder();
+  await renderBuilderOnly();
 
   await pressButton('Legs', 'tab');
 
@@ -37,13 +37,13 @@ test.each([
   { readingMode: 'text', expectedCount: 1 },
   { readingMode: 'icons', expectedCount: 0 },
 ] as const)('shows a name $expectedCount times in $readingMode mode', async (testCase) => {
-  await renderBuilder({ readingMode: testCase.readingMode });
+  await renderBuilderOnly({ readingMode: testCase.readingMode });
 
   expect(screen.queryAllByText('Boiler')).toHaveLength(testCase.expectedCount);
 });
 
 test('is replaced by all nine swatches on a phone', async () => {
-  await renderBuilder();
+  await renderBuilderOnly();
 
   await pressButton('Colours');
 
@@ -54,7 +54,7 @@ test('is replaced by all nine swatches on a phone', async () => {
 test('appears together with the swatches on a tablet', async () => {
   setWindowSize(LANDSCAPE_TABLET);
 
-  await renderBuilder();
+  await renderBuilderOnly();
 
   expect(screen.getAllByRole('radio')).toHaveLength(9);
   expect(screen.getByTestId('part-tray')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test.each([
 ])('starts a drag only $direction', async ({ size, expectedKey }) => {
   setWindowSize(size);
 
-  await renderBuilder();
+  await renderBuilderOnly();
 
   const configKeys = Object.keys(getByGestureTestId('drag-torso-boiler').config);
   expect(configKeys.filter((key) => key.startsWith('activeOffset'))).toEqual([expectedKey]);

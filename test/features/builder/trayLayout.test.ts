@@ -18,15 +18,17 @@ describe.each([
     isLandscape: width > height,
     hasLabels: false,
   });
-  const { tileLength, tileHeight, padding, gap, isVertical } = tray;
+  const { tileLength, tileHeight, padding, gap, isVertical, tilesPerLine } = tray;
 
   test('has tiles of at least 96 points', () => {
     expect(Math.min(tileLength, tileHeight)).toBeGreaterThanOrEqual(96);
   });
 
   test.each([0, 1, 7, 14, 15])('can start with tile %d of 16 wholly in view', (tileIndex) => {
+    const lineIndex = Math.floor(tileIndex / tilesPerLine);
+
     const tileStart =
-      (tileIndex - getCenteringScrollIndex(tray, tileIndex, 16)) * (tileLength + gap);
+      (lineIndex - getCenteringScrollIndex(tray, tileIndex, 16)) * (tileLength + gap);
 
     expect(tileStart).toBeGreaterThanOrEqual(0);
     expect(tileStart + tileLength).toBeLessThanOrEqual(isVertical ? height : width);

@@ -12,10 +12,20 @@ import { ColorSchemePicker } from './ColorSchemePicker';
 import { PartTray } from './PartTray';
 import { SlotTabs } from './SlotTabs';
 
-/** The tiles scroll to the edges of the panel, so it has no padding along the scroll axis. */
+/**
+ * The tiles scroll to the edges of the panel, so it has no padding along the scroll axis. Each tile
+ * includes the gap on its right.
+ */
 function getContentStyle({ isVertical, bounds, padding, gap }: TrayLayout): ViewStyle {
   return isVertical
-    ? { flexDirection: 'row', gap, paddingHorizontal: padding, paddingTop: 0, paddingBottom: 0 }
+    ? {
+        flexDirection: 'row',
+        gap,
+        paddingLeft: padding,
+        paddingRight: padding - gap,
+        paddingTop: 0,
+        paddingBottom: 0,
+      }
     : {
         height: bounds.bottom - bounds.top,
         gap,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -24,6 +24,12 @@ import { useTileGesture } from '../hooks/useTileGesture';
 import type { TrayLayout } from '../trayLayout';
 
 const DRAGGED_OPACITY = 0.25;
+
+function getCellStyle({ isVertical, tilesPerLine, tileLength, gap }: TrayLayout): ViewStyle {
+  return isVertical
+    ? { width: `${100 / tilesPerLine}%`, paddingRight: gap, marginBottom: gap }
+    : { width: tileLength, marginRight: gap };
+}
 
 type Props = {
   part: PartDef;
@@ -50,7 +56,7 @@ export function PartTile({
   const partId = part.id;
   const { name, description } = usePartText()(partId);
   const traits = listPartTraits(part);
-  const { isVertical, tileLength, tileHeight, gap } = tray;
+  const { isVertical, tileLength, tileHeight } = tray;
   const label = [name, ...traits.map((trait) => t(`traits.${trait}`))].join(', ');
 
   const { drags } = dragController;
@@ -62,10 +68,7 @@ export function PartTile({
 
   return (
     <GestureDetector gesture={gesture} touchAction={isVertical ? 'pan-y' : 'pan-x'}>
-      <View
-        collapsable={false}
-        style={isVertical ? { marginBottom: gap } : { width: tileLength, marginRight: gap }}
-      >
+      <View collapsable={false} style={getCellStyle(tray)}>
         <TapTarget
           accessibilityLabel={isHinted ? t('hintedPart.label', { label }) : label}
           accessibilityHint={description}
@@ -97,7 +100,7 @@ export function PartTile({
           )}
           <View style={styles.traits}>
             {traits.map((trait) => (
-              <PartTraitBadge key={trait} trait={trait} size={sizes.icon} />
+              <PartTraitBadge key={trait} trait={trait} size={sizes.icon - SPACING.xxs} />
             ))}
           </View>
         </TapTarget>
@@ -126,5 +129,5 @@ const styles = StyleSheet.create({
     borderColor: CHILD_COLORS.text,
   },
   hintedOutline: { borderColor: CHILD_COLORS.info },
-  traits: { position: 'absolute', top: 5, left: 5, gap: 2 },
+  traits: { position: 'absolute', top: SPACING.xxs, left: SPACING.xxs, gap: 2 },
 });

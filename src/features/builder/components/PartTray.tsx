@@ -26,7 +26,7 @@ type Props = {
 };
 
 export function PartTray({ slot, hintedPartId, placements, ...tileProps }: Props) {
-  const { isVertical, padding, gap, tileLength, visibleTileCount } = tileProps.tray;
+  const { isVertical, padding, gap, tileLength, tilesPerLine, visibleLineCount } = tileProps.tray;
   const parts = useMemo(() => listPartsForSlot(slot), [slot]);
   const [initialScrollIndex] = useState(() => {
     const hintedIndex = parts.findIndex(({ id }) => id === hintedPartId);
@@ -52,9 +52,10 @@ export function PartTray({ slot, hintedPartId, placements, ...tileProps }: Props
         />
       )}
       horizontal={!isVertical}
+      numColumns={tilesPerLine}
       getItemLayout={(_parts, index) => ({ index, length, offset: padding + index * length })}
       initialScrollIndex={initialScrollIndex}
-      initialNumToRender={visibleTileCount}
+      initialNumToRender={visibleLineCount}
       maxToRenderPerBatch={TILES_PER_BATCH}
       windowSize={MOUNTED_VIEWPORT_COUNT}
       showsHorizontalScrollIndicator={false}

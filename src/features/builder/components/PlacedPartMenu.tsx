@@ -11,11 +11,11 @@ import {
   RADII,
   SHADOWS,
   SPACING,
+  useScreenReaderAnnouncement,
   useWindowLayout,
 } from '@/design-system';
 import type { PartDef } from '@/domain/partDef';
 import { usePartText } from '@/hooks/usePartText';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
 
 type Props = {
@@ -28,12 +28,12 @@ type Props = {
 
 export function PlacedPartMenu({ part, colorScheme, onOpenManual, onFlip, onRemove }: Props) {
   const { t } = useTranslation(['builder', 'manual']);
-  const { sizes, isTablet } = useWindowLayout();
+  const { sizes } = useWindowLayout();
   const { name } = usePartText()(part.id);
   useScreenReaderAnnouncement(t('announcements.selected', { name }));
 
   return (
-    <ScaleInView style={[styles.menu, isTablet && styles.tabletMenu]}>
+    <ScaleInView style={styles.menu}>
       <View style={styles.thumbnail}>
         <PartThumbnail part={part} colorScheme={colorScheme} size={sizes.control - SPACING.xs} />
       </View>
@@ -72,7 +72,5 @@ const styles = StyleSheet.create({
     backgroundColor: CHILD_COLORS.surface,
     boxShadow: SHADOWS.control,
   },
-  // The taller menu of a tablet would cover the feet in the center.
-  tabletMenu: { alignSelf: 'flex-end', marginBottom: SPACING.xs },
   thumbnail: { paddingLeft: SPACING.sm, paddingRight: SPACING.xxs },
 });

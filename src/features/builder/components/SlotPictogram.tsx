@@ -3,14 +3,22 @@ import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { PartSlot } from '@/domain/slots';
 import { PartThumbnail } from '@/rendering/robot/RobotThumbnail';
 
-/** Together these builds have, for every slot, a part that is recognizable at a small size. */
-const PICTOGRAM_PARTS = [...SAMPLE_BUILDS.walker, ...SAMPLE_BUILDS.wheeled].map(({ partId }) =>
-  getPart(partId),
-);
+const { walker, wheeled, tentacled } = SAMPLE_BUILDS;
+
+/** For each slot, a build whose part in that slot is recognizable at a small size. */
+const BUILDS_BY_SLOT = {
+  head: walker,
+  torso: walker,
+  arm: walker,
+  legs: walker,
+  back: wheeled,
+  extra: tentacled,
+};
 
 type Props = { slot: PartSlot; colorScheme: number; size: number };
 
 export function SlotPictogram({ slot, ...thumbnailProps }: Props) {
-  const part = PICTOGRAM_PARTS.find((candidate) => candidate.slot === slot);
+  const parts = BUILDS_BY_SLOT[slot].map(({ partId }) => getPart(partId));
+  const part = parts.find((candidate) => candidate.slot === slot);
   return part && <PartThumbnail part={part} {...thumbnailProps} />;
 }

@@ -44,7 +44,10 @@ export function StageControls({
     <View
       testID="builder-stage"
       onLayout={onLayout}
-      style={[styles.stage, { paddingHorizontal: sizes.gutter }]}
+      style={[
+        styles.stage,
+        { paddingHorizontal: sizes.gutter, paddingBottom: isTablet ? SPACING.sm : SPACING.xxs },
+      ]}
     >
       <View style={styles.columns}>
         <View style={styles.column}>
@@ -99,7 +102,6 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'space-between',
     paddingTop: BUTTON_GAP,
-    paddingBottom: SPACING.xxs,
     pointerEvents: 'box-none',
   },
   columns: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },

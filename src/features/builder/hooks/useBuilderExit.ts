@@ -39,15 +39,6 @@ export function useBuilderExit(
     }
   });
 
-  /** The second tap of a double tap arrives after the screen has left the stack. */
-  function requireFocus(runAction: () => void) {
-    return () => {
-      if (navigation.isFocused()) {
-        runAction();
-      }
-    };
-  }
-
   /** Opens the Detail screen on success. A refusal keeps the draft. */
   function saveDraft() {
     const { status } = drafts.saveDraft(robotId, generateRobotName());
@@ -98,9 +89,8 @@ export function useBuilderExit(
     isUnsavedChangesDialogOpen: pendingBackAction !== null,
     isShowroomFullDialogOpen,
     closeDialog,
-    goBack: requireFocus(navigation.goBack),
-    saveRobot: requireFocus(saveRobot),
-    keepChanges: requireFocus(keepChanges),
-    discardChanges: requireFocus(discardChanges),
+    saveRobot,
+    keepChanges,
+    discardChanges,
   };
 }

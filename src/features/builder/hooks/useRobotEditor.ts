@@ -23,8 +23,8 @@ import { useDraftHistory } from './useDraftHistory';
 export type RobotEditor = ReturnType<typeof useRobotEditor>;
 
 /**
- * Turns each action into an edit of the draft, a scene transition, a sound and a haptic. While the
- * draft lacks `hintedPlacement`, a tap on the tile of its part makes exactly that placement.
+ * Turns each action into an edit of the draft, a scene transition, a sound and a haptic. A tap on
+ * the tile of `hintedPlacement` makes only that placement, so a double tap adds no second copy.
  */
 export function useRobotEditor(robotId: string, hintedPlacement?: PartPlacement) {
   const { canUndo, applyEdit, undoEdit, getParts } = useDraftHistory(robotId);
@@ -60,14 +60,15 @@ export function useRobotEditor(robotId: string, hintedPlacement?: PartPlacement)
 
   function tapTrayPart(partId: string) {
     const part = getPart(partId);
+    const hintedSlot = partId === hintedPlacement?.partId ? hintedPlacement.slot : undefined;
     const slot = findTapTarget(getParts(), part);
-    if (partId === pendingHint?.partId) {
+    if (hintedSlot && pendingHint) {
       setParts(placePart(getParts(), pendingHint), 'snap', { changedSlots: [pendingHint.slot] });
-    } else if (slot) {
+    } else if (slot && !hintedSlot) {
       setParts(placePart(getParts(), { partId, slot, flipped: false }), 'snap');
     } else {
       playFeedback('press');
-      toggleSelection(MATCHING_SLOTS[part.slot][0]);
+      toggleSelection(hintedSlot ?? MATCHING_SLOTS[part.slot][0]);
     }
   }
 

@@ -17,7 +17,7 @@ import type { SceneTransition } from './sceneTransition';
 import type { MarkerStyle, WorkshopArt } from './workshopArt';
 import type { WorkshopView } from './workshopView';
 
-export type WorkshopFrame = {
+type WorkshopFrame = {
   art: WorkshopArt;
   view: WorkshopView;
   transition: SceneTransition;

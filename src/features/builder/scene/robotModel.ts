@@ -159,7 +159,9 @@ export function listContentBounds(model: RobotModel): Bounds[] {
  */
 export function listMarkedSlots(model: RobotModel, traySlot: PartSlot): PlacementSlot[] {
   const emptySlots = listEmptySlots(model);
-  const isObtrusive = (slot: PlacementSlot) =>
+  const isHiddenByDefault = (slot: PlacementSlot) =>
     slot === 'back' || slot === 'extra2' || (slot === 'extra1' && emptySlots.includes('head'));
-  return emptySlots.filter((slot) => !isObtrusive(slot) || MATCHING_SLOTS[traySlot].includes(slot));
+  return emptySlots.filter(
+    (slot) => !isHiddenByDefault(slot) || MATCHING_SLOTS[traySlot].includes(slot),
+  );
 }

@@ -7,7 +7,7 @@ import { computeBuildThrustToWeight } from '../buildThrustToWeight';
 import { selectReaction, type Reaction } from './reactions';
 
 /** A part that flies to the tray. By default it flies from its socket to the tab of its slot. */
-export type PartReturn = { placement: PartPlacement; from?: Point; to?: Point };
+type PartReturn = { placement: PartPlacement; from?: Point; to?: Point };
 
 /** The animation that follows one action. */
 export type SceneTransition = {

@@ -20,8 +20,6 @@ type WindowLayout = { width: number; height: number; sizes: typeof PHONE_SIZES }
 
 export const BUTTON_GAP = SPACING.sm;
 const BUTTONS_PER_COLUMN = 2;
-/** The part menu and the callout fit on the floor, below the robot's feet. */
-const FLOOR_HEIGHT = 68;
 /** The stage height that markers need at full size. */
 const REFERENCE_STAGE_HEIGHT = 420;
 /** The camera always shows this area (cm), so that a small build is not magnified. */
@@ -33,11 +31,13 @@ export function computeWorkshopLayout(
   { width, height, sizes }: WindowLayout,
   stage: Bounds,
 ): WorkshopLayout {
+  // The part menu and the callout fit on the floor, below the robot's feet.
+  const floorHeight = sizes.control + sizes.gutter;
   return {
     width,
     height,
     stage,
-    origin: [(stage.left + stage.right) / 2, stage.bottom - FLOOR_HEIGHT],
+    origin: [(stage.left + stage.right) / 2, stage.bottom - floorHeight],
     buttonColumn: {
       // The right column is centered below the larger Save button.
       width: sizes.gutter + (sizes.largeControl + sizes.control) / 2,

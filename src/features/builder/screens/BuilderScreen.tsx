@@ -43,6 +43,7 @@ function getInitialTab({
 }
 
 export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
+  const { navigation } = screenProps;
   const { params } = screenProps.route;
   const { t } = useTranslation(['builder', 'common']);
   const { isTablet } = useWindowLayout();
@@ -66,6 +67,10 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
     editor.clearSelection();
     if (markerSlot) {
       trayState.openTabForSocket(markerSlot);
+    }
+    // The hinted socket glows like the hinted tile, so a tap on either places the part.
+    if (markerSlot === editor.pendingHint?.slot) {
+      editor.tapTrayPart(editor.pendingHint.partId);
     }
   }
 
@@ -139,7 +144,10 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
 
   return (
     <ScreenLayout testID="BuilderScreen" background={background} panel={panel} overlay={overlay}>
-      <ScreenHeader back={{ label: t('common:back'), onPress: exit.goBack }} trailing={saveButton}>
+      <ScreenHeader
+        back={{ label: t('common:back'), onPress: navigation.goBack }}
+        trailing={saveButton}
+      >
         <ThrustToWeightIndicator thrustToWeight={computeBuildThrustToWeight(design.parts)} />
       </ScreenHeader>
       <StageControls
@@ -147,8 +155,8 @@ export function BuilderScreen(screenProps: ScreenProps<'Builder'>) {
         editor={editor}
         trayState={trayState}
         canRandomize={isNewRobot}
-        onRecord={() => screenProps.navigation.navigate('Recorder', { robotId })}
-        onOpenManual={(pageId) => screenProps.navigation.navigate('ManualPage', { pageId })}
+        onRecord={() => navigation.navigate('Recorder', { robotId })}
+        onOpenManual={(pageId) => navigation.navigate('ManualPage', { pageId })}
         onLayout={layout.onStageLayout}
       />
       {isTablet && (
