@@ -28,5 +28,5 @@ test('builds a robot by touch, saves it, tests it and shows the result', async (
 
   await expect(arena.getByRole('img', { name: 'Walked', exact: true })).toBeVisible();
   await expect(arena.getByText(/^[1-4]\.\d m$/)).toBeVisible();
-  await expect(arena.getByRole('img', { name: 'Plodders: It needs more speed.' })).toBeVisible();
+  await expect(arena.getByRole('button', { name: 'Plodders: It needs more speed.' })).toBeVisible();
 });

@@ -13,6 +13,7 @@ const TEST_DURATION_MS = 13_500;
 
 const GO_LABEL = matchLabel(({ arena }) => arena.go);
 const HINT_LABEL = matchLabel(({ arena }) => arena.hint.request);
+const PICKER_LABEL = matchLabel(({ arena }) => arena.arenaPicker);
 const REPLAY_LABEL = matchLabel(({ arena }) => arena.replay.open);
 const SWAP_LABEL = matchLabel(({ arena }) => arena.swapPart);
 const SAVE_LABEL = matchLabel(({ builder }) => builder.save);
@@ -31,18 +32,26 @@ const showReplay: Steps = async (page, captureFrame) => {
   await captureFrame('explanation');
   await tapAndAdvance(page, HINT_LABEL);
   await captureFrame('hint');
+  await tapAndAdvance(page, PICKER_LABEL);
+  await captureFrame('picker');
   await tapAndAdvance(page, REPLAY_LABEL, 2000);
 };
 
-const followHint: Steps = async (page, captureFrame) => {
+async function showHintedTile(page: Page) {
   await showHint(page);
   await tapAndAdvance(page, SWAP_LABEL, 250);
-  await captureFrame('tile');
+}
+
+// A capture of the Builder would resize its tray and scroll the hinted tile out of view.
+const followHint: Steps = async (page, captureFrame) => {
+  await showHintedTile(page);
   await tapAndAdvance(page, HINTED_LABEL);
   await tapAndAdvance(page, SAVE_LABEL);
-  await tapAndAdvance(page, TEST_LABEL, 3500);
+  await tapAndAdvance(page, TEST_LABEL);
+  await captureFrame('countdown');
+  await advanceScene(page, 2500);
   await captureFrame('run');
-  await advanceScene(page, 7500);
+  await advanceScene(page, 8500);
 };
 
 const showSearch: Steps = async (page) => {
@@ -86,6 +95,7 @@ function createArenaQuery(profile: string, robot: string, arena: ArenaId): Scena
 export const SCENARIOS: Scenario[] = [
   createScenario('replay', createArenaQuery('Mia', 'Wobble', 'flat'), showReplay),
   createScenario('icons', createArenaQuery('Theo', 'Beep', 'gap'), showReplay),
+  createScenario('tile', createArenaQuery('Mia', 'Dash', 'gap'), showHintedTile),
   createScenario('loop', createArenaQuery('Mia', 'Dash', 'gap'), followHint),
   createScenario('none', createArenaQuery('Mia', 'Wobble', 'sky'), showHint),
   createScenario('searching', createArenaQuery('Mia', 'Blub', 'stairs'), showSearch),

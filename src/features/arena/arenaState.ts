@@ -31,7 +31,7 @@ export type ArenaState = {
   hintRequestCount: number;
   /** Present while the replay of the result phase is open. */
   replay: ReplayState | null;
-  /** In a short window, replaces the explanation with the scene picker. */
+  /** On a phone, replaces the explanation with the scene picker. */
   isPickerRequested: boolean;
 };
 
@@ -87,6 +87,10 @@ export function getVisibleHintSearch({
   hintSearch,
 }: ArenaState): HintSearch | null {
   return hintRequestCount > 0 ? hintSearch : null;
+}
+
+export function isSearchFinished(hintSearch: HintSearch | null): boolean {
+  return hintSearch !== null && hintSearch.status !== 'searching';
 }
 
 function updateCountdown(state: ArenaState, changes: Partial<ArenaState>): ArenaState {

@@ -106,7 +106,7 @@ test.each(['Back', 'Swap part'])('ignores %s directly after Back', async (second
   await renderArenaRun();
   const buttons = ['Back', secondName].map((name) => screen.getByRole('button', { name }));
 
-  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+  await act(async () => buttons.forEach((button) => fireEvent(button, 'accessibilityTap')));
 
   expect(screen.getByTestId('RobotDetailScreen')).toBeVisible();
 });
@@ -126,6 +126,16 @@ describe('the scene picker', () => {
     expect(getLastTest()).toBeNull();
   });
 
+  test('ignores the second tap of a double tap on Retry', async () => {
+    await renderArenaRun();
+
+    await pressButton('Retry');
+    await advanceTime(250);
+    await pressButton('Stairs', 'radio');
+
+    expect(getSelectedArena()).toHaveAccessibleName('Flat ground');
+  });
+
   test('pauses a run while free play is open', async () => {
     const { getLastTest } = await renderArenaRun({}, 9000);
 
@@ -138,6 +148,7 @@ describe('the scene picker', () => {
   test('leads from a result to a test in another arena', async () => {
     const { getLastTest } = await renderArenaRun();
 
+    await pressButton('Where to test');
     await pressButton('Stairs', 'radio');
     await pressButton('Go!');
     await advanceTime(COUNTDOWN_DURATION_MS + RUN_DURATION_MS);

@@ -16,8 +16,8 @@ export function getScrubber() {
 }
 
 /** Plays a test to its result and opens the replay. */
-export async function renderReplay(options?: Parameters<typeof renderArenaRun>[0]) {
-  const arena = await renderArenaRun(options);
+export async function renderReplay() {
+  const arena = await renderArenaRun({ hasPreviousScreens: false });
   await pressButton('Slow replay');
   const layout = { width: THUMB_TRAVEL_WIDTH + PHONE_SIZES.control };
   await fireEventAsync(getScrubber(), 'layout', { nativeEvent: { layout } });

@@ -22,7 +22,7 @@ export function ArenaActions({ phase, isSwapHighlighted, onStart, onSwapPart }: 
 
   if (phase === 'ready') {
     return (
-      <View>
+      <View style={styles.startRow}>
         <PrimaryButton icon={Play} label={t('go')} onPress={onStart} />
         <TutorialPointer stepId="go" />
       </View>
@@ -55,6 +55,8 @@ export function ArenaActions({ phase, isSwapHighlighted, onStart, onSwapPart }: 
 }
 
 const styles = StyleSheet.create({
+  // Keeps the tutorial's pointer above the picker.
+  startRow: { zIndex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   column: { gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1 },

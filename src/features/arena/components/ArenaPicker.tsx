@@ -1,109 +1,63 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FreePlayPictogram } from '@/components/FreePlayPictogram';
 import { ArenaPictogram } from '@/components/ArenaPictogram';
-import {
-  AppText,
-  CHILD_COLORS,
-  RADII,
-  SPACING,
-  TapTarget,
-  useLabelVisibility,
-  useWindowLayout,
-} from '@/design-system';
+import { FreePlayPictogram } from '@/components/FreePlayPictogram';
+import { SPACING, useLabelVisibility, useWindowLayout } from '@/design-system';
 import { ARENA_IDS, type ArenaId } from '@/domain/records';
 
-const RING_WIDTH = 3;
-const RING_GAP = 2;
+import { ArenaPickerTile } from './ArenaPickerTile';
 
-type TileProps = {
-  label: string;
-  /** Absent for a tile that opens a screen instead of selecting a scene. */
-  isSelected?: boolean;
-  onPress: () => void;
-  children: ReactNode;
+/** In a shorter side panel, two rows of tiles would hide the buttons above them. */
+const MIN_GRID_WINDOW_HEIGHT = 760;
+
+type Props = {
+  selectedId: ArenaId;
+  onSelect: (arenaId: ArenaId) => void;
+  onOpenFreePlay: () => void;
 };
 
-/** Only a tablet has room for the label. */
-function PickerTile({ label, isSelected, onPress, children }: TileProps) {
-  const { isTablet, isLandscape } = useWindowLayout();
-  const hasLabel = useLabelVisibility() && isTablet;
-
-  return (
-    <TapTarget
-      role={isSelected === undefined ? 'button' : 'radio'}
-      accessibilityLabel={label}
-      isChecked={isSelected}
-      onPress={onPress}
-      style={isLandscape ? styles.gridTile : styles.rowTile}
-    >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={styles.picture}>{children}</View>
-      </View>
-      {hasLabel && (
-        <AppText
-          variant={isSelected ? 'label' : 'caption'}
-          color={isSelected ? 'text' : 'textSubtle'}
-          isCentered
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {label}
-        </AppText>
-      )}
-    </TapTarget>
-  );
-}
-
-type Props = { selectedId: ArenaId; onSelect: (arenaId: ArenaId) => void; onOpenFreePlay: () => void };
-
-/** The five scenes and free play: one row of tiles, or two in the side panel. */
+/** The five scenes and free play: one row of tiles, or two in a tall side panel. */
 export function ArenaPicker({ selectedId, onSelect, onOpenFreePlay }: Props) {
   const { t } = useTranslation('arena');
-  const { isLandscape } = useWindowLayout();
+  const { height, isTablet, isLandscape } = useWindowLayout();
+  const hasLabels = useLabelVisibility();
+  const isGrid = isLandscape && height >= MIN_GRID_WINDOW_HEIGHT;
+  const hasLargeTiles = isLandscape ? isGrid : isTablet;
+  const padding = (hasLargeTiles ? SPACING.sm : SPACING.xxs) / 2;
+  const tileProps = {
+    isLabelVisible: hasLabels && hasLargeTiles,
+    style: [isGrid ? styles.gridTile : styles.rowTile, { padding }],
+  };
 
   return (
     <View
       role="radiogroup"
       aria-label={t('arenaPicker')}
-      style={[styles.row, isLandscape && styles.grid]}
+      // The margin aligns the pictures, not their touch areas, with the controls above.
+      style={[styles.row, isGrid && styles.grid, { margin: -padding }]}
     >
       {ARENA_IDS.map((arenaId) => (
-        <PickerTile
+        <ArenaPickerTile
           key={arenaId}
           label={t(`arenas.${arenaId}`)}
           isSelected={arenaId === selectedId}
           onPress={() => onSelect(arenaId)}
+          {...tileProps}
         >
           <ArenaPictogram arenaId={arenaId} />
-        </PickerTile>
+        </ArenaPickerTile>
       ))}
-      <PickerTile label={t('freePlay')} onPress={onOpenFreePlay}>
+      <ArenaPickerTile label={t('freePlay')} onPress={onOpenFreePlay} {...tileProps}>
         <FreePlayPictogram />
-      </PickerTile>
+      </ArenaPickerTile>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The margin aligns the pictures, not their rings, with the controls above.
-  row: { flexDirection: 'row', marginHorizontal: -(RING_WIDTH + RING_GAP) },
-  grid: { flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.xs },
-  rowTile: { flex: 1 },
-  gridTile: { width: '30%' },
-  ring: {
-    aspectRatio: 1,
-    borderWidth: RING_WIDTH,
-    borderColor: 'transparent',
-    borderRadius: RADII.tile,
-  },
-  selectedRing: { borderColor: CHILD_COLORS.text },
-  picture: {
-    position: 'absolute',
-    inset: RING_GAP,
-    overflow: 'hidden',
-    borderRadius: RADII.tile - RING_WIDTH - RING_GAP,
-  },
+  row: { flexDirection: 'row' },
+  grid: { flexWrap: 'wrap' },
+  rowTile: { flex: 1, gap: SPACING.xxs },
+  gridTile: { width: '33.3%', gap: SPACING.xxs },
 });

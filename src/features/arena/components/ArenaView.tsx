@@ -11,20 +11,28 @@ import {
 } from '@/design-system';
 import type { RouteParams } from '@/navigation/routes';
 
-import { getCountdownNumber, getVisibleExplanation, getVisibleHintSearch } from '../arenaState';
+import {
+  getCountdownNumber,
+  getVisibleExplanation,
+  getVisibleHintSearch,
+  isSearchFinished,
+} from '../arenaState';
 import { useArenaAnnouncements } from '../hooks/useArenaAnnouncements';
 import { useArenaTest, type ArenaTestOptions } from '../hooks/useArenaTest';
 import { useStage } from '../hooks/useStage';
+import { ArenaActions } from './ArenaActions';
+import { ArenaBottomPanel } from './ArenaBottomPanel';
 import { ArenaCanvas } from './ArenaCanvas';
 import { ArenaHeader } from './ArenaHeader';
-import { ArenaPanel } from './ArenaPanel';
+import { ArenaPicker } from './ArenaPicker';
+import { ArenaSidePanel } from './ArenaSidePanel';
 import { Countdown } from './Countdown';
 import { EarnedBadges } from './EarnedBadges';
 import { ExplanationCard } from './ExplanationCard';
 import { ReplayControls } from './ReplayControls';
 
 /** In a shorter portrait window, the explanation above the scene picker would hide the robot. */
-const MIN_FULL_PANEL_WINDOW_HEIGHT = 780;
+const MIN_FULL_PANEL_WINDOW_HEIGHT = 1000;
 
 type Props = ArenaTestOptions & {
   onBack: () => void;
@@ -34,15 +42,21 @@ type Props = ArenaTestOptions & {
 
 export function ArenaView({ onBack, onSwapPart, onOpenFreePlay, ...options }: Props) {
   const { height, isLandscape } = useWindowLayout();
-  const { stage, onStageLayout } = useStage();
+  const { stage, handleStageLayout } = useStage();
   const test = useArenaTest(options);
   const { state, design } = test;
   useArenaAnnouncements(state, design.parts);
   const countdownNumber = getCountdownNumber(state);
   const explanation = getVisibleExplanation(state);
   const hintSearch = getVisibleHintSearch(state);
-  const hintedPlacement = hintSearch?.status === 'found' ? hintSearch.hint.change : undefined;
   const isCompact = !isLandscape && height < MIN_FULL_PANEL_WINDOW_HEIGHT;
+  const hasPickerButton = isCompact && explanation !== null && state.replay === null;
+
+  function openBuilder() {
+    const hintedPlacement = hintSearch?.status === 'found' ? hintSearch.hint.change : undefined;
+    const traySlot = explanation?.part.slot;
+    onSwapPart({ robotId: design.id, arenaId: state.arenaId, traySlot, hintedPlacement });
+  }
 
   const explanationCard = explanation && (
     <ExplanationCard
@@ -50,6 +64,7 @@ export function ArenaView({ onBack, onSwapPart, onOpenFreePlay, ...options }: Pr
       explanation={explanation}
       hintSearch={hintSearch}
       onRequestHint={test.requestHint}
+      onSwapPart={openBuilder}
     />
   );
   const replayControls = state.replay && state.recording && (
@@ -62,17 +77,30 @@ export function ArenaView({ onBack, onSwapPart, onOpenFreePlay, ...options }: Pr
       onClose={test.closeReplay}
     />
   );
-
-  function openBuilder() {
-    const traySlot = explanation?.part.slot;
-    onSwapPart({ robotId: design.id, arenaId: state.arenaId, traySlot, hintedPlacement });
-  }
-
-  function openFreePlay() {
-    // An open replay would consume Android's back button from below the new screen.
-    test.closeReplay();
-    onOpenFreePlay();
-  }
+  const actions = (
+    <ArenaActions
+      phase={state.phase}
+      isSwapHighlighted={isSearchFinished(hintSearch)}
+      onStart={test.startTest}
+      onSwapPart={openBuilder}
+    />
+  );
+  const picker = (
+    <ArenaPicker
+      selectedId={state.arenaId}
+      onSelect={test.selectArena}
+      onOpenFreePlay={onOpenFreePlay}
+    />
+  );
+  const panel = isLandscape ? (
+    <ArenaSidePanel robot={options.robot} state={state} actions={actions} picker={picker} />
+  ) : (
+    <ArenaBottomPanel state={state} replayControls={replayControls}>
+      {!(hasPickerButton && state.isPickerRequested) && explanationCard}
+      {actions}
+      {(!hasPickerButton || state.isPickerRequested) && picker}
+    </ArenaBottomPanel>
+  );
 
   return (
     <ScreenLayout
@@ -86,30 +114,13 @@ export function ArenaView({ onBack, onSwapPart, onOpenFreePlay, ...options }: Pr
           hasForceOverlay={state.replay !== null}
         />
       }
-      panel={
-        <ArenaPanel
-          robot={options.robot}
-          state={state}
-          explanationCard={explanationCard}
-          replayControls={replayControls}
-          isCompact={isCompact}
-          isSwapHighlighted={hintedPlacement !== undefined}
-          onSelectArena={test.selectArena}
-          onOpenFreePlay={openFreePlay}
-          onStart={test.startTest}
-          onSwapPart={openBuilder}
-        />
-      }
+      panel={panel}
     >
-      <ArenaHeader
-        test={test}
-        hasPickerButton={isCompact && explanation !== null && state.replay === null}
-        onBack={onBack}
-      />
+      <ArenaHeader test={test} hasPickerButton={hasPickerButton} onBack={onBack} />
       <View
         testID="arena-stage"
         style={[styles.stage, state.replay && styles.replayStage]}
-        onLayout={onStageLayout}
+        onLayout={handleStageLayout}
       >
         {countdownNumber !== null && <Countdown value={countdownNumber} />}
         {state.phase === 'run' && !isLandscape && <EarnedBadges badgeIds={state.earnedBadgeIds} />}

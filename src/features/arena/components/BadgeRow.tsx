@@ -6,8 +6,8 @@ import { ScaleInView } from '@/components/ScaleInView';
 import { AppText, useLabelVisibility, useWindowLayout } from '@/design-system';
 import { BADGE_IDS, type BadgeId } from '@/domain/badges';
 
-/** Five of these fit the narrowest phone and the side panel. */
-const COMPACT_BADGE_SIZE = 60;
+/** Five of these fit the narrowest phone. */
+const PHONE_BADGE_SIZE = 60;
 /** Five labels fit the narrowest phone up to this font scale. */
 const MAX_FONT_SCALE = 1.3;
 const STAGGER_DELAY_MS = 90;
@@ -18,7 +18,8 @@ export function BadgeRow({ litBadgeIds }: Props) {
   const { t } = useTranslation('arena');
   const { sizes, isTablet, isLandscape } = useWindowLayout();
   const hasLabels = useLabelVisibility();
-  const size = isTablet && !isLandscape ? sizes.mainAction : COMPACT_BADGE_SIZE;
+  const tabletSize = isLandscape ? sizes.control : sizes.mainAction;
+  const size = isTablet ? tabletSize : PHONE_BADGE_SIZE;
 
   return (
     <View style={styles.row}>

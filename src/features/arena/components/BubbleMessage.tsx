@@ -23,5 +23,5 @@ export function BubbleMessage({ picture, message }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

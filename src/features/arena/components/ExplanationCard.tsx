@@ -3,9 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ScaleInView } from '@/components/ScaleInView';
-import { CHILD_COLORS, IconBadge, RADII, SPACING, useWindowLayout } from '@/design-system';
+import {
+  CHILD_COLORS,
+  IconBadge,
+  RADII,
+  SPACING,
+  TapTarget,
+  useWindowLayout,
+} from '@/design-system';
 
-import type { HintSearch } from '../arenaState';
+import { isSearchFinished, type HintSearch } from '../arenaState';
 import type { Explanation } from '../explanation';
 import { useExplanationText, useHintText } from '../hooks/useResultTexts';
 import type { TestDesign } from '../scene/arenaScene';
@@ -16,6 +23,7 @@ import { HintedChange } from './HintedChange';
 import { SearchIndicator } from './SearchIndicator';
 
 const TAIL_SIZE = 18;
+const PRESSED_SCALE = 0.96;
 
 type ContentProps = {
   design: TestDesign;
@@ -57,27 +65,34 @@ function BubbleContent({ design, explanation, hintSearch }: ContentProps) {
   }
 }
 
-type Props = ContentProps & { onRequestHint: () => void };
+type Props = ContentProps & { onRequestHint: () => void; onSwapPart: () => void };
 
-/** A robot whose speech bubble shows why the run failed and, after a tap on the robot, its hint. */
-export function ExplanationCard({ onRequestHint, ...contentProps }: Props) {
+/**
+ * A robot whose speech bubble shows why the run failed and, on request, its hint. The pictures in
+ * the bubble look like the Builder's tiles, so a tap on it takes the next step too.
+ */
+export function ExplanationCard({ onRequestHint, onSwapPart, ...contentProps }: Props) {
   const { design, explanation, hintSearch } = contentProps;
+  const { t } = useTranslation('arena');
   const { sizes } = useWindowLayout();
   const explanationText = useExplanationText(explanation);
   const hintText = useHintText(design.parts, hintSearch);
+  const isAnswered = isSearchFinished(hintSearch);
 
   return (
     <View style={styles.row}>
-      <ScaleInView
-        key={hintSearch?.status}
-        accessible
-        role="img"
-        accessibilityLabel={hintText ?? explanationText}
-        // The same height in every state keeps the robot under the child's finger.
-        style={[styles.bubble, { minHeight: sizes.mainAction + sizes.icon - SPACING.xxs }]}
-      >
-        <View style={styles.tail} />
-        <BubbleContent {...contentProps} />
+      <ScaleInView key={hintSearch?.status} style={styles.bubbleFrame}>
+        <TapTarget
+          accessibilityLabel={hintText ?? explanationText}
+          accessibilityHint={t(isAnswered ? 'swapPart' : 'hint.request')}
+          onPress={isAnswered ? onSwapPart : onRequestHint}
+          pressedScale={PRESSED_SCALE}
+          // The same height in every state keeps the robot under the child's finger.
+          style={[styles.bubble, { minHeight: sizes.mainAction + sizes.icon - SPACING.xxs }]}
+        >
+          <View style={styles.tail} />
+          <BubbleContent {...contentProps} />
+        </TapTarget>
       </ScaleInView>
       <HintButton isRequested={hintSearch !== null} onPress={onRequestHint} />
     </View>
@@ -86,8 +101,8 @@ export function ExplanationCard({ onRequestHint, ...contentProps }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bubbleFrame: { flex: 1 },
   bubble: {
-    flex: 1,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderRadius: RADII.tile,

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   questionMark: {
     position: 'absolute',
     top: -SPACING.sm,
-    right: -SPACING.xs,
+    right: -SPACING.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.chip,

@@ -33,7 +33,7 @@ function getFacingIcon(isFlipped: boolean) {
 
 type Props = { design: TestDesign; hint: Hint };
 
-/** The old part, an arrow or the Builder's flip symbol, the new part, and the promised result. */
+/** The old part, an arrow or the Builder's flip symbol, the new part, and the predicted result. */
 export function HintedChange({ design: { parts, colorScheme }, hint }: Props) {
   const { t } = useTranslation('arena');
   const { sizes } = useWindowLayout();

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ArenaId, Robot } from '@/domain/records';
@@ -19,6 +19,8 @@ import { usePlayback } from './usePlayback';
 import { useReplayClock } from './useReplayClock';
 
 export const COUNTDOWN_TICK_MS = 750;
+/** The scene picker can replace Retry, where the second tap of a double tap would cancel the test. */
+const PICKER_GUARD_DURATION_MS = 500;
 
 export type ArenaTestOptions = {
   robot: Robot;
@@ -93,6 +95,19 @@ export function useArenaTest({
   const timeline = recording && !isCountingDown ? recording.timeline : null;
   const player = usePlayback(timeline, replay && replayTimeS, isActive, handleCue);
 
+  const startTimeMsRef = useRef(-Infinity);
+
+  function startTest() {
+    startTimeMsRef.current = performance.now();
+    dispatch({ type: 'start' });
+  }
+
+  function selectArena(selectedId: ArenaId) {
+    if (performance.now() - startTimeMsRef.current >= PICKER_GUARD_DURATION_MS) {
+      dispatch({ type: 'selectArena', arenaId: selectedId });
+    }
+  }
+
   return {
     state,
     design,
@@ -104,7 +119,7 @@ export function useArenaTest({
     closeReplay: () => dispatch({ type: 'closeReplay' }),
     requestHint: () => dispatch({ type: 'requestHint' }),
     togglePicker: () => dispatch({ type: 'togglePicker' }),
-    startTest: () => dispatch({ type: 'start' }),
-    selectArena: (selectedId: ArenaId) => dispatch({ type: 'selectArena', arenaId: selectedId }),
+    startTest,
+    selectArena,
   };
 }

@@ -31,8 +31,8 @@ export function useHintText(
   }
   const { change, outcome, hasReachedFinish } = hintSearch.hint;
   const instruction = t(`hint.changes.${getChangeType(parts, change)}`);
-  const promisedResult = hasReachedFinish
+  const predictedResult = hasReachedFinish
     ? t('hint.reachesFinish')
     : t('hint.reachesDistance', { distanceM: truncateDistanceM(outcome.distanceM) });
-  return `${instruction} ${getPartText(change.partId).name}. ${promisedResult}`;
+  return `${instruction} ${getPartText(change.partId).name}. ${predictedResult}`;
 }

@@ -12,7 +12,7 @@ const MIN_STAGE_HEIGHT = 80;
 export const PANEL_TIMING = { duration: 420 };
 
 /**
- * Tracks the window area that no control covers. Pass `onStageLayout` to the direct child of
+ * Tracks the window area that no control covers. Pass `handleStageLayout` to the direct child of
  * `ScreenLayout` that fills it.
  */
 export function useStage() {
@@ -23,7 +23,7 @@ export function useStage() {
   const measuredWidthRef = useRef<number | null>(null);
   const stage = useDerivedValue((): Bounds => ({ ...fixedEdges.get(), bottom: bottom.get() }));
 
-  const onStageLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+  const handleStageLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     const left = insets.left + layout.x;
     const top = insets.top + layout.y;
     const targetBottom = top + Math.max(MIN_STAGE_HEIGHT, layout.height);
@@ -34,5 +34,5 @@ export function useStage() {
     bottom.set(isPanelChange ? withTiming(targetBottom, PANEL_TIMING) : targetBottom);
   };
 
-  return { stage, onStageLayout };
+  return { stage, handleStageLayout };
 }

@@ -17,7 +17,7 @@ function limitSlewRate(targetLevels: readonly number[]): number[] {
 
 export function listDownwashLevels(skeleton: Skeleton, { samples, weightN }: ArenaRun): number[] {
   return limitSlewRate(
-    samples.map(({ forces }) => computeDownwashLevel(skeleton, forces.thrust, weightN)),
+    samples.map(({ forces }) => computeDownwashLevel(skeleton, forces.thrustN, weightN)),
   );
 }
 
@@ -28,7 +28,7 @@ export function listThrustLevels(
 ): number[] {
   return limitSlewRate(
     samples.map(({ forces }, index) =>
-      forces.forwardThrust === 0 ? getItem(downwashLevels, index) : 1,
+      forces.forwardThrustN === 0 ? getItem(downwashLevels, index) : 1,
     ),
   );
 }

@@ -94,8 +94,8 @@ export function* createForceTracksTask({ samples, weightN }: ArenaRun): Task<For
   const liftForces = yield* smoothForces(
     samples.map(({ forces }) => ({
       ...ZERO_FORCE,
-      forceX: forces.forwardThrust,
-      forceY: forces.thrust,
+      forceX: forces.forwardThrustN,
+      forceY: forces.thrustN,
     })),
   );
   const windForces = yield* smoothForces(

@@ -1,4 +1,5 @@
 import { getItem, sumBy } from '@/domain/arrays';
+import { clampValue } from '@/domain/math';
 import { STEPS_PER_SECOND } from '@/physics';
 
 /**
@@ -18,7 +19,7 @@ export function createStepTrack(values: readonly number[]): Track {
 /** Interpolates linearly, and holds the first and last values outside the track. */
 export function sampleTrack({ values, samplesPerSecond }: Track, timeS: number): number {
   'worklet';
-  const position = Math.max(0, Math.min(values.length - 1, timeS * samplesPerSecond));
+  const position = clampValue(timeS * samplesPerSecond, 0, values.length - 1);
   const from = values[Math.floor(position)] ?? 0;
   const to = values[Math.ceil(position)] ?? 0;
   return from + (to - from) * (position % 1);
@@ -27,7 +28,7 @@ export function sampleTrack({ values, samplesPerSecond }: Track, timeS: number):
 /** Returns the values within `radius` of `index`, repeating the first and last beyond the ends. */
 export function getWindow(values: readonly number[], index: number, radius: number): number[] {
   return Array.from({ length: 2 * radius + 1 }, (_, offset) =>
-    getItem(values, Math.max(0, Math.min(values.length - 1, index - radius + offset))),
+    getItem(values, clampValue(index - radius + offset, 0, values.length - 1)),
   );
 }
 

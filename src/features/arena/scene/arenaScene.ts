@@ -32,7 +32,7 @@ export type TestDesign = Pick<Robot, 'parts' | 'colorScheme'> & {
 };
 
 /** The art of an arena that does not depend on the robot. */
-type Course = {
+type CourseArt = {
   landscape: Landscape;
   effects: EffectArt;
   forceOverlay: ForceOverlayArt;
@@ -40,7 +40,7 @@ type Course = {
 };
 
 /** Holds only plain data and Skia objects, so a worklet can capture it. */
-export type ArenaScene = Course & {
+export type ArenaScene = CourseArt & {
   robot: RobotArt;
   previousRunOverlay: PreviousRunOverlay | null;
   /** The top of the head, or the neck of a headless robot. */
@@ -64,7 +64,7 @@ const SKY_FLAG_CLOUD_OFFSET_CM = 30;
 const HOOP_POSITIONS = [0.24, 0.48, 0.73];
 const HOOP_CLEARANCE_CM = 26;
 
-const courseCache = new Map<ArenaId, Course>();
+const courseCache = new Map<ArenaId, CourseArt>();
 
 /** A flag that only flight can reach stands at the cruise height. */
 function getFlagBase({ environment, finishX, isFlightRequired }: Arena) {
@@ -73,7 +73,7 @@ function getFlagBase({ environment, finishX, isFlightRequired }: Arena) {
   return { x: finishX * CENTIMETERS_PER_METER, baseY: -heightM * CENTIMETERS_PER_METER };
 }
 
-function recordCourse(graphics: Graphics, arenaId: ArenaId): Course {
+function recordCourse(graphics: Graphics, arenaId: ArenaId): CourseArt {
   const arena = ARENAS[arenaId];
   const landscape = recordLandscape(graphics, ARENA_THEMES[arenaId], arena.environment.terrain);
   const markerShapes = createDistanceMarks(landscape.spans);

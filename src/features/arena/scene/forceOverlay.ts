@@ -1,6 +1,7 @@
 import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
 
 import { CHILD_COLORS } from '@/design-system/tokens/colors';
+import { DEGREES_PER_RADIAN } from '@/domain/math';
 import type { Point } from '@/domain/shapes';
 import { createFillPaint, createStrokePaint, parsePath } from '@/rendering/drawing/paths';
 import type { Graphics } from '@/rendering/graphics';
@@ -95,7 +96,7 @@ function drawArrow(
 
   canvas.save();
   canvas.translate(point[0], point[1]);
-  canvas.rotate((Math.atan2(force[1], force[0]) * 180) / Math.PI, 0, 0);
+  canvas.rotate(Math.atan2(force[1], force[0]) * DEGREES_PER_RADIAN, 0, 0);
   canvas.translate(forceType === 'ground' ? 0 : rimRadiusCm + lengthCm, 0);
   canvas.scale(scale, scale);
   for (const paint of [art.outlinePaint, art.arrowPaints[forceType]]) {

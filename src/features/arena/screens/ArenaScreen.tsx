@@ -1,7 +1,7 @@
 import { ScreenLayout } from '@/design-system';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRequiredRobot } from '@/hooks/useRequiredRobot';
-import type { RouteParams, ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/navigation/routes';
 
 import { ArenaView } from '../components/ArenaView';
 
@@ -9,13 +9,6 @@ export function ArenaScreen({ navigation, route }: ScreenProps<'Arena'>) {
   const { robotId, arenaId = 'flat', previousParts, shouldStart = false } = route.params;
   const robot = useRequiredRobot(robotId);
   const goBack = useGoBack();
-
-  function openBuilder(params: RouteParams['Builder']) {
-    // `replace` acts on the top of the stack, which is Robot Detail after a tap on Back.
-    if (navigation.isFocused()) {
-      navigation.replace('Builder', params);
-    }
-  }
 
   if (!robot) {
     return <ScreenLayout />;
@@ -29,7 +22,7 @@ export function ArenaScreen({ navigation, route }: ScreenProps<'Arena'>) {
       initialArenaId={arenaId}
       shouldStart={shouldStart}
       onBack={goBack}
-      onSwapPart={openBuilder}
+      onSwapPart={(params) => navigation.replace('Builder', params)}
       onOpenFreePlay={() => navigation.navigate('FreePlay', { robotId })}
     />
   );
