@@ -81,6 +81,10 @@ export const SCENARIOS: Scenario[] = [
     await holdButton(page, 'left');
     await advanceFreePlay(page, 3000);
   }),
+  createScenario('fallen', 'Wobble', async (page) => {
+    await selectGravity(page, 'heavy');
+    await pressButton(page, 'left', 4000);
+  }),
   createScenario('flight', 'Zoom', async (page) => {
     await pressButton(page, 'wind');
     await holdButton(page, 'lift');

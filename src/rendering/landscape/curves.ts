@@ -1,7 +1,9 @@
+import { clampValue } from '@/domain/math';
+
 /** Rises from 0 at `start` to 1 at `end` with zero slope at both, and is constant outside. */
 export function computeSmoothRamp(value: number, start: number, end: number): number {
   'worklet';
-  const fraction = Math.max(0, Math.min(1, (value - start) / (end - start)));
+  const fraction = clampValue((value - start) / (end - start), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
 

@@ -131,9 +131,9 @@ test('stays hidden while a dialog is open', async () => {
 });
 
 test.each([
-  { experience: 'a test result', robotCount: 1, lastTest: createTestResult() },
-  { experience: 'a second robot', robotCount: 2, lastTest: null },
-])('stays hidden for a child with $experience', async ({ robotCount, lastTest }) => {
+  { progress: 'a test result', robotCount: 1, lastTest: createTestResult() },
+  { progress: 'a second robot', robotCount: 2, lastTest: null },
+])('stays hidden for a child with $progress', async ({ robotCount, lastTest }) => {
   await renderProfile(robotCount, lastTest);
 
   await advanceTime(IDLE_TIMEOUT_MS);

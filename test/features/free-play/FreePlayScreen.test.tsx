@@ -16,6 +16,7 @@ import { getFrame, getSceneProps, getTorso, holdButton, renderFreePlay } from '.
 import { CLOUD_POINT, ROBOT_POINT } from './sessionFixtures';
 
 const INTRO = 'Steer me, or pick me up and throw me!';
+const FALLEN_HINT = 'Whoops! Tap me to help me up!';
 const INTRO_TIMEOUT_MS = 6250;
 
 function performAccessibilityAction(name: string, actionName: string) {
@@ -99,6 +100,14 @@ describe('the hold buttons', () => {
 
     expect(screen.getByText(expectedHint)).toBeVisible();
   });
+
+  test('highlight the wind button for a sail without wind', async () => {
+    await renderFreePlay({ parts: createLightBuild('legs-yacht') });
+
+    await holdButton('Go right');
+
+    expect(screen.getByTestId('attention-rings')).toBeOnTheScreen();
+  });
 });
 
 describe('a throw', () => {
@@ -117,7 +126,17 @@ describe('a throw', () => {
 
     await throwRobot();
 
-    expect(services.speech.spokenTexts).toContain('Whoops! Tap me to help me up!');
+    expect(services.speech.spokenTexts).toContain(FALLEN_HINT);
+  });
+
+  test('that topples the robot is explained again at an attempt to steer', async () => {
+    await renderFreePlay();
+    await throwRobot();
+    await pressButton('Earth', 'radio');
+
+    await holdButton('Go left');
+
+    expect(screen.getByText(FALLEN_HINT)).toBeVisible();
   });
 
   test('is undone by one tap on Get up', async () => {
@@ -138,6 +157,14 @@ test('picking the robot up hides the hint, which could cover it', async () => {
 
   await startManualTouch('playground', ROBOT_POINT);
   await advanceTime(100);
+
+  expect(screen.queryByText(INTRO)).toBeNull();
+});
+
+test('a jump hides the hint, which could cover the robot', async () => {
+  await renderFreePlay();
+
+  await holdButton('Jump');
 
   expect(screen.queryByText(INTRO)).toBeNull();
 });

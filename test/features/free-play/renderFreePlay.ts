@@ -31,6 +31,7 @@ export async function renderFreePlay({
     profiles: [profile],
     robots: [robot],
     route: { name: 'FreePlay', params: { robotId: robot.id } },
+    hasPreviousScreens: false,
   });
   const { top, right, bottom } = VIEWPORT.stage;
   const layout = {

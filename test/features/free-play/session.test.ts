@@ -3,7 +3,11 @@ import { SCENERY_ITEMS, findTouchedItem } from '@/features/free-play/scenery/sce
 import { readControlInput } from '@/features/free-play/session/controls';
 import { MAX_STEPS_PER_FRAME } from '@/features/free-play/session/fixedTimestep';
 import { cancelInput, pressControl, releaseControl } from '@/features/free-play/session/input';
-import { advanceSession, createSession, type Session } from '@/features/free-play/session/session';
+import {
+  advanceSession,
+  createSession,
+  type FreePlaySession,
+} from '@/features/free-play/session/session';
 
 import { dropRobot, toppleRobot } from '../../simulation/free-play/playgroundFixtures';
 import {
@@ -15,15 +19,15 @@ import {
   VIEWPORT,
 } from './sessionFixtures';
 
-function createWalkerSession(): Session {
+function createWalkerSession(): FreePlaySession {
   return createSession(SAMPLE_BUILDS.walker);
 }
 
-function getInput({ presses, freePlay }: Session) {
+function getInput({ presses, freePlay }: FreePlaySession) {
   return readControlInput(presses, freePlay.state.stepIndex);
 }
 
-function getRobotWindowPoint(session: Session) {
+function getRobotWindowPoint(session: FreePlaySession) {
   const { x, y } = session.freePlay.state.centerOfMass;
   return getWindowPoint(session, [100 * x, -100 * y]);
 }

@@ -1,7 +1,7 @@
 import type { Point } from '@/domain/shapes';
 import type { Cue } from '@/features/free-play/session/cues';
 import { handleSceneTouch, type TrackedTouch } from '@/features/free-play/session/input';
-import { advanceSession, type Session } from '@/features/free-play/session/session';
+import { advanceSession, type FreePlaySession } from '@/features/free-play/session/session';
 import { computeCamera } from '@/rendering/landscape/camera';
 
 export const VIEWPORT = {
@@ -17,18 +17,23 @@ export const CLOUD_POINT: Point = [170, 330];
 const FRAME_DURATION_MS = 50;
 
 /** Returns the cues of that time. */
-export function runSession(session: Session, durationMs: number): Cue[] {
+export function runSession(session: FreePlaySession, durationMs: number): Cue[] {
   return Array.from({ length: durationMs / FRAME_DURATION_MS }).flatMap(
     () => advanceSession(session, FRAME_DURATION_MS).cues,
   );
 }
 
-export function sendTouch(session: Session, phase: TrackedTouch['phase'], point: Point, id = 0) {
+export function sendTouch(
+  session: FreePlaySession,
+  phase: TrackedTouch['phase'],
+  point: Point,
+  id = 0,
+) {
   handleSceneTouch(session, VIEWPORT, { phase, id, point });
 }
 
 /** Converts scene coordinates to a window point. */
-export function getWindowPoint({ framing, frame }: Session, [x, y]: Point): Point {
+export function getWindowPoint({ framing, frame }: FreePlaySession, [x, y]: Point): Point {
   const { transform } = computeCamera(framing, frame.camera, VIEWPORT);
   return [transform.x + x * transform.scale, transform.y + y * transform.scale];
 }

@@ -2,6 +2,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaygroundPictogram } from '@/components/PlaygroundPictogram';
 import {
   HintCallout,
   IconBadge,
@@ -12,9 +13,8 @@ import {
 import type { Robot } from '@/domain/records';
 import { RobotThumbnail } from '@/rendering/robot/RobotThumbnail';
 
-import type { HintId } from '../hooks/useHint';
+import type { HintId } from '../hooks/useTimedHint';
 import { StandUpIcon } from './icons';
-import { Pictogram } from './Pictogram';
 
 const HAND_TO_PICTURE_RATIO = 0.62;
 
@@ -38,11 +38,11 @@ function HintPicture({ hintId, robot }: Props) {
     case 'fallen':
       return <IconBadge icon={StandUpIcon} tone="selected" diameter={size} />;
     case 'cannotJump':
-      return <Pictogram pictogramId="trampoline" size={size} />;
+      return <PlaygroundPictogram pictogramId="trampoline" size={size} />;
     case 'needsWind':
-      return <Pictogram pictogramId="right" size={size} />;
+      return <PlaygroundPictogram pictogramId="right" size={size} />;
     default:
-      return <Pictogram pictogramId={hintId} size={size} />;
+      return <PlaygroundPictogram pictogramId={hintId} size={size} />;
   }
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useWindowLayout } from '@/design-system';
+import { createActivationProps, useWindowLayout } from '@/design-system';
 import type { Bounds } from '@/rendering/bounds';
 import { SceneCanvas } from '@/rendering/SceneCanvas';
 
@@ -14,11 +14,11 @@ import { drawFreePlay } from '../scene/drawFreePlay';
 import type { FreePlayScene } from '../scene/freePlayScene';
 import type { Frame } from '../session/frame';
 import { handleSceneTouch, requestToss, tapRobot } from '../session/input';
-import type { Session } from '../session/session';
+import type { FreePlaySession } from '../session/session';
 
 type Props = {
   robotName: string;
-  session: Session;
+  session: FreePlaySession;
   scene: FreePlayScene;
   frame: SharedValue<Frame>;
   stage: Bounds;
@@ -41,6 +41,8 @@ export const FreePlayStage = memo(function FreePlayStage(props: Props) {
     [frame, scene, viewport],
   );
 
+  const activationProps = createActivationProps(() => tapRobot(session));
+
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     if (actionName === 'activate') {
       tapRobot(session);
@@ -55,13 +57,13 @@ export const FreePlayStage = memo(function FreePlayStage(props: Props) {
         accessible
         role="button"
         accessibilityLabel={t('robot', { name: robotName })}
+        {...activationProps}
         accessibilityActions={[
-          { name: 'activate' },
+          ...(activationProps.accessibilityActions ?? []),
           { name: 'throwLeft', label: t('throwLeft') },
           { name: 'throwRight', label: t('throwRight') },
         ]}
         onAccessibilityAction={handleAccessibilityAction}
-        onAccessibilityTap={() => tapRobot(session)}
         style={StyleSheet.absoluteFill}
       >
         <SceneCanvas drawScene={drawScene} inputs={[frame]} />

@@ -42,7 +42,13 @@ export function FreePlayView({ robot }: Props) {
       <ThemeScope theme="child">
         <ScreenHeader
           back={{ label: t('back'), onPress: goBack }}
-          trailing={<WindButton windId={conditions.windId} onSelect={actions.selectWind} />}
+          trailing={
+            <WindButton
+              windId={conditions.windId}
+              isHighlighted={hintId === 'needsWind'}
+              onSelect={actions.selectWind}
+            />
+          }
         >
           <GravityPicker selectedId={conditions.gravityId} onSelect={actions.selectGravity} />
         </ScreenHeader>

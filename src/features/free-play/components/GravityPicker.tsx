@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaygroundPictogram } from '@/components/PlaygroundPictogram';
 import { CHILD_COLORS, RADII, SHADOWS, SPACING, TapTarget, useWindowLayout } from '@/design-system';
 import { GRAVITY_IDS, type GravityId } from '@/simulation/free-play/conditions';
-
-import { Pictogram } from './Pictogram';
 
 const RING_WIDTH = 3;
 const RING_GAP = 2;
@@ -30,7 +29,7 @@ export function GravityPicker({ selectedId, onSelect }: Props) {
             gravityId === selectedId && styles.selectedOption,
           ]}
         >
-          <Pictogram pictogramId={gravityId} size={size - 2 * (RING_WIDTH + RING_GAP)} />
+          <PlaygroundPictogram pictogramId={gravityId} size={size - 2 * (RING_WIDTH + RING_GAP)} />
         </TapTarget>
       ))}
     </View>

@@ -7,6 +7,7 @@ import {
   AppText,
   AttentionRings,
   CHILD_COLORS,
+  createActivationProps,
   Icon,
   PressFeedbackContext,
   RADII,
@@ -23,7 +24,6 @@ import type { PressType } from '../session/controls';
 const PRESSED_SCALE = 0.88;
 const RIM_WIDTH = 4;
 const ICON_TO_HEIGHT_RATIO = { withLabel: 0.42, withoutLabel: 0.56 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 type Props = {
   testID: string;
@@ -79,10 +79,7 @@ export function HoldButton({
           accessible
           role="button"
           accessibilityLabel={label}
-          // TalkBack sends the `activate` action; VoiceOver calls `onAccessibilityTap`.
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={() => onPress('timed')}
-          onAccessibilityTap={() => onPress('timed')}
+          {...createActivationProps(() => onPress('timed'))}
           style={[styles.button, { backgroundColor: color }, scaleStyle]}
         >
           <Icon

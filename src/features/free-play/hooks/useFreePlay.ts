@@ -2,8 +2,8 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useScreenReaderAnnouncement } from '@/design-system';
 import type { Robot } from '@/domain/records';
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { SKIA_GRAPHICS } from '@/rendering/skiaGraphics';
 import { getLiftAction, getPropulsion } from '@/simulation/free-play/abilities';
 import {
@@ -20,7 +20,7 @@ import type { Cue } from '../session/cues';
 import { pressControl, releaseControl, setConditions } from '../session/input';
 import { createSession } from '../session/session';
 import { useCueFeedback } from './useCueFeedback';
-import { useHint, type HintId } from './useHint';
+import { useTimedHint, type HintId } from './useTimedHint';
 import { useSessionLoop } from './useSessionLoop';
 
 /** `robot.parts` must not change while the caller is mounted. */
@@ -29,7 +29,7 @@ export function useFreePlay(robot: Robot) {
   const isMotionReduced = useReducedMotion();
   const [session] = useState(() => createSession(robot.parts));
   const [conditions, setDisplayedConditions] = useState(DEFAULT_CONDITIONS);
-  const { hintId, showHint } = useHint();
+  const { hintId, setHintId } = useTimedHint();
   const playCue = useCueFeedback(robot);
   const hasExplainedFallRef = useRef(false);
 
@@ -37,9 +37,9 @@ export function useFreePlay(robot: Robot) {
     playCue(cue);
     if (cue === 'tumble' && !hasExplainedFallRef.current) {
       hasExplainedFallRef.current = true;
-      showHint('fallen');
+      setHintId('fallen');
     } else if (cue === 'pickUp' || cue === 'standUp') {
-      showHint(null);
+      setHintId(null);
     }
   }
 
@@ -60,6 +60,9 @@ export function useFreePlay(robot: Robot) {
     if (controlId === 'lift') {
       return liftAction === 'wiggle' && !isFallen ? 'cannotJump' : null;
     }
+    if (isFallen) {
+      return 'fallen';
+    }
     const propulsion = getPropulsion(skeleton);
     if (propulsion === 'sail' && conditions.windId === 'calm') {
       return 'needsWind';
@@ -70,8 +73,9 @@ export function useFreePlay(robot: Robot) {
   function startPress(controlId: ControlId, type: PressType): void {
     pressControl(session, controlId, type);
     const controlHintId = findControlHint(controlId);
-    if (controlHintId) {
-      showHint(controlHintId);
+    // A rising robot would pass behind an earlier hint.
+    if (controlHintId || controlId === 'lift') {
+      setHintId(controlHintId);
     }
   }
 
@@ -79,7 +83,7 @@ export function useFreePlay(robot: Robot) {
     const nextConditions = { ...session.freePlay.conditions, ...changes };
     setConditions(session, nextConditions);
     setDisplayedConditions(nextConditions);
-    showHint(changeHintId);
+    setHintId(changeHintId);
   }
 
   return {

@@ -8,13 +8,13 @@ import { getZoneIdAt, type ZoneId } from '@/simulation/free-play/playground';
 
 import type { Cue } from '../session/cues';
 import { cancelInput } from '../session/input';
-import { advanceSession, type Session } from '../session/session';
+import { advanceSession, type FreePlaySession } from '../session/session';
 
 /**
  * Advances `session` on the JS thread in every display frame while the screen is active. It assigns
  * a new object to `frame` each time, and renders only when `isFallen` or `zoneId` changes.
  */
-export function useSessionLoop(session: Session, onCue: (cue: Cue) => void) {
+export function useSessionLoop(session: FreePlaySession, onCue: (cue: Cue) => void) {
   const { audioPlayback } = useServices();
   const isActive = useIsScreenActive();
   const frame = useSharedValue(session.frame);

@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
+import { clampValue } from '@/domain/math';
 import { TIME_STEP_S } from '@/physics';
 import { STATIC_ART_STATE } from '@/rendering/drawing/artState';
 import type { Drawing } from '@/rendering/drawing/drawing';
@@ -59,7 +60,7 @@ function computeMatStrain({ lastBounce, timeS }: Frame): number {
     return 0;
   }
   const elapsedS = timeS - lastBounce.stepIndex * TIME_STEP_S;
-  const progress = Math.max(0, Math.min(1, elapsedS / MAT_VIBRATION_DURATION_S));
+  const progress = clampValue(elapsedS / MAT_VIBRATION_DURATION_S, 0, 1);
   const vibration = Math.cos(2 * Math.PI * MAT_VIBRATION_CYCLE_COUNT * progress);
   return MAT_STRAIN_PER_MPS * lastBounce.speedMps * vibration * (1 - progress) ** 2;
 }

@@ -5,7 +5,7 @@ import { removeParallax, type Landscape } from '@/rendering/landscape/recordLand
 import { recordRobotArt, type RobotArt } from '@/rendering/robot/robotArt';
 import type { Conditions } from '@/simulation/free-play/conditions';
 
-import type { Session } from '../session/session';
+import type { FreePlaySession } from '../session/session';
 import { getPlaygroundArt, type PlaygroundArt } from './playgroundArt';
 
 /** Holds only plain data and Skia objects, so a worklet can capture it. */
@@ -29,7 +29,7 @@ function removeWindLayers(landscape: Landscape): Landscape {
 
 export function recordFreePlayScene(
   graphics: Graphics,
-  { freePlay, framing }: Session,
+  { freePlay, framing }: FreePlaySession,
   { colorScheme, conditions, isMotionReduced }: Options,
 ): FreePlayScene {
   const { skeleton } = freePlay.state.robot;

@@ -22,11 +22,11 @@ import {
   groupShapes,
   placeShapes,
 } from '@/rendering/landscape/shapes/primitives';
+import { PLAYGROUND_COLORS } from '@/rendering/landscape/themes/playgroundColors';
 import type { GravityId } from '@/simulation/free-play/conditions';
 import { getZoneIdAt, type ZoneId } from '@/simulation/free-play/playground';
 
 import { LEAF, SPARKLE } from '../scenery/sceneryShapes';
-import { THEME_COLORS } from './themeColors';
 
 const STAR_COUNT = 90;
 
@@ -101,7 +101,7 @@ export function getSpanZoneId({ left, right }: GroundSpan): ZoneId {
 }
 
 export function createTheme(gravityId: GravityId): LandscapeTheme {
-  const placeStretched = (
+  const placeStretchedShapes = (
     shapes: LandscapeShape[],
     x: number,
     y: number,
@@ -114,13 +114,13 @@ export function createTheme(gravityId: GravityId): LandscapeTheme {
   });
 
   return {
-    colors: THEME_COLORS[gravityId],
+    colors: PLAYGROUND_COLORS[gravityId],
     sun: SKY_SHAPES[gravityId],
     farShapes: [
-      placeStretched(MOUNTAIN, -330, -30, 0.85),
-      placeStretched(MOUNTAIN, -125, -30, 1),
-      placeStretched(MOUNTAIN, 95, -30, 0.8),
-      placeStretched(MOUNTAIN, 310, -30, 1.05),
+      placeStretchedShapes(MOUNTAIN, -330, -30, 0.85),
+      placeStretchedShapes(MOUNTAIN, -125, -30, 1),
+      placeStretchedShapes(MOUNTAIN, 95, -30, 0.8),
+      placeStretchedShapes(MOUNTAIN, 310, -30, 1.05),
       createHill(-230, 380, 100, 'far'),
       createHill(40, 360, 92, 'far'),
       createHill(380, 380, 104, 'far'),
@@ -132,12 +132,12 @@ export function createTheme(gravityId: GravityId): LandscapeTheme {
       createHill(-400, 360, 56, 'near'),
       createHill(40, 400, 54, 'near'),
       createPlain(26, 'near'),
-      placeStretched(POPLAR, -370, -34, 0.9),
-      placeStretched(POPLAR, -335, -26, 0.7),
-      placeStretched(POPLAR, -215, -56, 0.8),
-      placeStretched(POPLAR, 108, -36, 0.75),
-      placeStretched(POPLAR, 290, -60, 0.7),
-      placeStretched(POPLAR, 325, -44, 0.95),
+      placeStretchedShapes(POPLAR, -370, -34, 0.9),
+      placeStretchedShapes(POPLAR, -335, -26, 0.7),
+      placeStretchedShapes(POPLAR, -215, -56, 0.8),
+      placeStretchedShapes(POPLAR, 108, -36, 0.75),
+      placeStretchedShapes(POPLAR, 290, -60, 0.7),
+      placeStretchedShapes(POPLAR, 325, -44, 0.95),
     ],
     windParticle: placeShapes([LEAF], 0, 0, 0.8),
     surfaceProps: [gravityId === 'moon' ? CRATER : GRASS_TUFT],

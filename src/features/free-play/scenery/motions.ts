@@ -2,7 +2,8 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
 
-export type Motion = 'still' | 'shake' | 'squash' | 'pop' | 'appear' | 'emerge' | 'toss' | 'fly';
+export type LayerMotion =
+  'still' | 'shake' | 'squash' | 'pop' | 'appear' | 'emerge' | 'toss' | 'fly';
 
 const WIND_LEAN_DEG = 9;
 
@@ -21,7 +22,7 @@ function computeEnvelope(progress: number): number {
 /** Transforms `canvas` for a layer at `progress` of its reaction. Distances are in centimeters. */
 export function applyMotion(
   canvas: SkCanvas,
-  motion: Motion,
+  motion: LayerMotion,
   progress: number,
   windLevel: number,
 ): void {

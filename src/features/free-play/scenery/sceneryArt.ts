@@ -2,29 +2,29 @@ import type { Drawing } from '@/rendering/drawing/drawing';
 import type { LandscapeShape } from '@/rendering/landscape/palette';
 import { createCircle } from '@/rendering/landscape/shapes/primitives';
 
-import type { Motion } from './motions';
+import type { LayerMotion } from './motions';
 import { DEFAULT_EMITTER, type Emitter } from './particles';
 import { CLOUD_HEIGHT_CM, type SceneryKind } from './sceneryItems';
 import * as shapes from './sceneryShapes';
 
 /** A drawing that moves about the point `y` below the item's origin. */
-type Layer = { drawing: Drawing; motion: Motion; y: number };
+type Layer = { drawing: Drawing; motion: LayerMotion; y: number };
 
-type ParticleEffect = { drawing: Drawing; emitter: Emitter };
+type ParticleArt = { drawing: Drawing; emitter: Emitter };
 
 /** Holds only plain data and Skia objects, so a worklet can capture it. */
 export type SceneryArt = {
-  kinds: Record<SceneryKind, { layers: Layer[]; particles: ParticleEffect }>;
-  sparkle: ParticleEffect;
+  kinds: Record<SceneryKind, { layers: Layer[]; particles: ParticleArt }>;
+  sparkle: ParticleArt;
 };
 
 export function recordSceneryArt(recordShapes: (shapes: LandscapeShape[]) => Drawing): SceneryArt {
-  const recordLayer = (layerShapes: LandscapeShape[], motion: Motion, y = 0): Layer => ({
+  const recordLayer = (layerShapes: LandscapeShape[], motion: LayerMotion, y = 0): Layer => ({
     drawing: recordShapes(layerShapes),
     motion,
     y,
   });
-  const recordEffect = (particle: LandscapeShape, emitter: Partial<Emitter>): ParticleEffect => ({
+  const recordEffect = (particle: LandscapeShape, emitter: Partial<Emitter>): ParticleArt => ({
     drawing: recordShapes([particle]),
     emitter: { ...DEFAULT_EMITTER, ...emitter },
   });

@@ -1,3 +1,4 @@
+import { clampValue } from '@/domain/math';
 import type { Point } from '@/domain/shapes';
 
 import { SCENERY_ITEMS, type SceneryItem, type SceneryKind } from './sceneryItems';
@@ -30,7 +31,7 @@ const MAX_SPARKLE_COUNT = 5;
 export function getReactionProgress(state: SceneryState, item: SceneryItem, timeS: number): number {
   'worklet';
   const elapsedS = timeS - (state.reactionTimesS[item.index] ?? -Infinity);
-  return Math.max(0, Math.min(1, elapsedS / REACTION_DURATIONS_S[item.kind]));
+  return clampValue(elapsedS / REACTION_DURATIONS_S[item.kind], 0, 1);
 }
 
 /** A restart would make a flying bird or falling leaves jump back. */

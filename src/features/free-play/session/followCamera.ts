@@ -6,7 +6,7 @@ import { computeSmoothRamp } from '@/rendering/landscape/curves';
 import { getGroundHeight } from '@/simulation/environment/terrainProfile';
 import type { FreePlay } from '@/simulation/free-play/freePlay';
 import { PLAYGROUND_TERRAIN, WORLD_BOUNDS } from '@/simulation/free-play/playground';
-import { interpolate } from '@/simulation/interpolation';
+import { interpolateLinearly } from '@/simulation/interpolation';
 
 /** Shows the fan and the trampoline from the start, and the sky up to the rain cloud. */
 const MIN_VIEW_WIDTH_CM = 370;
@@ -32,7 +32,7 @@ export function computeFreePlayFraming({ top }: Bounds): Framing {
 }
 
 function approachValue(value: number, target: number, rate: number): number {
-  return interpolate(value, target, rate * TIME_STEP_S);
+  return interpolateLinearly(value, target, rate * TIME_STEP_S);
 }
 
 function panCamera(camera: CameraTarget, x: number, robotTopY: number): CameraTarget {

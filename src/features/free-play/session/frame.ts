@@ -15,7 +15,7 @@ import {
 import { WIND_SPEEDS_MPS } from '@/simulation/free-play/conditions';
 import { hasFallen, type FreePlay } from '@/simulation/free-play/freePlay';
 import type { Bounce } from '@/simulation/free-play/trampoline';
-import { interpolate } from '@/simulation/interpolation';
+import { interpolateLinearly } from '@/simulation/interpolation';
 
 import type { SceneryState } from '../scenery/sceneryState';
 
@@ -46,15 +46,18 @@ type Drivers = Readonly<typeof INITIAL_DRIVERS>;
 export function advanceDrivers(drivers: Drivers, freePlay: FreePlay, pose: Pose): Drivers {
   const { robot, forces, environment, throttle, windSpeedMps } = freePlay.state;
   const weightN = robot.massKg * environment.gravityMps2;
-  const downwashLevel = computeDownwashLevel(robot.skeleton, forces.thrust, weightN);
-  const power = forces.thrust > 0 ? 1 : Math.abs(throttle);
+  const downwashLevel = computeDownwashLevel(robot.skeleton, forces.thrustN, weightN);
+  const power = forces.thrustN > 0 ? 1 : Math.abs(throttle);
   const windDirection = Math.sign(WIND_SPEEDS_MPS[freePlay.conditions.windId]);
   return {
     travelM: computeTravelM(robot.skeleton, pose),
     windDistanceM: drivers.windDistanceM + windSpeedMps * TIME_STEP_S,
     poweredTimeS: drivers.poweredTimeS + power * TIME_STEP_S,
     windLevel: approachLevel(drivers.windLevel, windDirection),
-    thrustLevel: approachLevel(drivers.thrustLevel, forces.forwardThrust === 0 ? downwashLevel : 1),
+    thrustLevel: approachLevel(
+      drivers.thrustLevel,
+      forces.forwardThrustN === 0 ? downwashLevel : 1,
+    ),
     downwashLevel: approachLevel(drivers.downwashLevel, downwashLevel),
     fallenLevel: approachLevel(drivers.fallenLevel, Number(hasFallen(freePlay))),
   };
@@ -64,12 +67,12 @@ export function advanceDrivers(drivers: Drivers, freePlay: FreePlay, pose: Pose)
 export function interpolateFrames(rig: Rig, from: Frame, to: Frame, fraction: number): Frame {
   return {
     ...to,
-    timeS: interpolate(from.timeS, to.timeS, fraction),
+    timeS: interpolateLinearly(from.timeS, to.timeS, fraction),
     pose: interpolatePoses(rig, from.pose, to.pose, fraction),
     camera: {
-      centerX: interpolate(from.camera.centerX, to.camera.centerX, fraction),
-      groundY: interpolate(from.camera.groundY, to.camera.groundY, fraction),
-      robotTopY: interpolate(from.camera.robotTopY, to.camera.robotTopY, fraction),
+      centerX: interpolateLinearly(from.camera.centerX, to.camera.centerX, fraction),
+      groundY: interpolateLinearly(from.camera.groundY, to.camera.groundY, fraction),
+      robotTopY: interpolateLinearly(from.camera.robotTopY, to.camera.robotTopY, fraction),
     },
   };
 }

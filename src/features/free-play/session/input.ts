@@ -9,7 +9,7 @@ import { hasFallen } from '@/simulation/free-play/freePlay';
 import { findTouchedItem } from '../scenery/sceneryItems';
 import { addSparkle } from '../scenery/sceneryState';
 import { addPress, releasePress, type ControlId, type PressType } from './controls';
-import { convertToWorld, getScenePoint, triggerReaction, type Session } from './session';
+import { convertToWorld, getScenePoint, triggerReaction, type FreePlaySession } from './session';
 
 /** `point` is in window coordinates. */
 export type TrackedTouch = { phase: 'down' | 'move' | 'up' | 'cancel'; id: number; point: Point };
@@ -18,23 +18,23 @@ const ROBOT_TOUCH_MARGIN_CM = 14;
 /** Points that a finger may slide during a tap. */
 const MAX_TAP_DISTANCE = 14;
 
-export function setConditions(session: Session, conditions: Conditions): void {
+export function setConditions(session: FreePlaySession, conditions: Conditions): void {
   session.freePlay.conditions = conditions;
 }
 
-function requestStandUp(session: Session): void {
+function requestStandUp(session: FreePlaySession): void {
   standRobotUp(session.freePlay);
   session.pendingCues.push('standUp');
 }
 
 /** A `direction` of 0 is straight up. */
-export function requestToss(session: Session, direction: number): void {
+export function requestToss(session: FreePlaySession, direction: number): void {
   tossRobot(session.freePlay, direction);
   session.pendingCues.push('toss');
 }
 
 /** Stands a robot up if it has lost its balance, and tosses it otherwise. */
-export function tapRobot(session: Session): void {
+export function tapRobot(session: FreePlaySession): void {
   if (session.freePlay.state.hasLostBalance) {
     requestStandUp(session);
   } else {
@@ -43,7 +43,11 @@ export function tapRobot(session: Session): void {
 }
 
 /** While the robot is down, the lift control stands it up instead. */
-export function pressControl(session: Session, controlId: ControlId, type: PressType): void {
+export function pressControl(
+  session: FreePlaySession,
+  controlId: ControlId,
+  type: PressType,
+): void {
   const { freePlay, presses } = session;
   if (controlId === 'lift' && hasFallen(freePlay)) {
     requestStandUp(session);
@@ -52,16 +56,20 @@ export function pressControl(session: Session, controlId: ControlId, type: Press
   }
 }
 
-export function releaseControl(session: Session, controlId: ControlId): void {
+export function releaseControl(session: FreePlaySession, controlId: ControlId): void {
   session.presses = releasePress(session.presses, controlId);
 }
 
-function isOnRobot({ rig, frame }: Session, [x, y]: Point): boolean {
+function isOnRobot({ rig, frame }: FreePlaySession, [x, y]: Point): boolean {
   const bounds = expandBounds(computeColliderBounds(rig, frame.pose), ROBOT_TOUCH_MARGIN_CM);
   return x >= bounds.left && x <= bounds.right && y >= bounds.top && y <= bounds.bottom;
 }
 
-function startTouch(session: Session, viewport: Viewport, { id, point }: TrackedTouch): void {
+function startTouch(
+  session: FreePlaySession,
+  viewport: Viewport,
+  { id, point }: TrackedTouch,
+): void {
   const scenePoint = getScenePoint(session, viewport, point);
   if (session.drag === null && isOnRobot(session, scenePoint)) {
     session.drag = { touchId: id, viewport, startPoint: point, point, isTap: true };
@@ -78,7 +86,7 @@ function startTouch(session: Session, viewport: Viewport, { id, point }: Tracked
   }
 }
 
-function endDrag(session: Session, isCancelled: boolean): void {
+function endDrag(session: FreePlaySession, isCancelled: boolean): void {
   if (session.drag === null) {
     return;
   }
@@ -96,7 +104,11 @@ function endDrag(session: Session, isCancelled: boolean): void {
 }
 
 /** One touch at a time holds the robot. Any others reach the scenery. */
-export function handleSceneTouch(session: Session, viewport: Viewport, touch: TrackedTouch): void {
+export function handleSceneTouch(
+  session: FreePlaySession,
+  viewport: Viewport,
+  touch: TrackedTouch,
+): void {
   const { drag } = session;
   const { phase, id, point } = touch;
   if (phase === 'down') {
@@ -111,7 +123,7 @@ export function handleSceneTouch(session: Session, viewport: Viewport, touch: Tr
 }
 
 /** Call it on a pause, because a touch that ends during one may never be reported. */
-export function cancelInput(session: Session): void {
+export function cancelInput(session: FreePlaySession): void {
   session.presses = [];
   endDrag(session, true);
 }

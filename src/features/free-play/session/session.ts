@@ -44,7 +44,7 @@ type Drag = {
 };
 
 /** One visit to free play: the simulation, the input and the picture. It lives on the JS thread. */
-export type Session = {
+export type FreePlaySession = {
   readonly freePlay: FreePlay;
   readonly rig: Rig;
   readonly framing: Framing;
@@ -61,7 +61,7 @@ export type Session = {
   readonly pendingCues: Cue[];
 };
 
-export function createSession(parts: readonly PartPlacement[]): Session {
+export function createSession(parts: readonly PartPlacement[]): FreePlaySession {
   const freePlay = createFreePlay(parts);
   const rig = buildRig(freePlay.state.robot.skeleton);
   const pose = readPose(freePlay.state.robot);
@@ -94,7 +94,7 @@ export function createSession(parts: readonly PartPlacement[]): Session {
 
 /** Converts a window point to scene coordinates: centimeters, y down. */
 export function getScenePoint(
-  { framing, frame }: Session,
+  { framing, frame }: FreePlaySession,
   viewport: Viewport,
   [x, y]: Point,
 ): Point {
@@ -107,7 +107,7 @@ export function convertToWorld([x, y]: Point): Vector {
   return { x: x / CENTIMETERS_PER_METER, y: -y / CENTIMETERS_PER_METER };
 }
 
-export function triggerReaction(session: Session, item: SceneryItem): void {
+export function triggerReaction(session: FreePlaySession, item: SceneryItem): void {
   const { scenery, frame } = session;
   if (canReact(scenery, item, frame.timeS)) {
     session.scenery = startReaction(scenery, item, frame.timeS);
@@ -115,7 +115,7 @@ export function triggerReaction(session: Session, item: SceneryItem): void {
   }
 }
 
-function updateOverlappedItem(session: Session): void {
+function updateOverlappedItem(session: FreePlaySession): void {
   const { state, standingHeightM } = session.freePlay;
   const item = findOverlappedItem(state.centerOfMass, standingHeightM);
   if (item && item !== session.overlappedItem) {
@@ -124,7 +124,7 @@ function updateOverlappedItem(session: Session): void {
   session.overlappedItem = item;
 }
 
-function advanceCamera({ frame, framing, drag, freePlay }: Session): CameraTarget {
+function advanceCamera({ frame, framing, drag, freePlay }: FreePlaySession): CameraTarget {
   if (drag === null) {
     return followRobot(frame.camera, framing, freePlay);
   }
@@ -133,7 +133,7 @@ function advanceCamera({ frame, framing, drag, freePlay }: Session): CameraTarge
   return drag.isTap ? frame.camera : followDrag(frame.camera, framing, stagePosition);
 }
 
-function stepSession(session: Session): void {
+function stepSession(session: FreePlaySession): void {
   const { freePlay, frame, drag } = session;
   const { state, grab } = freePlay;
   if (drag && grab) {
@@ -164,7 +164,10 @@ function stepSession(session: Session): void {
 }
 
 /** Runs the steps that `elapsedMs` makes due. Returns the frame to draw and the cues to play. */
-export function advanceSession(session: Session, elapsedMs: number): { frame: Frame; cues: Cue[] } {
+export function advanceSession(
+  session: FreePlaySession,
+  elapsedMs: number,
+): { frame: Frame; cues: Cue[] } {
   const { stepCount, remainder } = accumulateSteps(session.stepRemainder, elapsedMs);
   session.stepRemainder = remainder;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {

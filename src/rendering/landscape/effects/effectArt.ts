@@ -11,7 +11,7 @@ import { createCircle, createRect, createRoundedPath, createStroke } from '../sh
 /** Every particle is recorded about its origin with this radius. */
 export const PARTICLE_RADIUS_CM = 10;
 
-const CONFETTI_COLORS = ['coral', 'yellow', 'mint', 'blueShade', 'violet', 'pink'] as const;
+const CONFETTI_ROLES = ['coral', 'yellow', 'mint', 'blueShade', 'violet', 'pink'] as const;
 const STAR_PATH = 'M0-9L2.6-3.4L8.6-2.8L4.2 1.5L5.3 7.4L0 4.5L-5.3 7.4L-4.2 1.5L-8.6-2.8L-2.6-3.4Z';
 
 export type EffectArt = {
@@ -38,7 +38,7 @@ export function recordEffectArt(graphics: Graphics, palette: LandscapePalette): 
       createRoundedPath(STAR_PATH, 'yellow', 1),
     ),
     shadow: recordShapes({ ...createCircle(0, 0, PARTICLE_RADIUS_CM, 'ink'), opacity: 0.2 }),
-    confetti: CONFETTI_COLORS.map((color) => recordShapes(createRect([-10, -6, 20, 12], color, 3))),
+    confetti: CONFETTI_ROLES.map((color) => recordShapes(createRect([-10, -6, 20, 12], color, 3))),
     intersectOperation: graphics.ClipOp.Intersect,
   };
 }

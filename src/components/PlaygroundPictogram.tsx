@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { COMMON_COLORS } from '@/rendering/landscape/palette';
+import { PLAYGROUND_COLORS } from '@/rendering/landscape/themes/playgroundColors';
 import type { GravityId, WindId } from '@/simulation/free-play/conditions';
 
-import { THEME_COLORS } from '../scene/themeColors';
-
 const { blue, blueShade, coral, ink, mint, white, yellow, yellowShade } = COMMON_COLORS;
-const { moon, heavy } = THEME_COLORS;
+const { moon, heavy } = PLAYGROUND_COLORS;
 
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
@@ -94,7 +93,8 @@ const SHAPES: Record<GravityId | WindId | 'trampoline', ReactNode> = {
 
 type Props = { pictogramId: keyof typeof SHAPES; size: number };
 
-export function Pictogram({ pictogramId, size }: Props) {
+/** A gravity, a wind or the trampoline of free play. */
+export function PlaygroundPictogram({ pictogramId, size }: Props) {
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48">
       {SHAPES[pictogramId]}

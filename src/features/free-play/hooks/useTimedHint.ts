@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
+import { useScreenReaderAnnouncement } from '@/design-system';
 import { useSpokenPrompt } from '@/hooks/useSpokenPrompt';
 import type { GravityId, WindId } from '@/simulation/free-play/conditions';
 
@@ -15,9 +15,9 @@ const INSTRUCTION_DURATION_MS = 6000;
 const COMMENT_DURATION_MS = 3500;
 
 /** Shows and speaks one hint at a time, beginning with the introduction. */
-export function useHint() {
+export function useTimedHint() {
   const { t } = useTranslation('freePlay');
-  const [hintId, showHint] = useState<HintId | null>('intro');
+  const [hintId, setHintId] = useState<HintId | null>('intro');
   const message = hintId && t(`hints.${hintId}`);
   useSpokenPrompt(message);
   useScreenReaderAnnouncement(message);
@@ -26,10 +26,10 @@ export function useHint() {
     if (hintId !== null) {
       const isInstruction = INSTRUCTION_IDS.some((id) => id === hintId);
       const durationMs = isInstruction ? INSTRUCTION_DURATION_MS : COMMENT_DURATION_MS;
-      const timeoutId = setTimeout(() => showHint(null), durationMs);
+      const timeoutId = setTimeout(() => setHintId(null), durationMs);
       return () => clearTimeout(timeoutId);
     }
   }, [hintId]);
 
-  return { hintId, showHint };
+  return { hintId, setHintId };
 }

@@ -1,8 +1,9 @@
-import type { ThemeColors } from '@/rendering/landscape/palette';
 import type { GravityId } from '@/simulation/free-play/conditions';
 
+import type { ThemeColors } from '../palette';
+
 /** A starry night, an autumn day, and the dusk of a giant planet. */
-export const THEME_COLORS: Record<GravityId, ThemeColors> = {
+export const PLAYGROUND_COLORS: Record<GravityId, ThemeColors> = {
   moon: {
     skyTop: '#221A4A',
     skyMiddle: '#3D3080',
