@@ -95,6 +95,12 @@ test.each(['legs-spring', 'legs-ball'])('a light robot hops higher on %s', (legs
   expect(measureTakeoffSpeed('torso-egg')).toBeGreaterThan(measureTakeoffSpeed('torso-safe'));
 });
 
+test('a runner is airborne for over a fifth of its run', () => {
+  const { samples } = runArenaTest(SAMPLE_BUILDS.runner, 'flat');
+
+  expect(samples.filter(({ isAirborne }) => isAirborne).length).toBeGreaterThan(samples.length / 5);
+});
+
 test('a heavy head tips a runner', () => {
   expect(runArenaTest(SAMPLE_BUILDS.topHeavy, 'flat').outcome.tipped).toBe(true);
 });
