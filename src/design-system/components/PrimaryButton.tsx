@@ -65,7 +65,9 @@ export function PrimaryButton({
           <AppText
             variant={isParentTheme ? 'bodyStrong' : 'heading'}
             isCentered
-            numberOfLines={2}
+            // A single word shrinks, because a second line would break it between two letters.
+            numberOfLines={label.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
             style={[styles.label, { color: contentColor }]}
           >
             {label}
