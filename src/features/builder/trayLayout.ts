@@ -47,15 +47,15 @@ export function computeTrayLayout(options: TrayOptions): TrayLayout {
 
   const trayLength = isVertical ? safeArea.bottom - safeArea.top : safeArea.right - safeArea.left;
   const listLength = trayLength - padding;
-  const minTileLength = sizes.trayTile + (isVertical ? LABEL_HEIGHT : 0);
   const wholeLineCount = Math.floor(
-    (listLength - PARTIAL_TILE_FRACTION * minTileLength) / (minTileLength + gap),
+    (listLength - PARTIAL_TILE_FRACTION * sizes.trayTile) / (sizes.trayTile + gap),
   );
   const tileLength = Math.floor(
     (listLength - wholeLineCount * gap) / (wholeLineCount + PARTIAL_TILE_FRACTION),
   );
   const tileHeight = isVertical ? tileLength : tileLength + labelHeight;
-  const pictureHeight = isVertical ? sizes.trayTile : tileLength;
+  // A column of the side tray is about `sizes.trayTile` wide.
+  const pictureSize = isVertical ? Math.min(sizes.trayTile, tileLength - labelHeight) : tileLength;
 
   return {
     isVertical,
@@ -67,7 +67,7 @@ export function computeTrayLayout(options: TrayOptions): TrayLayout {
     tabThickness,
     tileLength,
     tileHeight,
-    thumbnailSize: pictureHeight - 2 * SPACING.sm,
+    thumbnailSize: pictureSize - 2 * SPACING.sm,
     tilesPerLine: isVertical ? SIDE_TRAY_COLUMN_COUNT : 1,
     visibleLineCount: wholeLineCount + 1,
   };

@@ -1,16 +1,14 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { SceneCanvas } from '@/rendering/SceneCanvas';
-
 import { advanceTime, uninstallFakeFrameClock } from '../../support/fakeFrameClock';
+import { getSceneProps } from '../../support/sceneCanvas';
 import { pressAndroidBackButton, pressButton, setWindowSize } from '../../support/userActions';
 import { getScrubber, renderReplay, startScrubbing } from './replayActions';
 
 /** Returns the time of the run that the canvas draws. */
 function getDrawnTimeS(): number {
-  const canvas = within(screen.getByTestId('ArenaScreen')).UNSAFE_getByType(SceneCanvas);
-  const [playback, timeS] = canvas.props.inputs;
+  const [playback, timeS] = getSceneProps('ArenaScreen').inputs;
   return timeS.get() - playback.get().startTimeS;
 }
 

@@ -75,11 +75,14 @@ test.each([
 test.each([
   { side: 'weight', savedParts: walker, label: /nothing lifts/, expectedAngle: /^-\d/ },
   { side: 'lift', savedParts: flyer, label: /enough lift to fly/, expectedAngle: /^[1-9]/ },
-])('the seesaw tips to $side', async ({ savedParts, label, expectedAngle }) => {
-  await renderBuilderOnly({ savedParts });
+])(
+  'the thrust-to-weight indicator tilts to $side',
+  async ({ savedParts, label, expectedAngle }) => {
+    await renderBuilderOnly({ savedParts });
 
-  expect(screen.getByRole('img', { name: label })).toBeOnTheScreen();
-  expect(getAnimatedStyle(screen.getByTestId('balance-beam'))).toMatchObject({
-    transform: [{ rotate: expect.stringMatching(expectedAngle) }],
-  });
-});
+    expect(screen.getByRole('img', { name: label })).toBeOnTheScreen();
+    expect(getAnimatedStyle(screen.getByTestId('balance-beam'))).toMatchObject({
+      transform: [{ rotate: expect.stringMatching(expectedAngle) }],
+    });
+  },
+);

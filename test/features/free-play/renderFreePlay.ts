@@ -1,16 +1,16 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getBodyTransform } from '@/domain/poses/pose';
 import type { ReadingMode } from '@/domain/records';
 import { SAMPLE_BUILDS } from '@/domain/sampleBuilds';
 import type { PartPlacement } from '@/domain/slots';
 import type { Frame } from '@/features/free-play/session/frame';
-import { SceneCanvas } from '@/rendering/SceneCanvas';
 
 import { installFakeFrameClock } from '../../support/fakeFrameClock';
 import { startManualTouch } from '../../support/manualGesture';
 import { createTestProfile, createTestRobot } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
+import { getSceneProps } from '../../support/sceneCanvas';
 import { TEST_INSETS } from '../../support/testInsets';
 import { VIEWPORT } from './sessionFixtures';
 
@@ -47,12 +47,8 @@ export async function renderFreePlay({
   return { ...app, robot };
 }
 
-export function getSceneProps() {
-  return within(screen.getByTestId('FreePlayScreen')).UNSAFE_getByType(SceneCanvas).props;
-}
-
 export function getFrame(): Frame {
-  return getSceneProps().inputs[0].get();
+  return getSceneProps('FreePlayScreen').inputs[0].get();
 }
 
 export function getTorso() {

@@ -21,7 +21,7 @@ import {
 import { FORCE_TYPES, type ForceType } from '../playback/forceTracks';
 import { CENTER_MARKER_PATH, CENTER_MARKER_RADIUS_CM, FORCE_COLORS } from '../scene/forceOverlay';
 
-/** Weight and lift have the icons of the Builder's seesaw. `angleDeg` is the usual direction. */
+/** Weight and lift have the icons of `ThrustToWeightIndicator`. `angleDeg` is the usual direction. */
 const FORCE_SYMBOLS: Record<ForceType, { icon: IconComponent; angleDeg: number }> = {
   weight: { icon: Weight, angleDeg: 90 },
   lift: { icon: Feather, angleDeg: -90 },

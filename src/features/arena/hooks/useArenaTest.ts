@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useReducer, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { DURATIONS_MS } from '@/design-system';
 import type { ArenaId, Robot } from '@/domain/records';
 import { hasSameParts } from '@/domain/robotRules';
 import type { PartPlacement } from '@/domain/slots';
@@ -19,8 +20,6 @@ import { usePlayback } from './usePlayback';
 import { useReplayClock } from './useReplayClock';
 
 export const COUNTDOWN_TICK_MS = 750;
-/** The scene picker can replace Retry, where the second tap of a double tap would cancel the test. */
-const PICKER_GUARD_DURATION_MS = 500;
 
 export type ArenaTestOptions = {
   robot: Robot;
@@ -103,7 +102,8 @@ export function useArenaTest({
   }
 
   function selectArena(selectedId: ArenaId) {
-    if (performance.now() - startTimeMsRef.current >= PICKER_GUARD_DURATION_MS) {
+    // The picker can replace Retry, where the second tap of a double tap would cancel the test.
+    if (performance.now() - startTimeMsRef.current >= DURATIONS_MS.doubleTapTimeout) {
       dispatch({ type: 'selectArena', arenaId: selectedId });
     }
   }
