@@ -29,7 +29,12 @@ export function NameButton({ name, onPress, style }: Props) {
     <TapTarget
       accessibilityLabel={t('rename.open', { name })}
       onPress={onPress}
-      style={[styles.pill, { minHeight: sizes.control }, style]}
+      style={[
+        styles.pill,
+        !isSingleLine && styles.twoLinePill,
+        { minHeight: sizes.control },
+        style,
+      ]}
     >
       <AppText
         variant={isSingleLine ? 'heading' : 'bodyStrong'}
@@ -57,5 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: CHILD_COLORS.surface,
     boxShadow: SHADOWS.control,
   },
+  twoLinePill: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   name: { flexShrink: 1 },
 });
