@@ -107,7 +107,7 @@ const useStyles = createScaledStyles({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: 290,
+    maxWidth: 304,
     minHeight: 50,
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.md + SPACING.xxs,

@@ -84,6 +84,6 @@ export function SignInCodeScreen({ signIn }: Props) {
 const useStyles = createScaledStyles({
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.xxl },
   form: { flex: 1, justifyContent: 'center', gap: SPACING.xs, paddingLeft: SPACING.sm },
-  feedback: { minHeight: 48, justifyContent: 'center' },
+  feedback: { minHeight: 56, justifyContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });
