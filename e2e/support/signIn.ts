@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import { TEST_LOGIN_CODE } from '../../dev/testLogin';
 import { tapButton } from './touch';
 
-export async function submitEmail(page: Page, email: string): Promise<void> {
+async function submitEmail(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
   await tapButton(page, 'Send code');
 }
 
-export function submitCode(page: Page, code = TEST_LOGIN_CODE): Promise<void> {
+function submitCode(page: Page, code = TEST_LOGIN_CODE): Promise<void> {
   return page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
 }
 

@@ -12,7 +12,7 @@ type PlaybackState = {
   activeMusicId: MusicId | null;
 };
 
-export type FakeAudioPlayback = AudioPlayback & {
+type FakeAudioPlayback = AudioPlayback & {
   state: PlaybackState;
   /** Ends the current voice, as reaching the end of its file does. */
   finishVoice(): void;

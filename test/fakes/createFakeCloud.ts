@@ -11,9 +11,9 @@ import {
 import { createFakeSignInCodes } from './cloud/createFakeSignInCodes';
 import { generateTestId } from './createFakeIdGenerator';
 
-export type FakeCloudApi = CloudApi & ConnectionControls;
+type FakeCloudApi = CloudApi & ConnectionControls;
 
-export type FakeCloud = {
+type FakeCloud = {
   /** Returns the client of one device, with faults and a request log of its own. */
   createApi(): FakeCloudApi;
   /** Creates a session without a code or a request. */

@@ -1,7 +1,7 @@
 import { assertRelativePath } from '@/services/files/assertRelativePath';
 import type { FileStore } from '@/services/files/FileStore';
 
-export type FakeFileStore = FileStore & {
+type FakeFileStore = FileStore & {
   /** The paths of all stored files, sorted. */
   listPaths(): string[];
   /** Makes every write and copy reject with `error`, as on a full disk. `null` ends that. */

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { FocusEngine } from '../../tv/services/FocusEngine';
 
-export type FakeFocusEngine = FocusEngine & {
+type FakeFocusEngine = FocusEngine & {
   /** The accessibility label of each control that requested the focus, oldest first. */
   requestedLabels: string[];
 };

@@ -1,6 +1,6 @@
 import type { HapticPattern, Haptics } from '@/services/haptics/Haptics';
 
-export type FakeHaptics = Haptics & { playedPatterns: HapticPattern[] };
+type FakeHaptics = Haptics & { playedPatterns: HapticPattern[] };
 
 export function createFakeHaptics(): FakeHaptics {
   const playedPatterns: HapticPattern[] = [];

@@ -13,7 +13,7 @@ type MicrophoneState = {
   openSettingsCount: number;
 };
 
-export type FakeMicrophone = Microphone & {
+type FakeMicrophone = Microphone & {
   state: MicrophoneState;
   emitLevel(level: number): void;
   /** Ends the capture without `stop`, as the duration limit or an interruption does. */

@@ -1,6 +1,6 @@
 import type { NetworkMonitor } from '@/services/network/NetworkMonitor';
 
-export type FakeNetworkMonitor = NetworkMonitor & { setConnected(isConnected: boolean): void };
+type FakeNetworkMonitor = NetworkMonitor & { setConnected(isConnected: boolean): void };
 
 export function createFakeNetworkMonitor(): FakeNetworkMonitor {
   const listeners = new Set<(isConnected: boolean) => void>();

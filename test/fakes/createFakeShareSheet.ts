@@ -1,6 +1,6 @@
 import type { ShareSheet } from '@/services/sharing/ShareSheet';
 
-export type FakeShareSheet = ShareSheet & {
+type FakeShareSheet = ShareSheet & {
   sharedUris: string[];
   /** Resolves the open sheet's promise, as sending or cancelling does. */
   closeSheet(): void;

@@ -1,6 +1,6 @@
 import type { Speech } from '@/services/speech/Speech';
 
-export type FakeSpeech = Speech & {
+type FakeSpeech = Speech & {
   spokenTexts: string[];
   /** The latest text, or null once it has been stopped. */
   getActiveText(): string | null;

@@ -6,7 +6,7 @@ import { createPauseControl } from './createPauseControl';
 
 type CaptureFault = 'failed' | 'blank';
 
-export type FakeStickerCapture = StickerCapture & {
+type FakeStickerCapture = StickerCapture & {
   /** `blank` resolves with a transparent image, as iOS can. `null` ends the fault. */
   setFault(fault: CaptureFault | null): void;
   /** Delays every capture until the returned function is called. */

@@ -29,7 +29,7 @@ type RenderAppOptions = LaunchOptions & {
   sounds?: Sound[];
 };
 
-export type RenderedApp = {
+type RenderedApp = {
   services: FakeServices;
   stores: Stores;
   /** Unmounts the app and launches it with new stores on the same storage and files. */
