@@ -1,6 +1,7 @@
 export { ActionTile } from './components/ActionTile';
 export { AttentionRings } from './components/AttentionRings';
 export { BottomPanel } from './components/BottomPanel';
+export { ChipButton } from './components/ChipButton';
 export { ConfirmDialog } from './components/ConfirmDialog';
 export { HintCallout } from './components/HintCallout';
 export { IconBadge } from './components/IconBadge';
@@ -8,6 +9,7 @@ export { IconButton } from './components/IconButton';
 export { ModalOverlay } from './components/ModalOverlay';
 export { OverlayHost, useModalRegistration } from './components/OverlayHost';
 export { PrimaryButton } from './components/PrimaryButton';
+export { RoundButton } from './components/RoundButton';
 export { ScreenHeader } from './components/ScreenHeader';
 export { ScreenLayout } from './components/ScreenLayout';
 export { ScrollContent } from './components/ScrollContent';

@@ -16,7 +16,10 @@ const DEFAULT_PRESSED_SCALE = 0.92;
 /** In points. A pressed control shrinks away from a finger on its edge, which would cancel the tap. */
 const HIT_SLOP = 4;
 
-type Props = Pick<ViewProps, 'role' | 'style' | 'testID' | 'onLayout' | 'accessibilityHint'> & {
+export type TapTargetProps = Pick<
+  ViewProps,
+  'role' | 'style' | 'testID' | 'onLayout' | 'accessibilityHint'
+> & {
   accessibilityLabel: string;
   onPress: () => void;
   isDisabled?: boolean;
@@ -46,7 +49,7 @@ export function TapTarget({
   pressedScale = DEFAULT_PRESSED_SCALE,
   style,
   ...viewProps
-}: Props) {
+}: TapTargetProps) {
   const feedback = use(PressFeedbackContext);
   const canPress = use(PressGuardContext);
   const theme = useThemeId();

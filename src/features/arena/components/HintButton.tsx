@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { HintRobotFace } from '@/components/HintRobotFace';
 import {
   AppText,
-  AttentionRings,
   CHILD_COLORS,
   RADII,
+  RoundButton,
   SHADOWS,
   SPACING,
-  TapTarget,
   useWindowLayout,
 } from '@/design-system';
 
@@ -21,31 +20,26 @@ export function HintButton({ isRequested, onPress }: Props) {
   const { largeControl: diameter, icon: markSize } = useWindowLayout().sizes;
 
   return (
-    <View style={{ width: diameter, height: diameter }}>
-      {!isRequested && <AttentionRings color={CHILD_COLORS.info} />}
-      <TapTarget accessibilityLabel={t('hint.request')} onPress={onPress} style={styles.button}>
-        <HintRobotFace size={diameter} />
-        {!isRequested && (
-          <View style={[styles.questionMark, { width: markSize, height: markSize }]}>
-            <AppText variant="bodyStrong" allowFontScaling={false}>
-              ?
-            </AppText>
-          </View>
-        )}
-      </TapTarget>
-    </View>
+    <RoundButton
+      tone="info"
+      size="largeControl"
+      isHighlighted={!isRequested}
+      accessibilityLabel={t('hint.request')}
+      onPress={onPress}
+    >
+      <HintRobotFace size={diameter} />
+      {!isRequested && (
+        <View style={[styles.questionMark, { width: markSize, height: markSize }]}>
+          <AppText variant="bodyStrong" allowFontScaling={false}>
+            ?
+          </AppText>
+        </View>
+      )}
+    </RoundButton>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    backgroundColor: CHILD_COLORS.info,
-    boxShadow: SHADOWS.control,
-  },
   questionMark: {
     position: 'absolute',
     top: -SPACING.sm,

@@ -2,16 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import {
-  AppText,
-  CHILD_COLORS,
-  Icon,
-  RADII,
-  SHADOWS,
-  SPACING,
-  TapTarget,
-  useWindowLayout,
-} from '@/design-system';
+import { AppText, ChipButton, Icon, SPACING, useWindowLayout } from '@/design-system';
 import { countCodePoints } from '@/domain/typedText';
 
 /** A longer name needs two lines between the corner buttons of a phone. */
@@ -26,15 +17,10 @@ export function NameButton({ name, onPress, style }: Props) {
   const isSingleLine = isTablet || countCodePoints(name) <= MAX_SINGLE_LINE_LENGTH;
 
   return (
-    <TapTarget
+    <ChipButton
       accessibilityLabel={t('rename.open', { name })}
       onPress={onPress}
-      style={[
-        styles.pill,
-        !isSingleLine && styles.twoLinePill,
-        { minHeight: sizes.control },
-        style,
-      ]}
+      style={[isSingleLine ? styles.singleLine : styles.twoLines, style]}
     >
       <AppText
         variant={isSingleLine ? 'heading' : 'bodyStrong'}
@@ -46,22 +32,12 @@ export function NameButton({ name, onPress, style }: Props) {
         {name}
       </AppText>
       <Icon icon={Pencil} size={sizes.icon * ICON_SCALE} />
-    </TapTarget>
+    </ChipButton>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
-    borderRadius: RADII.pill,
-    backgroundColor: CHILD_COLORS.surface,
-    boxShadow: SHADOWS.control,
-  },
-  twoLinePill: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  singleLine: { paddingLeft: SPACING.lg },
+  twoLines: { paddingRight: SPACING.sm },
   name: { flexShrink: 1 },
 });

@@ -2,15 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ProfileAvatar } from '@/components/ProfileAvatar';
-import {
-  AppText,
-  CHILD_COLORS,
-  RADII,
-  SHADOWS,
-  SPACING,
-  TapTarget,
-  useWindowLayout,
-} from '@/design-system';
+import { AppText, CHILD_COLORS, ChipButton, SPACING, useWindowLayout } from '@/design-system';
 import type { Profile } from '@/domain/records';
 import { countCodePoints } from '@/domain/typedText';
 
@@ -24,18 +16,18 @@ export function ProfileButton({ profile: { nickname, avatarColor }, onPress }: P
   const { t } = useTranslation('showroom');
   const { sizes, isTablet } = useWindowLayout();
   const hasLargeText = isTablet || countCodePoints(nickname) <= MAX_SHORT_NICKNAME_LENGTH;
-  const pillStyle = {
-    height: sizes.control,
+  const spacingStyle = {
     gap: hasLargeText ? SPACING.xs : SPACING.xxs,
+    paddingLeft: SPACING.xs,
     paddingRight: hasLargeText ? sizes.gutter : SPACING.sm,
   };
 
   return (
-    <TapTarget
+    <ChipButton
       accessibilityLabel={t('profiles.open')}
       accessibilityHint={nickname}
       onPress={onPress}
-      style={[styles.pill, pillStyle]}
+      style={spacingStyle}
     >
       <ProfileAvatar avatarColor={avatarColor} variant="head" size={sizes.control * AVATAR_SCALE} />
       <AppText
@@ -46,19 +38,10 @@ export function ProfileButton({ profile: { nickname, avatarColor }, onPress }: P
       >
         {nickname}
       </AppText>
-    </TapTarget>
+    </ChipButton>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: CHILD_COLORS.surface,
-    boxShadow: SHADOWS.control,
-  },
   nickname: { flexShrink: 1, color: CHILD_COLORS.text },
 });
