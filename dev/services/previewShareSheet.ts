@@ -13,6 +13,12 @@ export const previewShareSheet: ShareSheet = {
         <img alt="Shared image" src="${fileUri}" width="280" style="background: ${CHECKERBOARD}">
         <button aria-label="Close" style="height: 48px">Close</button>
       </form>`;
+    // The dialog opens under the finger that holds a gate card, and its release is a click.
+    const preventSubmit = (event: Event) => event.preventDefault();
+    dialog.addEventListener('submit', preventSubmit);
+    for (const eventName of ['pointerdown', 'keydown']) {
+      dialog.addEventListener(eventName, () => dialog.removeEventListener('submit', preventSubmit));
+    }
     document.body.append(dialog);
     dialog.showModal();
     return new Promise((resolve) => {
