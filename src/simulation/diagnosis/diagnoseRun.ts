@@ -143,7 +143,9 @@ function diagnoseGroundRun(skeleton: Skeleton, { arenaId, samples, outcome }: Ar
   const { terrain } = ARENAS[arenaId].environment;
   const finalPhase = samples.slice(-FINAL_PHASE_STEP_COUNT);
   const lastSample = getItem(samples, samples.length - 1);
-  const finalDistanceM = lastSample.torsoX - getItem(finalPhase, 0).torsoX;
+  // Only distance beyond the previous maximum counts, because a robot can oscillate at an obstacle.
+  const earlierXs = samples.slice(0, -FINAL_PHASE_STEP_COUNT).map(({ torsoX }) => torsoX);
+  const finalDistanceM = lastSample.torsoX - Math.max(...earlierXs);
   const finalSpeedMps = (finalDistanceM * STEPS_PER_SECOND) / FINAL_PHASE_STEP_COUNT;
   const hasFallen = outcome.tipped || lastSample.hasLostBalance;
   const hasStopped = hasFallen || finalSpeedMps < MAX_STALLED_SPEED_MPS;

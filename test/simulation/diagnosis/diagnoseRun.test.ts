@@ -66,3 +66,9 @@ test('names the flipped thruster of a flying robot that the wind carries forward
   expect(run.outcome.distanceM).toBeGreaterThan(0);
   expect(diagnoseRun(parts, run)).toEqual({ cause: 'goingBackwards', slot: 'extra1' });
 });
+
+test('names the gap for a robot that oscillates at its edge', () => {
+  const parts = createPlacements({ torso: 'torso-boiler', legs: 'legs-piston' });
+
+  expect(diagnoseBuild(parts, 'gap')?.cause).toBe('fellInGap');
+});
