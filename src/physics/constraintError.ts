@@ -1,5 +1,5 @@
-// Exact measurements for tests and benchmarks. Penetration is computed from the poses and the
-// terrain polygons, independently of the contacts that the solver found.
+// Penetration is computed from the poses and the terrain polygons, independently of the contacts
+// that the solver found.
 import { getLocalPoint, getWorldPoint, type Body } from './body';
 import { getCircle, type Collider } from './collider';
 import { clamp, type Vector } from './math';

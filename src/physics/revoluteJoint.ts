@@ -2,7 +2,7 @@
 // Free:    q = θB − θA − referenceAngle,    q̇ = ωB − ωA
 // r is the arm from a body's centre of mass to the anchor.
 import { getLocalPoint } from './body';
-import { getAnchorOffset, type Joint, type JointDef } from './joint';
+import { type Joint, type JointDef } from './joint';
 import { createJointAxis, prepareJointAxis, solveJointAxis } from './jointAxis';
 import type { Softness } from './softness';
 
@@ -69,9 +69,8 @@ export function getJointAngularSpeed(joint: RevoluteJoint): number {
 }
 
 /** Distance between the two bodies' anchors, m. */
-export function getRevoluteJointGap(joint: RevoluteJoint): number {
-  const { x, y } = getAnchorOffset(joint);
-  return Math.sqrt(x * x + y * y);
+export function getRevoluteJointGap({ gapX, gapY }: RevoluteJoint): number {
+  return Math.sqrt(gapX * gapX + gapY * gapY);
 }
 
 export function prepareRevoluteJoints(

@@ -5,6 +5,7 @@ import {
   createWorld,
   DEFAULT_SUB_STEP_COUNT,
   isTouchingTerrain,
+  measureMaxJointGap,
   stepWorld,
   TIME_STEP_S,
 } from '@/physics';
@@ -28,8 +29,11 @@ const BALANCE_RECOVERY_TILT_RAD = 0.3;
 const MIN_LEG_SPEED_FACTOR = 0.5;
 const MAX_LEG_SPEED_FACTOR = 2;
 const MAX_LEG_TORQUE_FACTOR = 2.2;
-/** A jump, or a fall onto an arm, puts several times the robot's weight on its lightest links. */
-const HIGH_LOAD_SUB_STEP_COUNT = 5;
+const SUB_STEP_RULES = {
+  normalLoad: { minCount: DEFAULT_SUB_STEP_COUNT, targetJointGapM: 0.02 },
+  highLoad: { minCount: 5, targetJointGapM: 0.012 },
+};
+const MAX_LOAD_SUB_STEP_COUNT = 24;
 
 function createZeroForces(): AppliedForces {
   return { thrustN: 0, forwardThrustN: 0, airForceX: 0, airForceY: 0 };
@@ -94,11 +98,21 @@ function updateMeasurements(state: SimulationState): void {
   state.hasLostBalance = Math.abs(getTorsoTilt(robot)) > maxTiltRad;
 }
 
-/** Advances the simulation by 1/60 s. A caller that adds forces can raise `minSubStepCount`. */
+/** A joint's gap is proportional to 1 / count², so this returns the widest one to its target. */
+function computeMinSubStepCount(state: SimulationState, hasExternalLoad: boolean): number {
+  const { world, isJumping, hasLostBalance, airborneStepCount } = state;
+  // A jump, or a fall onto an arm, puts several times the robot's weight on its lightest links.
+  const hasHighLoad = hasExternalLoad || isJumping || (hasLostBalance && airborneStepCount === 0);
+  const { minCount, targetJointGapM } = SUB_STEP_RULES[hasHighLoad ? 'highLoad' : 'normalLoad'];
+  const count = world.subStepCount * Math.sqrt(measureMaxJointGap(world) / targetJointGapM);
+  return clamp(Math.ceil(count), minCount, MAX_LOAD_SUB_STEP_COUNT);
+}
+
+/** Advances the simulation by 1/60 s. A caller that adds large forces sets `hasExternalLoad`. */
 export function stepSimulation(
   { state, controllers }: Simulation,
   input: ControlInput,
-  minSubStepCount = DEFAULT_SUB_STEP_COUNT,
+  hasExternalLoad = false,
 ): void {
   applyControlInput(state, input);
   applyEnvironment(state);
@@ -106,11 +120,7 @@ export function stepSimulation(
   for (const runController of controllers) {
     runController();
   }
-  const isHighlyLoaded = state.isJumping || (state.hasLostBalance && state.airborneStepCount === 0);
-  state.world.minSubStepCount = Math.max(
-    minSubStepCount,
-    isHighlyLoaded ? HIGH_LOAD_SUB_STEP_COUNT : 0,
-  );
+  state.world.minSubStepCount = computeMinSubStepCount(state, hasExternalLoad);
   stepWorld(state.world);
   state.stepIndex += 1;
   updateMeasurements(state);

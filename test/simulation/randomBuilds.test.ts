@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { generateRandomParts } from '@/domain/generateRandomParts';
 import { ARENA_IDS } from '@/domain/records';
+import { createPlacements } from '@/domain/slots';
 import { runArenaTest } from '@/simulation/runArenaTest';
 import { createSeededRandom } from '@/simulation/seededRandom';
 
@@ -38,6 +39,22 @@ test.each(Object.entries(EXTREME_BUILDS))(
     expect(listMissedMetrics(computeStabilityMetrics(runs))).toEqual([]);
   },
 );
+
+test('boosted legs that jam in the gap stay within the stability limits', () => {
+  const parts = createPlacements({
+    head: 'head-diver',
+    torso: 'torso-egg',
+    armL: 'arm-glove',
+    armR: 'arm-digger',
+    legs: 'legs-beetle',
+    back: 'back-pistons',
+    extra1: 'extra-antenna',
+  });
+
+  const metrics = computeStabilityMetrics([runMonitoredTest(parts, 'gap')]);
+
+  expect(listMissedMetrics(metrics)).toEqual([]);
+});
 
 test('a build whose thrust exceeds its weight flies upright in the sky arena', () => {
   const property = fc.property(irregularBuilds.filter(canBuildFly), (parts) => {

@@ -1,6 +1,6 @@
 import type { PartPlacement } from '@/domain/slots';
 import { EARTH_GRAVITY_MPS2 } from '@/domain/thrustToWeight';
-import { clamp, DEFAULT_SUB_STEP_COUNT, measureMaxJointGap, STEPS_PER_SECOND } from '@/physics';
+import { clamp, STEPS_PER_SECOND } from '@/physics';
 
 import { createSimulation, stepSimulation, type Simulation } from '../simulation';
 import type { ControlInput } from '../simulationState';
@@ -45,8 +45,6 @@ const MIN_FALLEN_STEP_COUNT = 10;
 const STAND_UP_SUPPORT_STEP_COUNT = 4 * STEPS_PER_SECOND;
 /** Bounds the load on the joint of a sail that is thrown into the wind. */
 const MAX_RELATIVE_WIND_MPS = 10;
-const MAX_LOADED_JOINT_GAP_M = 0.012;
-const LOADED_SUB_STEP_COUNTS = { min: 5, max: 24 };
 /** Bound on bodies × sub-steps, which keeps even an impact's step within a tenth of a frame. */
 const MAX_BODY_SUB_STEP_COUNT = 560;
 const OPPOSITE_DIRECTIONS = { [-1]: 1, 0: 0, 1: -1 } as const;
@@ -129,18 +127,10 @@ function applyExternalForces(freePlay: FreePlay, { direction, isLifting }: Contr
   }
 }
 
-/**
- * A grab or the stabilizer can wedge a light limb against the terrain, and the wind pulls hard on a
- * kite. A joint's gap is proportional to 1 / count², so this returns the widest one to its limit.
- */
-function computeMinSubStepCount(freePlay: FreePlay): number {
-  const isAssisted = isCarried(freePlay) || freePlay.stabilizer.remainingStepCount > 0;
-  if (!isAssisted && freePlay.conditions.windId === 'calm') {
-    return DEFAULT_SUB_STEP_COUNT;
-  }
-  const { world } = freePlay.state;
-  const count = world.subStepCount * Math.sqrt(measureMaxJointGap(world) / MAX_LOADED_JOINT_GAP_M);
-  return clamp(Math.ceil(count), LOADED_SUB_STEP_COUNTS.min, LOADED_SUB_STEP_COUNTS.max);
+/** A grab or the stabilizer can wedge a limb against the terrain, and wind pulls hard on a kite. */
+function hasExternalLoad(freePlay: FreePlay): boolean {
+  const { stabilizer, conditions } = freePlay;
+  return isCarried(freePlay) || stabilizer.remainingStepCount > 0 || conditions.windId !== 'calm';
 }
 
 /** Repeats at the landing a command that began in the air, where legs cannot obey it. */
@@ -174,7 +164,7 @@ export function stepFreePlay(freePlay: FreePlay, { direction, isLifting }: Contr
     direction: hasFlippedLegs ? OPPOSITE_DIRECTIONS[direction] : direction,
     isLifting: input.isLifting || (hasJetLegs && direction !== 0),
   };
-  stepSimulation(freePlay, robotInput, computeMinSubStepCount(freePlay));
+  stepSimulation(freePlay, robotInput, hasExternalLoad(freePlay));
 
   if (!isCarried(freePlay) && isBounceDue(state, freePlay.lastBounce)) {
     freePlay.lastBounce = applyBounce(state, input, fallSpeedMps);
