@@ -2,7 +2,7 @@
 // Free:    q = θB − θA − referenceAngle,    q̇ = ωB − ωA
 // r is the arm from a body's centre of mass to the anchor.
 import { getLocalPoint } from './body';
-import { type Joint, type JointDef } from './joint';
+import type { Joint, JointDef } from './joint';
 import { createJointAxis, prepareJointAxis, solveJointAxis } from './jointAxis';
 import type { Softness } from './softness';
 

@@ -45,7 +45,7 @@ const MIN_FALLEN_STEP_COUNT = 10;
 const STAND_UP_SUPPORT_STEP_COUNT = 4 * STEPS_PER_SECOND;
 /** Bounds the load on the joint of a sail that is thrown into the wind. */
 const MAX_RELATIVE_WIND_MPS = 10;
-/** Bound on bodies × sub-steps, which keeps even an impact's step within a tenth of a frame. */
+/** Bound on bodies × sub-steps. A lower one shortens an impact's step and widens its joint gaps. */
 const MAX_BODY_SUB_STEP_COUNT = 560;
 const OPPOSITE_DIRECTIONS = { [-1]: 1, 0: 0, 1: -1 } as const;
 
