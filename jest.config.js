@@ -39,4 +39,8 @@ module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
   // The first test of a file transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the duration on a machine with two.
+  maxWorkers: '100%',
+  // Each screen test file loads its own CanvasKit, so a worker's memory grows until it restarts.
+  workerIdleMemoryLimit: '1500MB',
 };
