@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 420_000,
   expect: { timeout: 45_000 },
