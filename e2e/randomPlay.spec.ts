@@ -10,7 +10,9 @@ const settings = z
   .object({
     RANDOM_PLAY_SEEDS: z.string().default('1'),
     RANDOM_PLAY_ACTION_COUNT: z.coerce.number().default(60),
-    RANDOM_PLAY_START: z.enum(['robot', 'freshInstall', 'parentArea']).default('robot'),
+    RANDOM_PLAY_START: z
+      .enum(['robot', 'freshInstall', 'parentArea', 'freePlay', 'recorder'])
+      .default('robot'),
     RANDOM_PLAY_SIZE: z.enum(['small', 'phone', 'landscape', 'portrait']).default('phone'),
   })
   .parse(process.env);
@@ -18,6 +20,8 @@ const settings = z
 const START_QUERIES: Record<typeof settings.RANDOM_PLAY_START, PreviewQuery> = {
   robot: { sample: true, profile: 'Theo', screen: 'RobotDetail', robot: 'Beep' },
   freshInstall: {},
+  freePlay: { sample: true, profile: 'Mia', screen: 'FreePlay', robot: 'Dash' },
+  recorder: { sample: true, profile: 'Mia', screen: 'Recorder', robot: 'Dash' },
   parentArea: { sample: true, screen: 'ParentArea' },
 };
 
