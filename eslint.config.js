@@ -106,7 +106,6 @@ const EXACT_MATH_MEMBERS =
 
 module.exports = defineConfig([
   globalIgnores([
-    '.scratch/',
     '**/.expo/',
     '**/dist/',
     'android/',
