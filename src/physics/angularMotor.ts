@@ -1,6 +1,6 @@
 // Drives one body's rotation against the world:  ω = motorSpeed, with |λ| ≤ maxMotorTorque × h.
 import type { Body } from './body';
-import { clamp } from './math';
+import { clampValue } from './math';
 
 export type AngularMotorDef = { readonly body: Body; readonly maxMotorTorque?: number };
 
@@ -30,7 +30,7 @@ export function solveAngularMotors(motors: readonly AngularMotor[], subStepS: nu
     const { body, impulse } = motor;
     const maxImpulse = motor.maxMotorTorque * subStepS;
     const requiredImpulse = impulse + body.inertia * (motor.motorSpeed - body.angularVelocity);
-    motor.impulse = clamp(requiredImpulse, -maxImpulse, maxImpulse);
+    motor.impulse = clampValue(requiredImpulse, -maxImpulse, maxImpulse);
     body.angularVelocity += body.inverseInertia * (motor.impulse - impulse);
   }
 }

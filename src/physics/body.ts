@@ -1,6 +1,6 @@
 import { createCollider, type Collider, type ColliderDef, type ColliderVertex } from './collider';
 import type { Contact } from './contact';
-import { clamp, type Vector } from './math';
+import { clampValue, type Vector } from './math';
 import { cos, sin } from './trigonometry';
 
 /** Keeps a sub-step's rotation within 0.5 rad, where the series in integratePositions holds. */
@@ -135,7 +135,7 @@ export function integratePositions(bodies: readonly Body[], subStepS: number): v
   for (const body of bodies) {
     let { angularVelocity } = body;
     if (angularVelocity > maxSpeed || angularVelocity < -maxSpeed) {
-      angularVelocity = clamp(angularVelocity, -maxSpeed, maxSpeed);
+      angularVelocity = clampValue(angularVelocity, -maxSpeed, maxSpeed);
       body.angularVelocity = angularVelocity;
     }
     const rotation = subStepS * angularVelocity;

@@ -2,7 +2,7 @@
 // that the solver found.
 import { getLocalPoint, getWorldPoint, type Body } from './body';
 import { getCircle, type Collider } from './collider';
-import { clamp, type Vector } from './math';
+import { clampValue, type Vector } from './math';
 import { getFaceSeparation, type Face } from './polygon';
 import { getPrismaticJointGap } from './prismaticJoint';
 import { getRevoluteJointGap } from './revoluteJoint';
@@ -19,7 +19,7 @@ function computeDistanceToFace({ start, end }: Face, point: Vector): number {
   const faceX = end.x - start.x;
   const faceY = end.y - start.y;
   const projection = (point.x - start.x) * faceX + (point.y - start.y) * faceY;
-  const fraction = clamp(projection / (faceX * faceX + faceY * faceY), 0, 1);
+  const fraction = clampValue(projection / (faceX * faceX + faceY * faceY), 0, 1);
   const deltaX = point.x - start.x - fraction * faceX;
   const deltaY = point.y - start.y - fraction * faceY;
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);

@@ -8,7 +8,7 @@ export {
 } from './constraintError';
 export { getContactForce, isTouchingTerrain, type ContactForce } from './contact';
 export { updateIslandMotion } from './island';
-export { clamp, type Vector } from './math';
+export { clampValue, type Vector } from './math';
 export { createBoxVertices } from './polygon';
 export {
   getJointLinearSpeed,

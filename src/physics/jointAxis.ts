@@ -1,4 +1,4 @@
-import { clamp } from './math';
+import { clampValue } from './math';
 import type { Softness } from './softness';
 
 /** rad for a revolute joint, m for a prismatic joint. Equal bounds lock the joint. */
@@ -71,7 +71,7 @@ function computeLimitImpulse(
   let maxSpeed = (axis.upperLimit - axis.position) / subStepS;
   if (minSpeed > 0) minSpeed *= softness.biasFactor;
   if (maxSpeed < 0) maxSpeed *= softness.biasFactor;
-  return softness.impulseScale * axis.mass * (clamp(speed, minSpeed, maxSpeed) - speed);
+  return softness.impulseScale * axis.mass * (clampValue(speed, minSpeed, maxSpeed) - speed);
 }
 
 /**

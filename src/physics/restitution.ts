@@ -9,7 +9,7 @@ import {
   updateIslandMotion,
   type Island,
 } from './island';
-import { clamp, type Vector } from './math';
+import { clampValue, type Vector } from './math';
 
 /** A slower rebound (a hop below 5 cm) is dropped, so footfalls stick and bouncing ends. */
 const MIN_REBOUND_SPEED_MPS = 1;
@@ -62,7 +62,7 @@ function applyImpactFriction(island: Island, { contact, point, normal, impulse }
   const stoppingImpulse =
     -getIslandEffectiveMass(island, point, tangent) * getIslandSpeed(island, point, tangent);
   const maxImpulse = contact.friction * impulse;
-  const frictionImpulse = clamp(stoppingImpulse, -maxImpulse, maxImpulse);
+  const frictionImpulse = clampValue(stoppingImpulse, -maxImpulse, maxImpulse);
   contact.totalTangentImpulse += frictionImpulse;
   applyIslandImpulse(island, point, tangent, frictionImpulse);
 }

@@ -1,6 +1,6 @@
 // Math.sin, cos, atan2 and acos round differently on Hermes and V8. These versions use only
 // operations that IEEE 754 defines exactly, so they return the same bits on every engine.
-import { clamp } from './math';
+import { clampValue } from './math';
 
 const HALF_PI = Math.PI / 2;
 const TWO_PI = Math.PI * 2;
@@ -56,6 +56,6 @@ export function atan2(y: number, x: number): number {
 
 /** Clamps `cosine` to [−1, 1], so rounding in the caller cannot produce NaN. */
 export function acos(cosine: number): number {
-  const x = clamp(cosine, -1, 1);
+  const x = clampValue(cosine, -1, 1);
   return atan2(Math.sqrt((1 - x) * (1 + x)), x);
 }

@@ -1,7 +1,7 @@
 import { buildSkeleton } from '@/domain/skeleton';
 import type { PartPlacement } from '@/domain/slots';
 import {
-  clamp,
+  clampValue,
   createWorld,
   DEFAULT_SUB_STEP_COUNT,
   isTouchingTerrain,
@@ -71,7 +71,11 @@ export function createSimulation(
 
 function applyControlInput(state: SimulationState, input: ControlInput): void {
   const maxThrottleChange = TIME_STEP_S / THROTTLE_RAMP_DURATION_S;
-  state.throttle += clamp(input.direction - state.throttle, -maxThrottleChange, maxThrottleChange);
+  state.throttle += clampValue(
+    input.direction - state.throttle,
+    -maxThrottleChange,
+    maxThrottleChange,
+  );
   state.isJumpRequested = input.isLifting && !state.input.isLifting;
   state.input = input;
 }
@@ -81,7 +85,7 @@ function applyEnvironment(state: SimulationState): void {
   state.world.gravity = -state.environment.gravityMps2;
   state.windSpeedMps = getWindSpeed(state.environment.windSpeedMps, state.stepIndex);
   state.legTorqueFactor = Math.min(MAX_LEG_TORQUE_FACTOR, torqueBoost / gearRatio);
-  state.legSpeedFactor = clamp(
+  state.legSpeedFactor = clampValue(
     gearRatio * (1 + turbineGain * Math.abs(state.windSpeedMps)),
     MIN_LEG_SPEED_FACTOR,
     MAX_LEG_SPEED_FACTOR,
@@ -105,7 +109,7 @@ function computeMinSubStepCount(state: SimulationState, hasExternalLoad: boolean
   const hasHighLoad = hasExternalLoad || isJumping || (hasLostBalance && airborneStepCount === 0);
   const { minCount, targetJointGapM } = SUB_STEP_RULES[hasHighLoad ? 'highLoad' : 'normalLoad'];
   const count = world.subStepCount * Math.sqrt(measureMaxJointGap(world) / targetJointGapM);
-  return clamp(Math.ceil(count), minCount, MAX_LOAD_SUB_STEP_COUNT);
+  return clampValue(Math.ceil(count), minCount, MAX_LOAD_SUB_STEP_COUNT);
 }
 
 /** Advances the simulation by 1/60 s. A caller that adds large forces sets `hasExternalLoad`. */

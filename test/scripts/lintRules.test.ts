@@ -14,7 +14,7 @@ const CASES = [
   { code: "void ((x = -1) => { 'worklet'; });", ruleIds: [] },
   { code: "void (() => { 'worklet'; return x; }); const x = 1;", ruleIds: [ORDER_RULE] },
   { code: 'gesture.onEnd(() => x); const x = 1;', ruleIds: [ORDER_RULE] },
-  { code: "run(); function run() { 'worklet'; }", ruleIds: [ORDER_RULE] },
+  { code: "drawFrame(); function drawFrame() { 'worklet'; }", ruleIds: [ORDER_RULE] },
   { code: 'void (() => x); const x = 1;', ruleIds: [] },
 ];
 

@@ -1,5 +1,5 @@
 import type { MechanismOf } from '@/domain/mechanisms';
-import { atan2, clamp, sin, type Vector } from '@/physics';
+import { atan2, clampValue, sin, type Vector } from '@/physics';
 
 import { getLinkOrigin } from '../assembly/link';
 import {
@@ -136,7 +136,7 @@ export function advanceFootPaths(
   for (const path of paths) {
     path.climbShiftM += TERRAIN_SMOOTHING * (climbShiftM - path.climbShiftM);
     const maxOffsetM = isFollowingTerrain ? MAX_TERRAIN_OFFSET * path.leg.lengthM : 0;
-    const offsetM = clamp(path.supportY - lowestSupportY, 0, maxOffsetM);
+    const offsetM = clampValue(path.supportY - lowestSupportY, 0, maxOffsetM);
     path.terrainOffsetM += TERRAIN_SMOOTHING * (offsetM - path.terrainOffsetM);
   }
 }

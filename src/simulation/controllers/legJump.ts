@@ -1,5 +1,5 @@
 import { getItem, sumBy } from '@/domain/arrays';
-import { clamp, TIME_STEP_S, type Vector } from '@/physics';
+import { clampValue, TIME_STEP_S, type Vector } from '@/physics';
 
 import { getLinkOrigin } from '../assembly/link';
 import { applySmoothStep, interpolateLinearly } from '../interpolation';
@@ -92,8 +92,8 @@ export function* performJump(
   // The feet and shins stay behind during the push, so the hips must exceed the take-off velocity.
   const groundedMassKg = sumBy(legs, (leg) => leg.foot.body.mass + leg.shin.body.mass);
   const speedScale = state.robot.massKg / (state.robot.massKg - groundedMassKg);
-  const crouchX = clamp(-CROUCH_REACH * velocity.x, -MAX_REACH, MAX_REACH);
-  const landingX = clamp(LANDING_REACH * velocity.x, -MAX_REACH, MAX_REACH);
+  const crouchX = clampValue(-CROUCH_REACH * velocity.x, -MAX_REACH, MAX_REACH);
+  const landingX = clampValue(LANDING_REACH * velocity.x, -MAX_REACH, MAX_REACH);
 
   yield* moveAnkles(state, legs, { x: crouchX, y: CROUCH_Y }, CROUCH_STEP_COUNT);
   yield* extendLegs(state, legs, {

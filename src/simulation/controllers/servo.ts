@@ -1,5 +1,5 @@
 import type { PlacementSlot } from '@/domain/slots';
-import { clamp, getJointAngle, STEPS_PER_SECOND } from '@/physics';
+import { clampValue, getJointAngle, STEPS_PER_SECOND } from '@/physics';
 
 import { getMotor, type Link, type Motor } from '../assembly/link';
 import { getTorsoTilt } from '../assembly/measureRobot';
@@ -38,7 +38,7 @@ export function setServoTarget(
   const feedForwardSpeed = (target - previousTarget) * STEPS_PER_SECOND;
   const error = previousTarget - parentAngleRad - getJointAngle(joint);
   const speed = feedForwardSpeed + POSITION_GAIN * error;
-  joint.motorSpeed = clamp(speed, -MAX_SPEED_RAD_PER_S, MAX_SPEED_RAD_PER_S);
+  joint.motorSpeed = clampValue(speed, -MAX_SPEED_RAD_PER_S, MAX_SPEED_RAD_PER_S);
   joint.maxMotorTorque = servo.ratedTorque * getTorqueFactor(state, servo.slot);
   servo.previousTarget = target;
 }

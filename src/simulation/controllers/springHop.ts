@@ -2,7 +2,7 @@ import type { MechanismOf } from '@/domain/mechanisms';
 import type { SkeletonPart } from '@/domain/skeleton';
 import { EARTH_GRAVITY_MPS2 } from '@/domain/thrustToWeight';
 import {
-  clamp,
+  clampValue,
   getJointLinearSpeed,
   getJointTranslation,
   isTouchingTerrain,
@@ -47,7 +47,7 @@ const MAX_STANCE_STEP_COUNT = 30;
 const HOP_SPEED_MPS = 2.8;
 
 function setLegAngle(state: SimulationState, leg: SpringLeg, angle: number): void {
-  leg.angle = clamp(angle, -MAX_LEG_ANGLE_RAD, MAX_LEG_ANGLE_RAD);
+  leg.angle = clampValue(angle, -MAX_LEG_ANGLE_RAD, MAX_LEG_ANGLE_RAD);
   setHipTarget(state, leg.hipServo, leg.angle);
 }
 

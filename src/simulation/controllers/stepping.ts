@@ -1,6 +1,6 @@
 import type { MechanismOf } from '@/domain/mechanisms';
 import type { SkeletonPart } from '@/domain/skeleton';
-import { clamp, type Vector } from '@/physics';
+import { clampValue, type Vector } from '@/physics';
 
 import { getTorsoTilt } from '../assembly/measureRobot';
 import { getFacing } from '../capabilities';
@@ -58,7 +58,7 @@ function* performGait(
       return jumpVelocity;
     }
     const leanChange = -LEAN_CADENCE_GAIN * drive * getTorsoTilt(state.robot);
-    const cadence = 1 + clamp(leanChange, 0, MAX_LEAN_CADENCE_CHANGE);
+    const cadence = 1 + clampValue(leanChange, 0, MAX_LEAN_CADENCE_CHANGE);
     cycleCount += (cadence * state.legSpeedFactor) / gait.periodSteps;
 
     advanceFootPaths(state, paths, gait, cycleCount, drive);

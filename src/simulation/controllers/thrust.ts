@@ -2,7 +2,7 @@ import { getItem } from '@/domain/arrays';
 import type { MechanismOf } from '@/domain/mechanisms';
 import type { SkeletonPart } from '@/domain/skeleton';
 import { isThrustAboveWeight } from '@/domain/thrustToWeight';
-import { addAngularMotor, applyForceAtPoint, clamp, STEPS_PER_SECOND } from '@/physics';
+import { addAngularMotor, applyForceAtPoint, clampValue, STEPS_PER_SECOND } from '@/physics';
 
 import { getLinkOrigin } from '../assembly/link';
 import { getTorsoTilt, isTippedOver } from '../assembly/measureRobot';
@@ -53,7 +53,11 @@ export function createLiftController(state: SimulationState): Controller {
     liftStepCount = isActive ? liftStepCount + 1 : 0;
 
     const maxSpeed = MAX_ATTITUDE_SPEED_RAD_PER_S;
-    attitudeMotor.motorSpeed = clamp(-ATTITUDE_GAIN * getTorsoTilt(robot), -maxSpeed, maxSpeed);
+    attitudeMotor.motorSpeed = clampValue(
+      -ATTITUDE_GAIN * getTorsoTilt(robot),
+      -maxSpeed,
+      maxSpeed,
+    );
     attitudeMotor.maxMotorTorque = isFlying ? ATTITUDE_LEVER_ARM_M * maxThrustN : 0;
     if (!isActive) {
       return;

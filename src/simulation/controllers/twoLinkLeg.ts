@@ -2,7 +2,7 @@ import { sumBy } from '@/domain/arrays';
 import { listSupportPoints } from '@/domain/colliders';
 import type { MechanismOf } from '@/domain/mechanisms';
 import type { SkeletonPart } from '@/domain/skeleton';
-import { acos, atan2, clamp, type Vector } from '@/physics';
+import { acos, atan2, clampValue, type Vector } from '@/physics';
 
 import { getLink } from '../assembly/assembleRobot';
 import { getLinkOrigin, type Link } from '../assembly/link';
@@ -93,7 +93,7 @@ export function setAnkleTarget(
   soleAngleRad = 0,
 ): void {
   const { thighLengthM, shinLengthM, lengthM, kneeDirection } = leg;
-  const distance = clamp(
+  const distance = clampValue(
     Math.sqrt(target.x * target.x + target.y * target.y),
     MIN_EXTENSION * lengthM,
     MAX_EXTENSION * lengthM,

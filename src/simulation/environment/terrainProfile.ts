@@ -1,5 +1,5 @@
 import { getItem } from '@/domain/arrays';
-import { clamp, type Material, type TerrainPolygonDef } from '@/physics';
+import { clampValue, type Material, type TerrainPolygonDef } from '@/physics';
 
 /** A straight piece of ground. Coordinates are in meters, y up. */
 type TerrainSegment = Material & {
@@ -68,7 +68,7 @@ export function getSegmentSlope({ startX, endX, startY, endY }: TerrainSegment):
 export function getGroundHeight(terrain: TerrainProfile, x: number): number {
   const segment = getTerrainSegment(terrain, x);
   const { startX, endX, startY } = segment;
-  return startY + (clamp(x, startX, endX) - startX) * getSegmentSlope(segment);
+  return startY + (clampValue(x, startX, endX) - startX) * getSegmentSlope(segment);
 }
 
 /** Distances from a position to the two edges of a gap, along the direction of travel. */

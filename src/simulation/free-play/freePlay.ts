@@ -1,6 +1,6 @@
 import type { PartPlacement } from '@/domain/slots';
 import { EARTH_GRAVITY_MPS2 } from '@/domain/thrustToWeight';
-import { clamp, STEPS_PER_SECOND } from '@/physics';
+import { clampValue, STEPS_PER_SECOND } from '@/physics';
 
 import { createSimulation, stepSimulation, type Simulation } from '../simulation';
 import type { ControlInput } from '../simulationState';
@@ -89,7 +89,7 @@ export function isCarried({ grab, standUpMotion }: FreePlay): boolean {
 function applyConditions({ state, conditions }: FreePlay): void {
   const { velocityX } = state.centerOfMass;
   state.environment.gravityMps2 = GRAVITIES_MPS2[conditions.gravityId];
-  state.environment.windSpeedMps = clamp(
+  state.environment.windSpeedMps = clampValue(
     WIND_SPEEDS_MPS[conditions.windId],
     velocityX - MAX_RELATIVE_WIND_MPS,
     velocityX + MAX_RELATIVE_WIND_MPS,

@@ -1,4 +1,4 @@
-import { clamp, getLocalPoint, getWorldPoint, TIME_STEP_S, type Vector } from '@/physics';
+import { clampValue, getLocalPoint, getWorldPoint, TIME_STEP_S, type Vector } from '@/physics';
 
 import type { SimulationState } from '../simulationState';
 import { WORLD_BOUNDS } from './playground';
@@ -20,7 +20,7 @@ export function createGrab({ robot }: SimulationState, point: Vector): Grab {
 }
 
 export function clampBetweenWalls(x: number): number {
-  return clamp(x, WORLD_BOUNDS.minX + WALL_CLEARANCE_M, WORLD_BOUNDS.maxX - WALL_CLEARANCE_M);
+  return clampValue(x, WORLD_BOUNDS.minX + WALL_CLEARANCE_M, WORLD_BOUNDS.maxX - WALL_CLEARANCE_M);
 }
 
 /** A damped physical pendulum: α = (r × F) / (I + m r²) − c ω. */

@@ -1,7 +1,7 @@
 // These functions move all bodies as one rigid body, so they cannot pull a joint apart.
 import { getItem, sumBy } from '@/domain/arrays';
 import type { Skeleton } from '@/domain/skeleton';
-import { clamp, TIME_STEP_S, updateIslandMotion, type Vector } from '@/physics';
+import { clampValue, TIME_STEP_S, updateIslandMotion, type Vector } from '@/physics';
 
 import { measureCenterOfMass } from '../assembly/measureRobot';
 import { listMechanisms } from '../capabilities';
@@ -65,7 +65,7 @@ export function applyCarryingForce(state: SimulationState, velocity: Vector): Ve
     MAX_AIRBORNE_ACCELERATION_MPS2,
   );
   if (state.airborneStepCount === 0) {
-    x = clamp(x, -MAX_SLIDING_ACCELERATION_MPS2, MAX_SLIDING_ACCELERATION_MPS2);
+    x = clampValue(x, -MAX_SLIDING_ACCELERATION_MPS2, MAX_SLIDING_ACCELERATION_MPS2);
     y = Math.max(0, y);
   }
   const force = { x: robot.massKg * x, y: robot.massKg * y };
@@ -84,7 +84,7 @@ export function limitMotion(state: SimulationState, maxFallSpeedMps: number): vo
   const { y, velocityX, velocityY } = state.centerOfMass;
   const maxClimbRateMps = CEILING_APPROACH_RATE * (CEILING_Y - y);
   const velocity = limitLength(
-    { x: velocityX, y: clamp(velocityY, -maxFallSpeedMps, maxClimbRateMps) },
+    { x: velocityX, y: clampValue(velocityY, -maxFallSpeedMps, maxClimbRateMps) },
     MAX_SPEED_MPS,
   );
   if (velocity.x !== velocityX || velocity.y !== velocityY) {

@@ -1,4 +1,4 @@
-import { addAngularMotor, clamp, cos, type AngularMotor } from '@/physics';
+import { addAngularMotor, clampValue, cos, type AngularMotor } from '@/physics';
 
 import { getTorsoTilt } from '../assembly/measureRobot';
 import type { SimulationState } from '../simulationState';
@@ -54,7 +54,7 @@ export function applyStabilizer(state: SimulationState, stabilizer: Stabilizer):
     stabilizer.remainingWiggleStepCount -= 1;
   } else if (remainingStepCount > 0) {
     const speed = -TILT_GAIN * getTorsoTilt(state.robot);
-    motor.motorSpeed = clamp(speed, -MAX_SPEED_RAD_PER_S, MAX_SPEED_RAD_PER_S);
+    motor.motorSpeed = clampValue(speed, -MAX_SPEED_RAD_PER_S, MAX_SPEED_RAD_PER_S);
     stabilizer.remainingStepCount -= state.airborneStepCount === 0 ? 1 : 0;
   }
 }

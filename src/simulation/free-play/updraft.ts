@@ -1,4 +1,4 @@
-import { clamp } from '@/physics';
+import { clampValue } from '@/physics';
 
 import { applyDistributedForce } from '../controllers/aerodynamics';
 import { applySmoothStep } from '../interpolation';
@@ -35,7 +35,7 @@ export function applyUpdraft(
     return false;
   }
   const edgeFraction = (STREAM_RADIUS_M - Math.abs(offsetX)) / (STREAM_RADIUS_M - CORE_RADIUS_M);
-  const strength = applySmoothStep(clamp(edgeFraction, 0, 1));
+  const strength = applySmoothStep(clampValue(edgeFraction, 0, 1));
   const airSpeedMps = OUTLET_SPEED_MPS * (1 - heightFraction);
   const centeringMps2 = isSteered
     ? 0

@@ -1,6 +1,6 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
-import { clamp } from '@/physics';
+import { clampValue } from '@/physics';
 import type { Bounds } from '@/rendering/bounds';
 import { computeMaxLeadCm, type CameraTarget } from '@/rendering/landscape/camera';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
@@ -75,7 +75,7 @@ function includePreviousRun(
     const robotX = (bounds.left + bounds.right) / 2;
     const offsetCm = sampleTrack(previousX, index / SAMPLES_PER_SECOND) - robotX;
     const maxLeadCm = computeMaxLeadCm(minWidthCm, bounds);
-    const sharedCenterX = robotX + clamp(offsetCm / 2, -maxLeadCm, maxLeadCm);
+    const sharedCenterX = robotX + clampValue(offsetCm / 2, -maxLeadCm, maxLeadCm);
     const weight = computeSmoothRamp(
       Math.abs(offsetCm) / minWidthCm,
       MIN_SEPARATE_VIEW_DISTANCE,

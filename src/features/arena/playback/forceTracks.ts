@@ -1,6 +1,6 @@
 import { getItem } from '@/domain/arrays';
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
-import { clamp, type ContactForce } from '@/physics';
+import { clampValue, type ContactForce } from '@/physics';
 import type { ArenaRun } from '@/simulation/runArenaTest';
 import type { StepSample } from '@/simulation/stepSample';
 import type { Task } from '@/simulation/task';
@@ -36,7 +36,7 @@ function averageForces(forces: readonly ContactForce[], stepIndex: number): Cont
   const sum = { ...ZERO_FORCE };
   let totalPointWeight = Number.EPSILON;
   for (let offset = -SMOOTHING_RADIUS; offset <= SMOOTHING_RADIUS; offset++) {
-    const force = getItem(forces, clamp(stepIndex + offset, 0, forces.length - 1));
+    const force = getItem(forces, clampValue(stepIndex + offset, 0, forces.length - 1));
     const proximity = SMOOTHING_RADIUS - Math.abs(offset);
     const forceWeight = proximity / SMOOTHING_RADIUS ** 2;
     const pointWeight = (proximity + 1) * Math.hypot(force.forceX, force.forceY);

@@ -1,6 +1,6 @@
 import { buildRig } from '@/domain/poses/rig';
 import type { Skeleton } from '@/domain/skeleton';
-import { clamp, STEPS_PER_SECOND } from '@/physics';
+import { clampValue, STEPS_PER_SECOND } from '@/physics';
 import { listDustPuffs, listImpacts } from '@/rendering/landscape/effects/contactEvents';
 import type { DustPuff } from '@/rendering/landscape/effects/dust';
 import { ARENAS } from '@/simulation/environment/arenas';
@@ -54,7 +54,7 @@ function createRobotTracks({ skeleton, run }: RobotRun): RobotTracks {
   const downwashLevels = listDownwashLevels(skeleton, run);
   return {
     motion: createRobotMotion(buildRig(skeleton), run),
-    progress: createStepTrack(run.samples.map(({ torsoX }) => clamp(torsoX / finishX, 0, 1))),
+    progress: createStepTrack(run.samples.map(({ torsoX }) => clampValue(torsoX / finishX, 0, 1))),
     travelM: createStepTrack(listTravelDistancesM(skeleton, run)),
     gustOffsetM: createStepTrack(listGustOffsetsM(run)),
     thrustLevel: createStepTrack(listThrustLevels(run, downwashLevels)),

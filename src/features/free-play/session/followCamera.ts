@@ -1,5 +1,5 @@
 import { CENTIMETERS_PER_METER } from '@/domain/colliders';
-import { clamp, TIME_STEP_S } from '@/physics';
+import { clampValue, TIME_STEP_S } from '@/physics';
 import type { Bounds } from '@/rendering/bounds';
 import type { CameraTarget, Framing } from '@/rendering/landscape/camera';
 import { computeSmoothRamp } from '@/rendering/landscape/curves';
@@ -36,7 +36,7 @@ function approachValue(value: number, target: number, rate: number): number {
 }
 
 function panCamera(camera: CameraTarget, x: number, robotTopY: number): CameraTarget {
-  const centerX = clamp(
+  const centerX = clampValue(
     x,
     WORLD_BOUNDS.minX * CENTIMETERS_PER_METER + WALL_MARGIN_CM,
     WORLD_BOUNDS.maxX * CENTIMETERS_PER_METER - WALL_MARGIN_CM,
